@@ -1,0 +1,31 @@
+import { changeParentPin, patchHousehold } from '../../rules/household';
+import {
+  eraseAllInput,
+  parseInput,
+  pinChangeInput,
+  type EraseAllDraft,
+  type PinChangeDraft,
+} from '../../rules/inputs';
+import { PARENT } from '../../rules/pins';
+import type { Engine } from '../engine';
+import { checkPin, hashPin } from '../pinCheck';
+
+export function settingsActions(engine: Engine) {
+  return {
+    setSwitch: (name: 'verseEnabled' | 'requireVerification', isOn: boolean) =>
+      engine.change('parent', (family) => patchHousehold(family, { [name]: isOn })),
+
+    changeParentPin: (draft: PinChangeDraft) =>
+      engine.change('parent', async (family) => {
+        const { currentPin, pin } = parseInput(pinChangeInput, draft);
+        await checkPin(engine, family, PARENT, currentPin);
+        return changeParentPin(family, await hashPin(engine, family.household.pinSalt, pin));
+      }),
+
+    eraseAll: (draft: EraseAllDraft) =>
+      engine.runAs('parent', async (family) => {
+        await checkPin(engine, family, PARENT, parseInput(eraseAllInput, draft).currentPin);
+        await engine.commit(family, null);
+      }),
+  };
+}
