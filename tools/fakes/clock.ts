@@ -1,0 +1,21 @@
+import { TZDate } from '@date-fns/tz';
+import { localDate } from '../../src/services/clock';
+import type { Clock } from '../../src/services/types';
+
+/** A clock that stands still until it is set, in any IANA zone. */
+export class SetClock implements Clock {
+  ms = Date.now();
+
+  constructor(public zone: string) {}
+
+  /** `local` is a wall-clock time in the zone, such as `2027-03-01T06:00`. */
+  set(local: string): void {
+    const [year = 0, month = 1, day = 1, hour = 0, minute = 0, second = 0] = local
+      .split(/\D/)
+      .map(Number);
+    this.ms = new TZDate(year, month - 1, day, hour, minute, second, this.zone).getTime();
+  }
+
+  nowMs = () => this.ms;
+  dateAt = (ms: number) => localDate(ms, this.zone);
+}

@@ -1,0 +1,14 @@
+import type { Clock } from '../../src/services/types';
+import { createAppStore, type AppStore } from '../../src/store/createAppStore';
+import { nodeCrypto } from './crypto';
+import type { MemoryDevice } from './storage';
+
+export const storeOn = (device: MemoryDevice, clock: Clock): AppStore =>
+  createAppStore({ storage: device.storage, secrets: device.secrets, crypto: nodeCrypto, clock });
+
+/** Starts the real store on a device in memory, as a launch of the app would. */
+export async function launch(device: MemoryDevice, clock: Clock): Promise<AppStore> {
+  const store = storeOn(device, clock);
+  await store.actions.load();
+  return store;
+}
