@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+import type { Form } from '../hooks/useForm';
+import { DEFAULT_COINS_PER_DAY, type ChildDraft } from '../rules/inputs';
+import { childThemes } from '../theme/childThemes';
+import { colour, radius } from '../theme/tokens';
+import { THEMES } from '../types/family';
+import { Options } from './Chip';
+import { TextField } from './Field';
+import { Check } from './icons';
+import { Tappable } from './Tappable';
+
+export const BLANK_PROFILE: ChildDraft = {
+  name: '',
+  theme: '',
+  pin: '',
+  coinsPerDay: String(DEFAULT_COINS_PER_DAY),
+};
+
+interface ProfileFieldsProps {
+  form: Form<ChildDraft>;
+  hasPin?: boolean;
+}
+
+/** Name, colour and PIN, as both Onboarding and the Child Editor ask for them. */
+export function ProfileFields({ form, hasPin }: ProfileFieldsProps) {
+  const theme = form.field('theme');
+  return (
+    <>
+      <TextField label="Name" input="name" {...form.field('name')} />
+      <Options label="Colour" {...theme}>
+        {THEMES.map((name) => {
+          const { label, solid, onSolid } = childThemes[name];
+          const isOn = name === theme.value;
+          return (
+            <Tappable
+              key={name}
+              role="radio"
+              aria-label={label}
+              aria-checked={isOn}
+              onPress={() => theme.onChange(name)}
+              style={[styles.swatch, { backgroundColor: solid }, isOn && styles.chosen]}
+            >
+              {isOn && <Check size={24} strokeWidth={3} color={onSolid} />}
+            </Tappable>
+          );
+        })}
+      </Options>
+      <TextField
+        label="PIN"
+        input="pin"
+        hint={hasPin ? 'Leave blank to keep the current PIN' : '4 digits, for this child only'}
+        {...form.field('pin')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Four to a line at any width.
+  swatch: {
+    flexBasis: '20%',
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  chosen: { borderWidth: 3, borderColor: colour.ink },
+});

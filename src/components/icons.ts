@@ -1,0 +1,28 @@
+// One file per icon: the package's index would add every icon to the app.
+export type { LucideIcon } from 'lucide-react-native';
+export { default as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
+export { default as BookOpen } from 'lucide-react-native/icons/book-open';
+export { default as Check } from 'lucide-react-native/icons/check';
+export { default as ChevronDown } from 'lucide-react-native/icons/chevron-down';
+export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right';
+export { default as ChevronUp } from 'lucide-react-native/icons/chevron-up';
+export { default as ClipboardCheck } from 'lucide-react-native/icons/clipboard-check';
+export { default as Coins } from 'lucide-react-native/icons/coins';
+export { default as Delete } from 'lucide-react-native/icons/delete';
+export { default as Flame } from 'lucide-react-native/icons/flame';
+export { default as GripVertical } from 'lucide-react-native/icons/grip-vertical';
+export { default as KeyRound } from 'lucide-react-native/icons/key-round';
+export { default as ListChecks } from 'lucide-react-native/icons/list-checks';
+export { default as Lock } from 'lucide-react-native/icons/lock';
+export { default as LogOut } from 'lucide-react-native/icons/log-out';
+export { default as Minus } from 'lucide-react-native/icons/minus';
+export { default as Moon } from 'lucide-react-native/icons/moon';
+export { default as Pencil } from 'lucide-react-native/icons/pencil';
+export { default as Plus } from 'lucide-react-native/icons/plus';
+export { default as Settings } from 'lucide-react-native/icons/settings';
+export { default as Sun } from 'lucide-react-native/icons/sun';
+export { default as Trash } from 'lucide-react-native/icons/trash';
+export { default as TriangleAlert } from 'lucide-react-native/icons/triangle-alert';
+export { default as Trophy } from 'lucide-react-native/icons/trophy';
+export { default as UserPlus } from 'lucide-react-native/icons/user-plus';
+export { default as X } from 'lucide-react-native/icons/x';

@@ -1,0 +1,34 @@
+import { createContext, use, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { streakOf, type Streak } from '../rules/streak';
+import type { AppStore } from '../store/createAppStore';
+import type { AppState } from '../store/state';
+import type { DateKey, Family } from '../types/family';
+
+export const AppStoreContext = createContext<AppStore | null>(null);
+
+function useAppStore(): AppStore {
+  const store = use(AppStoreContext);
+  if (!store) throw new Error('AppStoreContext is missing');
+  return store;
+}
+
+export const useActions = () => useAppStore().actions;
+
+export const useAppState = <Value>(select: (state: AppState) => Value): Value =>
+  useStore(useAppStore().state, select);
+
+export const useToday = (): DateKey => useAppState((state) => state.now.today);
+
+/** For screens that exist only after onboarding. */
+export function useFamily(): Family {
+  const family = useAppState((state) => state.family);
+  if (!family) throw new Error('This screen needs a family');
+  return family;
+}
+
+export function useStreak(childId: string): Streak {
+  const family = useFamily();
+  const today = useToday();
+  return useMemo(() => streakOf(family, childId, today), [family, childId, today]);
+}

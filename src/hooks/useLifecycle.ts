@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { AppStore } from '../store/createAppStore';
+
+const MINUTE_MS = 60_000;
+
+/** Loads the store, then keeps it told of the date and of trips to the background. */
+export function useLifecycle({ actions }: AppStore): void {
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    // Midnight falls on a whole minute in every zone, and this also notices a changed clock.
+    function refreshAtNextMinute() {
+      clearTimeout(timer);
+      timer = setTimeout(refresh, MINUTE_MS - (Date.now() % MINUTE_MS));
+    }
+    function refresh() {
+      void actions.refresh();
+      refreshAtNextMinute();
+    }
+
+    void actions.load();
+    refreshAtNextMinute();
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'background') actions.enterBackground();
+      if (status === 'active') {
+        actions.enterForeground();
+        refresh();
+      }
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [actions]);
+}

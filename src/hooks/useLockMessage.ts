@@ -1,0 +1,17 @@
+import { useSyncExternalStore } from 'react';
+import { counted } from '../rules/text';
+import { useActions, useAppState } from './useAppStore';
+
+function everyQuarterSecond(onChange: () => void) {
+  const timer = setInterval(onChange, 250);
+  return () => clearInterval(timer);
+}
+
+/** The countdown while this PIN's keypad is locked, and undefined otherwise. */
+export function useLockMessage(owner: string): string | undefined {
+  const { lockSecondsLeft } = useActions();
+  // Renders at once when a try is counted, without waiting for the timer.
+  useAppState((state) => state.attempts[owner]);
+  const seconds = useSyncExternalStore(everyQuarterSecond, () => lockSecondsLeft(owner));
+  return seconds > 0 ? `Too many tries. Wait ${counted(seconds, 'second')}` : undefined;
+}
