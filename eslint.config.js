@@ -8,6 +8,7 @@ const UI = ['**/screens/**', '**/components/**', '**/navigation/**', '**/theme/*
 const INDEXES = ['date-fns', 'lucide-react-native', '@expo-google-fonts/inter'].map((name) => ({
   name,
   message: 'Import the one file that you need.',
+  allowTypeImports: true,
 }));
 
 const forbid = (files, group) => ({

@@ -86,7 +86,10 @@ export const newPinInput = v.pipe(
 );
 export type NewPinDraft = v.InferInput<typeof newPinInput>;
 
-export const pinChangeInput = v.intersect([v.object({ currentPin: pin }), newPinInput]);
+export const currentPinInput = v.object({ currentPin: pin });
+export type CurrentPinDraft = v.InferInput<typeof currentPinInput>;
+
+export const pinChangeInput = v.intersect([currentPinInput, newPinInput]);
 export type PinChangeDraft = v.InferInput<typeof pinChangeInput>;
 
 export const eraseInput = v.object({
@@ -94,7 +97,7 @@ export const eraseInput = v.object({
 });
 export type EraseDraft = v.InferInput<typeof eraseInput>;
 
-export const eraseAllInput = v.object({ currentPin: pin, ...eraseInput.entries });
+export const eraseAllInput = v.object({ ...currentPinInput.entries, ...eraseInput.entries });
 export type EraseAllDraft = v.InferInput<typeof eraseAllInput>;
 
 /** Returns the cleaned values, or throws a refusal with the first fault of each field. */

@@ -25,10 +25,12 @@ function applyEdit(family: Family, childId: string, edited: Task[], now: Moment)
   return findDay(family, childId, now.today) ? openDay(scheduled, childId, now) : scheduled;
 }
 
-/** Sorts tasks by a list of ids. Those not in the list come last, as they were. */
-export function arrange<Item extends { id: string }>(tasks: Item[], order: string[]): Item[] {
+/** The live tasks with this one replaced or added, sorted by `order`. Ids not in it come last. */
+export function placeTask<Item extends { id: string }>(live: Item[], task: Item, order: string[]) {
+  const tasks = live.map((other) => (other.id === task.id ? task : other));
+  if (!tasks.includes(task)) tasks.push(task);
   const rank = ({ id }: Item) => (order.includes(id) ? order.indexOf(id) : order.length);
-  return [...tasks].sort((a, b) => rank(a) - rank(b));
+  return tasks.sort((a, b) => rank(a) - rank(b));
 }
 
 /** Edits the task with this id, or adds it if the id is new. */
@@ -51,8 +53,7 @@ export function saveTask(family: Family, ref: TaskRef, draft: TaskDraft, now: Mo
     archived: false,
     updatedAt: now.instant,
   };
-  const tasks = isNew ? [...live, saved] : live.map((task) => (task.id === taskId ? saved : task));
-  const numbered = arrange(tasks, order).map((task, index) => ({ ...task, order: index }));
+  const numbered = placeTask(live, saved, order).map((task, index) => ({ ...task, order: index }));
   return applyEdit(family, childId, numbered, now);
 }
 

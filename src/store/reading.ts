@@ -14,6 +14,10 @@ export type Fault =
   | { cause: 'openElsewhere' | 'unreadable' | 'newer' | 'damaged' | 'missing' }
   | { cause: 'lostPages'; lost: LostPage[]; rest: Family };
 
+/** Without the root there is no PIN to ask for, and nothing that a retry or an update would mend. */
+export const isBeyondRepair = (fault: Fault | null): boolean =>
+  fault?.cause === 'damaged' || fault?.cause === 'missing';
+
 export interface Reading {
   /** Null for a fresh install, or with a fault. */
   family: Family | null;

@@ -27,4 +27,7 @@ export interface Failure {
 /** Every action answers with one of these, and never throws. */
 export type Outcome<Value = unknown> = { ok: true; value: Value } | Failure;
 
+export const problemOf = (outcome: Outcome): string | undefined =>
+  outcome.ok ? undefined : outcome.message;
+
 export const SAVE_ERROR = "Couldn't save — please try again";

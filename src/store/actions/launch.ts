@@ -1,16 +1,18 @@
 import { cancelErase } from '../../rules/household';
-import { eraseInput, parseInput, type EraseDraft } from '../../rules/inputs';
+import {
+  currentPinInput,
+  eraseInput,
+  parseInput,
+  type CurrentPinDraft,
+  type EraseDraft,
+} from '../../rules/inputs';
 import { PARENT } from '../../rules/pins';
 import { Refusal } from '../../rules/refusal';
 import { continueWithout } from '../../rules/salvage';
 import { raiseEveryBest } from '../../rules/streak';
 import { saving, type Engine } from '../engine';
 import { checkPin } from '../pinCheck';
-import { createReader, type Fault } from '../reading';
-
-/** Without the root there is no PIN to ask for, and nothing that a retry or an update would mend. */
-export const isBeyondRepair = (fault: Fault | null): boolean =>
-  fault?.cause === 'damaged' || fault?.cause === 'missing';
+import { createReader, isBeyondRepair } from '../reading';
 
 export function launchActions(engine: Engine) {
   const { state, services, writer } = engine;
@@ -40,11 +42,11 @@ export function launchActions(engine: Engine) {
       await refresh();
     },
 
-    continueWithoutLostPages: (pin: string) =>
+    continueWithoutLostPages: (draft: CurrentPinDraft) =>
       engine.run(async (now) => {
         const { fault } = state.getState();
         if (fault?.cause !== 'lostPages') throw new Refusal('No history is lost');
-        await checkPin(engine, fault.rest, PARENT, pin);
+        await checkPin(engine, fault.rest, PARENT, parseInput(currentPinInput, draft).currentPin);
         await saving(writer.setAside(fault.lost));
         await engine.commit(fault.rest, cancelErase(continueWithout(fault.rest, fault.lost, now)));
       }),

@@ -1,0 +1,91 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useAppState } from '../hooks/useAppStore';
+import type { Session } from '../rules/session';
+import { Celebration } from '../screens/child/Celebration';
+import { Checklist } from '../screens/child/Checklist';
+import { ChildPin } from '../screens/home/ChildPin';
+import { Home } from '../screens/home/Home';
+import { ParentPin } from '../screens/home/ParentPin';
+import { Onboarding } from '../screens/onboarding/Onboarding';
+import { ChildDetail } from '../screens/parent/ChildDetail';
+import { ChildEditor } from '../screens/parent/ChildEditor';
+import { CoinAdjust } from '../screens/parent/CoinAdjust';
+import { ParentPanel } from '../screens/parent/ParentPanel';
+import { Review } from '../screens/parent/Review';
+import { Settings } from '../screens/parent/Settings';
+import { TaskEditor } from '../screens/parent/TaskEditor';
+import { colour } from '../theme/tokens';
+import type { Routes } from './routes';
+
+const Stack = createStackNavigator<Routes>();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colour.canvas } };
+
+// Without the flex, a card does not scroll on the web.
+const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+// With Metro's inline requires, `getComponent` runs a screen's code only when it is first shown.
+function screensFor(session: Session) {
+  switch (session.role) {
+    case 'nobody':
+      return (
+        <>
+          <Stack.Screen name="Home" getComponent={() => Home} />
+          <Stack.Screen name="ChildPin" getComponent={() => ChildPin} />
+          <Stack.Screen name="ParentPin" getComponent={() => ParentPin} />
+        </>
+      );
+    case 'child':
+      return (
+        <>
+          <Stack.Screen
+            name="Checklist"
+            getComponent={() => Checklist}
+            initialParams={{ childId: session.childId }}
+          />
+          <Stack.Screen
+            name="Celebration"
+            getComponent={() => Celebration}
+            options={{ animation: 'none', gestureEnabled: false }}
+          />
+        </>
+      );
+    case 'parent':
+      return (
+        <>
+          <Stack.Screen name="ParentPanel" getComponent={() => ParentPanel} />
+          <Stack.Screen name="ChildDetail" getComponent={() => ChildDetail} />
+          <Stack.Screen name="ChildEditor" getComponent={() => ChildEditor} />
+          <Stack.Screen name="TaskEditor" getComponent={() => TaskEditor} />
+          <Stack.Screen name="CoinAdjust" getComponent={() => CoinAdjust} />
+          <Stack.Screen name="Review" getComponent={() => Review} />
+          <Stack.Screen name="Settings" getComponent={() => Settings} />
+        </>
+      );
+  }
+}
+
+/**
+ * Only the screens of whoever is signed in exist, and the key drops the whole stack when that
+ * changes. With no links either, going back or reloading cannot reach anyone else's screen.
+ */
+export function Navigation() {
+  const session = useAppState((state) => state.session);
+  const isOnboarded = useAppState((state) => state.family !== null);
+  return (
+    <NavigationContainer
+      key={JSON.stringify([isOnboarded, session])}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={OPTIONS}>
+        {isOnboarded ? (
+          screensFor(session)
+        ) : (
+          <Stack.Screen name="Welcome" getComponent={() => Onboarding} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,19 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type Routes = {
+  Welcome: undefined;
+  Home: undefined;
+  ChildPin: { childId: string };
+  ParentPin: undefined;
+  Checklist: { childId: string };
+  Celebration: { childId: string; date: string };
+  ParentPanel: undefined;
+  ChildDetail: { childId: string };
+  ChildEditor: { childId: string };
+  TaskEditor: { childId: string; taskId: string };
+  CoinAdjust: { childId: string };
+  Review: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

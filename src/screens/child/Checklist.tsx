@@ -1,0 +1,90 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { RoundButton } from '../../components/Button';
+import { Card, EmptyCard } from '../../components/Card';
+import { ChildBanner } from '../../components/ChildBanner';
+import { LogOut } from '../../components/icons';
+import { COINS_WAIT } from '../../components/labels';
+import { Screen } from '../../components/Screen';
+import { Txt } from '../../components/Txt';
+import { useActions, useFamily, useToday } from '../../hooks/useAppStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { awaitsCelebration, coinsOf, currentDay, listedTasks } from '../../rules/days';
+import { childOf } from '../../rules/lookup';
+import { problemOf } from '../../store/state';
+import { childThemes } from '../../theme/childThemes';
+import { colour, size } from '../../theme/tokens';
+import { Progress } from './components/Progress';
+import { StreakPanel } from './components/StreakPanel';
+import { TaskSections } from './components/TaskSections';
+
+export function Checklist({ navigation, route }: ScreenProps<'Checklist'>) {
+  const { childId } = route.params;
+  const { openToday, toggleTask, signOut } = useActions();
+  const family = useFamily();
+  const today = useToday();
+  const { width, height } = useWindowDimensions();
+  const [problem, setProblem] = useState<string>();
+
+  const child = childOf(family, childId);
+  const theme = childThemes[child.theme];
+  const day = currentDay(family, childId, today);
+  const listed = listedTasks(family, day);
+  const isSideBySide = width > height && width >= size.tablet;
+  const shouldCelebrate = awaitsCelebration(day);
+
+  const toggle = useCallback(
+    (taskId: string) => void toggleTask(taskId, today).then(problemOf).then(setProblem),
+    [toggleTask, today],
+  );
+
+  useEffect(() => {
+    void openToday().then(problemOf).then(setProblem);
+  }, [openToday, today]);
+
+  useEffect(() => {
+    if (shouldCelebrate) navigation.navigate('Celebration', { childId, date: today });
+  }, [shouldCelebrate, navigation, childId, today]);
+
+  return (
+    <Screen
+      wide={isSideBySide}
+      problem={problem}
+      footer={
+        listed.length > 0 && (
+          <Progress done={day.ticks.length} total={listed.length} color={theme.solid} />
+        )
+      }
+    >
+      <ChildBanner
+        child={child}
+        isWide={isSideBySide}
+        button={<RoundButton label="Exit" icon={LogOut} onPress={signOut} />}
+      >
+        <StreakPanel childId={childId} color={theme.onSolid} />
+      </ChildBanner>
+      {day.state === 'rejected' && (
+        <Card>
+          <Txt kind="largeBold">Today was not counted.</Txt>
+          {day.rejectNote && <Txt kind="large">{`Your parent says: ${day.rejectNote}`}</Txt>}
+        </Card>
+      )}
+      {coinsOf(day).waiting > 0 && (
+        <Txt kind="large" color={colour.softInk} centred>
+          {COINS_WAIT}
+        </Txt>
+      )}
+      {listed.length === 0 ? (
+        <EmptyCard emoji="🎈" text="Nothing to do today — enjoy!" />
+      ) : (
+        <TaskSections
+          listed={listed}
+          isLocked={day.state !== 'open'}
+          isSideBySide={isSideBySide}
+          theme={theme}
+          onToggle={toggle}
+        />
+      )}
+    </Screen>
+  );
+}

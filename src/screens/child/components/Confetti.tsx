@@ -1,0 +1,24 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ConfettiCannon from 'react-native-confetti-cannon';
+import { useReducedMotion } from 'react-native-reanimated';
+import { childThemes } from '../../../theme/childThemes';
+import { colour } from '../../../theme/tokens';
+
+// More pieces than this are slow on Android.
+const PIECES = 100;
+const COLOURS = [colour.card, ...Object.values(childThemes).map((theme) => theme.solid)];
+
+export function Confetti() {
+  const { width } = useWindowDimensions();
+  if (useReducedMotion()) return null;
+  return (
+    <View aria-hidden style={styles.clip}>
+      <ConfettiCannon count={PIECES} colors={COLOURS} origin={{ x: width / 2, y: 0 }} fadeOut />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Unclipped, the pieces widen the web page.
+  clip: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Emblem } from '../../components/Avatar';
+import { Lock } from '../../components/icons';
+import { PinPad } from '../../components/PinPad';
+import { Header, Screen } from '../../components/Screen';
+import { Tappable } from '../../components/Tappable';
+import { Txt } from '../../components/Txt';
+import { useActions } from '../../hooks/useAppStore';
+import { useLockMessage } from '../../hooks/useLockMessage';
+import type { ScreenProps } from '../../navigation/routes';
+import { PARENT } from '../../rules/pins';
+import { colour } from '../../theme/tokens';
+import { ForgotPinDialog } from './components/ForgotPinDialog';
+
+export function ParentPin({ navigation }: ScreenProps<'ParentPin'>) {
+  const { signInParent } = useActions();
+  const lockMessage = useLockMessage(PARENT);
+  const [hasForgotten, setHasForgotten] = useState(false);
+  return (
+    <Screen header={<Header title="Parents only" onBack={navigation.goBack} />}>
+      <PinPad
+        emblem={<Emblem icon={Lock} />}
+        lockMessage={lockMessage}
+        onEnter={signInParent}
+        corner={
+          <Tappable onPress={() => setHasForgotten(true)} style={styles.link}>
+            <Txt kind="bold" color={colour.accent} centred>
+              Forgot PIN?
+            </Txt>
+          </Tappable>
+        }
+      >
+        <Txt kind="title" centred>
+          Enter the parent PIN
+        </Txt>
+      </PinPad>
+      {hasForgotten && <ForgotPinDialog onClose={() => setHasForgotten(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'stretch', justifyContent: 'center' },
+});

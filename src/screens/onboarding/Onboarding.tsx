@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { BookOpen, ListChecks } from '../../components/icons';
+import { Intro } from '../../components/Intro';
+import { BLANK_PROFILE, ProfileFields } from '../../components/ProfileFields';
+import { Screen } from '../../components/Screen';
+import { useActions } from '../../hooks/useAppStore';
+import { useForm } from '../../hooks/useForm';
+import { useSubmit } from '../../hooks/useSubmit';
+import { ParentPinStep } from './components/ParentPinStep';
+import { StepBar } from './components/StepBar';
+
+export function Onboarding() {
+  const { checkFirstChild, finishOnboarding } = useActions();
+  const [step, setStep] = useState<'welcome' | 'pin' | 'child' | 'verse'>('welcome');
+  const [parent, setParent] = useState({ pin: '', repeatedPin: '' });
+  const child = useForm(BLANK_PROFILE);
+  const finishing = useSubmit();
+
+  const checkChild = () =>
+    child.submit(
+      () => checkFirstChild(parent, child.draft),
+      () => setStep('verse'),
+    );
+  const finish = (verseEnabled: boolean) =>
+    finishing.submit(() => finishOnboarding(parent, child.draft, verseEnabled));
+
+  switch (step) {
+    case 'welcome':
+      return (
+        <Screen
+          header={<StepBar step={1} />}
+          footer={<Button label="Get started" onPress={() => setStep('pin')} />}
+        >
+          <Intro
+            icon={ListChecks}
+            title="Welcome to Children's Habit Tracker"
+            text="Children tick off their morning and evening routine, earn coins and keep a streak. Everything stays on this device. A parent sets it up in a minute."
+          />
+        </Screen>
+      );
+    case 'pin':
+      return (
+        <Screen header={<StepBar step={2} onBack={() => setStep('welcome')} />}>
+          <ParentPinStep
+            onDone={(draft) => {
+              setParent(draft);
+              setStep('child');
+            }}
+          />
+        </Screen>
+      );
+    case 'child':
+      return (
+        <Screen
+          header={<StepBar step={3} onBack={() => setStep('pin')} />}
+          problem={child.problem}
+          footer={<Button label="Next" disabled={child.isBusy} onPress={checkChild} />}
+        >
+          <Intro title="Add your first child" text="You can add more later." />
+          <ProfileFields form={child} />
+        </Screen>
+      );
+    case 'verse':
+      return (
+        <Screen
+          header={<StepBar step={4} onBack={() => setStep('child')} />}
+          problem={finishing.failure?.message}
+          footer={
+            // Off while "Next" is busy, so that a double tap on it makes no choice here.
+            <>
+              <Button
+                label="Show a daily verse"
+                disabled={child.isBusy}
+                onPress={() => finish(true)}
+              />
+              <Button
+                label="No verse"
+                look="secondary"
+                disabled={child.isBusy}
+                onPress={() => finish(false)}
+              />
+            </>
+          }
+        >
+          <Intro
+            icon={BookOpen}
+            title="A verse for each day?"
+            text="Home can show one short Bible verse a day. You can change this in Settings."
+          />
+        </Screen>
+      );
+  }
+}

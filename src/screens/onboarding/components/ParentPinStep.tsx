@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { Emblem } from '../../../components/Avatar';
+import { KeyRound } from '../../../components/icons';
+import { Intro } from '../../../components/Intro';
+import { PinPad } from '../../../components/PinPad';
+import { useActions } from '../../../hooks/useAppStore';
+import type { NewPinDraft } from '../../../rules/inputs';
+import type { Outcome } from '../../../store/state';
+
+export function ParentPinStep({ onDone }: { onDone: (draft: NewPinDraft) => void }) {
+  const { checkNewPin } = useActions();
+  const [first, setFirst] = useState<string | null>(null);
+
+  async function enter(pin: string): Promise<Outcome> {
+    if (first === null) {
+      setFirst(pin);
+      return { ok: true, value: pin };
+    }
+    // After a mismatch, either entry may be the wrong one, so both are asked for again.
+    setFirst(null);
+    const outcome = await checkNewPin({ pin: first, repeatedPin: pin });
+    if (outcome.ok) onDone(outcome.value);
+    return outcome;
+  }
+
+  return (
+    <PinPad emblem={<Emblem icon={KeyRound} />} onEnter={enter}>
+      <Intro
+        title={first === null ? 'Create a parent PIN' : 'Enter it again'}
+        text="Remember it: it can't be recovered."
+      />
+    </PinPad>
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { TextField } from '../../components/Field';
+import { BLANK_PROFILE, ProfileFields } from '../../components/ProfileFields';
+import { useActions, useFamily } from '../../hooks/useAppStore';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/routes';
+import type { ChildDraft } from '../../rules/inputs';
+import { findChild } from '../../rules/lookup';
+import { THEMES } from '../../types/family';
+import { Editor } from './components/Editor';
+
+export function ChildEditor({ navigation, route }: ScreenProps<'ChildEditor'>) {
+  const { childId } = route.params;
+  const { saveChild } = useActions();
+  const family = useFamily();
+  const [child] = useState(() => findChild(family, childId));
+  const [isSaved, setIsSaved] = useState(false);
+  const unusedTheme = THEMES.find((theme) => family.children.every((one) => one.theme !== theme));
+  const form = useForm<ChildDraft>(
+    child
+      ? { name: child.name, theme: child.theme, pin: '', coinsPerDay: String(child.coinsPerDay) }
+      : { ...BLANK_PROFILE, theme: unusedTheme ?? THEMES[0] },
+  );
+
+  useEffect(() => {
+    // For a new child, whose details are not in the stack yet, this replaces the editor.
+    if (isSaved) navigation.popTo('ChildDetail', { childId });
+  }, [isSaved, navigation, childId]);
+
+  const save = () =>
+    form.submit(
+      () => saveChild(childId, form.draft),
+      () => setIsSaved(true),
+    );
+
+  return (
+    <Editor
+      title={child ? 'Edit profile' : 'Add child'}
+      form={form}
+      onSave={save}
+      isSaved={isSaved}
+    >
+      <ProfileFields form={form} hasPin={child !== undefined} />
+      <TextField
+        label="Coins per completed day"
+        input="number"
+        hint="From 0 to 100"
+        {...form.field('coinsPerDay')}
+      />
+    </Editor>
+  );
+}
