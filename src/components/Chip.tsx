@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     backgroundColor: colour.card,
   },
   on: { borderColor: colour.accent, backgroundColor: colour.accentTint },
-  share: { flexGrow: 1, minWidth: 120 },
+  share: { flexGrow: 1, flexBasis: 130 },
 });

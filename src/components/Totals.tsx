@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { isFlameLit, type Streak } from '../rules/streak';
 import { counted } from '../rules/text';
 import { colour } from '../theme/tokens';
-import { Coins, Flame } from './icons';
+import { Flame, Star } from './icons';
 import { Row } from './Row';
 import { Txt } from './Txt';
 
@@ -20,7 +20,9 @@ export function CoinTotal({ coins, color, kind = 'largeBold' }: TotalProps & { c
   return (
     <Row gap="xs">
       <View style={styles.icon}>
-        <Coins size={22} color={color} />
+        <View style={styles.coin}>
+          <Star size={12} color={colour.deepGold} fill={colour.deepGold} />
+        </View>
       </View>
       <Txt kind={kind} color={color}>
         {coinsText(coins)}
@@ -55,5 +57,15 @@ export function StreakTotal({
 
 const styles = StyleSheet.create({
   icon: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center' },
+  coin: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colour.deepGold,
+    borderRadius: 12,
+    backgroundColor: colour.gold,
+  },
   glow: { borderRadius: 15, backgroundColor: colour.card },
 });

@@ -1,11 +1,12 @@
 import { childOf } from '../rules/lookup';
 import { afterWrongPin, lockSecondsLeft, NO_ATTEMPTS, PARENT } from '../rules/pins';
 import { fieldRefusal } from '../rules/refusal';
+import type { Crypto } from '../services/types';
 import type { Family } from '../types/family';
 import type { Engine } from './engine';
 
-export const hashPin = (engine: Engine, salt: string, pin: string): Promise<string> =>
-  engine.services.crypto.sha256(`${salt}:${pin}`);
+export const hashPin = (crypto: Crypto, salt: string, pin: string): Promise<string> =>
+  crypto.sha256(`${salt}:${pin}`);
 
 /** Every PIN prompt comes through here, so all prompts for one owner share one lock. */
 export async function checkPin(engine: Engine, family: Family, owner: string, pin: string) {
@@ -16,7 +17,7 @@ export async function checkPin(engine: Engine, family: Family, owner: string, pi
   }
   const { parentPinHash, pinSalt } = family.household;
   const expected = owner === PARENT ? parentPinHash : childOf(family, owner).pinHash;
-  const isRight = (await hashPin(engine, pinSalt, pin)) === expected;
+  const isRight = (await hashPin(services.crypto, pinSalt, pin)) === expected;
   const next = isRight ? NO_ATTEMPTS : afterWrongPin(attempt, services.clock.nowMs());
   state.setState(({ attempts }) => ({ attempts: { ...attempts, [owner]: next } }));
   if (!isRight) throw fieldRefusal('currentPin', 'Try again');

@@ -38,7 +38,7 @@ const isSameRoot = (before: Family, after: Family, pages: MonthRef[]): boolean =
   pages.every(({ childId, month }) => month in historyOf(before, childId));
 
 /** Commits each change with a single save. docs/architecture.md describes the protocol. */
-export function createWriter({ storage, secrets }: Services) {
+export function createWriter({ storage, secrets }: Pick<Services, 'storage' | 'secrets'>) {
   /** What storage holds. Undefined until that is known, and nothing is tidied until then. */
   let committed: Family | null | undefined;
   /** Pages whose own key may not hold the committed text. */

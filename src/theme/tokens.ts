@@ -16,6 +16,7 @@ export const colour = {
   quietTint: '#F5F5F4',
   flame: '#EA580C',
   gold: '#FBBF24',
+  deepGold: '#B45309',
   scrim: 'rgba(28, 25, 23, 0.5)',
 } as const;
 

@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { RoundButton } from '../../components/Button';
 import { Card, EmptyCard } from '../../components/Card';
 import { ChildBanner } from '../../components/ChildBanner';
@@ -25,6 +25,7 @@ export function Checklist({ navigation, route }: ScreenProps<'Checklist'>) {
   const today = useToday();
   const { width, height } = useWindowDimensions();
   const [problem, setProblem] = useState<string>();
+  const scroller = useRef<ScrollView>(null);
 
   const child = childOf(family, childId);
   const theme = childThemes[child.theme];
@@ -43,13 +44,17 @@ export function Checklist({ navigation, route }: ScreenProps<'Checklist'>) {
   }, [openToday, today]);
 
   useEffect(() => {
-    if (shouldCelebrate) navigation.navigate('Celebration', { childId, date: today });
+    if (!shouldCelebrate) return;
+    // Afterwards the child comes back to the coins, the lit flame and Exit.
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    navigation.navigate('Celebration', { childId, date: today });
   }, [shouldCelebrate, navigation, childId, today]);
 
   return (
     <Screen
       wide={isSideBySide}
       problem={problem}
+      scrollRef={scroller}
       footer={
         listed.length > 0 && (
           <Progress done={day.ticks.length} total={listed.length} color={theme.solid} />

@@ -10,7 +10,7 @@ import { THEMES } from '../../types/family';
 import { Editor } from './components/Editor';
 
 export function ChildEditor({ navigation, route }: ScreenProps<'ChildEditor'>) {
-  const { childId } = route.params;
+  const [{ childId }] = useState(route.params);
   const { saveChild } = useActions();
   const family = useFamily();
   const [child] = useState(() => findChild(family, childId));

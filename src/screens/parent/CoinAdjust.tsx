@@ -20,8 +20,8 @@ import { Group, GroupRow } from './components/Group';
 const ENTRIES_SHOWN = 20;
 
 const DIRECTIONS: { value: AdjustmentDraft['direction']; label: string }[] = [
-  { value: 'add', label: '+ Add' },
-  { value: 'deduct', label: '− Deduct' },
+  { value: 'add', label: 'Add' },
+  { value: 'deduct', label: 'Deduct' },
 ];
 
 export function CoinAdjust({ route }: ScreenProps<'CoinAdjust'>) {

@@ -22,7 +22,9 @@ import { WeekdayChips } from './components/WeekdayChips';
 
 const SLOT_OPTIONS = SLOTS.map((value) => ({ value, label: SLOT_LABELS[value] }));
 
-export function TaskEditor({ navigation, route: { params: ref } }: ScreenProps<'TaskEditor'>) {
+export function TaskEditor({ navigation, route }: ScreenProps<'TaskEditor'>) {
+  // A second tap while the screen slides in changes the params, but not the form.
+  const [ref] = useState(route.params);
   const { previewTask, saveTask } = useActions();
   const live = liveTasks(useFamily(), ref.childId);
   const [task] = useState(() => live.find(({ id }) => id === ref.taskId));

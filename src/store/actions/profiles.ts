@@ -19,7 +19,7 @@ export function profileActions(engine: Engine) {
 
   async function withNewChild(family: Family, id: string, draft: ChildDraft, now: Moment) {
     const { pin, ...fields } = parseInput(newChildInput, draft);
-    const pinHash = await hashPin(engine, family.household.pinSalt, pin);
+    const pinHash = await hashPin(crypto, family.household.pinSalt, pin);
     return addChild(family, { ...fields, id, pinHash }, now);
   }
 
@@ -32,7 +32,7 @@ export function profileActions(engine: Engine) {
     const { isLoaded, fault, family } = engine.state.getState();
     if (!isLoaded || fault || family) throw new Refusal('This device is already set up');
     const pinSalt = crypto.uuid();
-    const parentPinHash = await hashPin(engine, pinSalt, parseInput(newPinInput, parent).pin);
+    const parentPinHash = await hashPin(crypto, pinSalt, parseInput(newPinInput, parent).pin);
     const empty = newFamily({ parentPinHash, pinSalt, verseEnabled }, now);
     return withNewChild(empty, crypto.uuid(), child, now);
   }
@@ -59,7 +59,7 @@ export function profileActions(engine: Engine) {
         const child = findChild(family, id);
         if (!child) return withNewChild(family, id, draft, now);
         const { pin, ...fields } = parseInput(editedChildInput, draft);
-        const pinHash = pin ? await hashPin(engine, family.household.pinSalt, pin) : child.pinHash;
+        const pinHash = pin ? await hashPin(crypto, family.household.pinSalt, pin) : child.pinHash;
         return editChild(family, { ...fields, id, pinHash });
       }),
 

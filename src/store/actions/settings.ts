@@ -11,6 +11,7 @@ import type { Engine } from '../engine';
 import { checkPin, hashPin } from '../pinCheck';
 
 export function settingsActions(engine: Engine) {
+  const { crypto } = engine.services;
   return {
     setSwitch: (name: 'verseEnabled' | 'requireVerification', isOn: boolean) =>
       engine.change('parent', (family) => patchHousehold(family, { [name]: isOn })),
@@ -19,7 +20,7 @@ export function settingsActions(engine: Engine) {
       engine.change('parent', async (family) => {
         const { currentPin, pin } = parseInput(pinChangeInput, draft);
         await checkPin(engine, family, PARENT, currentPin);
-        return changeParentPin(family, await hashPin(engine, family.household.pinSalt, pin));
+        return changeParentPin(family, await hashPin(crypto, family.household.pinSalt, pin));
       }),
 
     eraseAll: (draft: EraseAllDraft) =>

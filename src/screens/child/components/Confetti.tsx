@@ -12,7 +12,7 @@ export function Confetti() {
   const { width } = useWindowDimensions();
   if (useReducedMotion()) return null;
   return (
-    <View aria-hidden style={styles.clip}>
+    <View aria-hidden testID="confetti" style={styles.clip}>
       <ConfettiCannon count={PIECES} colors={COLOURS} origin={{ x: width / 2, y: 0 }} fadeOut />
     </View>
   );

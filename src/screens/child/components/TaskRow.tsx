@@ -26,9 +26,11 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
       onPress={() => onToggle(task.id)}
       style={[styles.row, isTicked && { backgroundColor: theme.tint }]}
     >
-      <Txt kind="emoji" maxFontSizeMultiplier={1.3} style={styles.emoji}>
-        {task.icon}
-      </Txt>
+      <View style={[styles.picture, { backgroundColor: theme.tint }]}>
+        <Txt kind="emoji" allowFontScaling={false}>
+          {task.icon}
+        </Txt>
+      </View>
       <Txt kind="heading" color={isTicked ? theme.deep : colour.ink} style={styles.title}>
         {task.title}
       </Txt>
@@ -48,11 +50,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     minHeight: size.childControl,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    padding: space.md,
     borderRadius: radius.lg,
   },
-  emoji: { flexShrink: 0 },
+  picture: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
   title: { flex: 1 },
   box: {
     width: 44,

@@ -36,7 +36,7 @@ export function ChildCard({ child, onPress }: ChildCardProps) {
           <Txt kind="largeBold">{child.name}</Txt>
           <Tag {...status} />
         </Row>
-        <Row gap="xs" wraps>
+        <Row gap="sm" wraps>
           <CoinTotal coins={child.coinBalance} color={colour.softInk} kind="body" />
           <StreakTotal streak={streak} color={colour.softInk} kind="body" />
         </Row>
