@@ -3,6 +3,8 @@ import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { nodeCrypto } from './crypto';
 import type { MemoryDevice } from './storage';
 
+export const PARENT_PIN = '1234';
+
 export const storeOn = (device: MemoryDevice, clock: Clock): AppStore =>
   createAppStore({ storage: device.storage, secrets: device.secrets, crypto: nodeCrypto, clock });
 

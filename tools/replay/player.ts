@@ -7,11 +7,10 @@ import { recentVerdicts, type Verdict } from '../../src/rules/verdict';
 import type { AppStore } from '../../src/store/createAppStore';
 import type { Family } from '../../src/types/family';
 import type { SetClock } from '../fakes/clock';
-import { launch } from '../fakes/launch';
+import { launch, PARENT_PIN } from '../fakes/launch';
 import { MemoryDevice } from '../fakes/storage';
 import type { Look, Step } from './cases';
 
-export const PARENT_PIN = '1234';
 export const CHILD_ID = 'child';
 export const CHILD = {
   name: 'Ava',
