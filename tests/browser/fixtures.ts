@@ -1,0 +1,85 @@
+import { test as base, expect } from '@playwright/test';
+import { AppPage, fillStorage, valuesOf } from '../../tools/browser/AppPage';
+import { SetClock } from '../../tools/fakes/clock';
+import { addAva, playerAfter, ZONE } from '../histories';
+
+export { expect };
+
+/** A Monday. */
+export const MONDAY = '2027-03-01T07:00';
+
+function msAt(local) {
+  const clock = new SetClock(ZONE);
+  clock.set(local);
+  return clock.ms;
+}
+
+class TestApp extends AppPage {
+  /** Opens the app at a local time, on a device's data or on none. */
+  async open(at = MONDAY, device) {
+    await this.page.clock.install({ time: msAt(at) });
+    if (device) await fillStorage(this.page, '', valuesOf(device));
+    await this.page.goto('/');
+  }
+
+  /** Opens the app on what these replay steps leave in storage. */
+  async openAfter(steps = addAva(), at = MONDAY) {
+    await this.open(at, (await playerAfter(steps)).device);
+  }
+
+  async setClock(at) {
+    await this.page.clock.setSystemTime(msAt(at));
+  }
+
+  async relaunch(at) {
+    if (at) await this.setClock(at);
+    await this.page.reload();
+  }
+
+  async setVisibility(state) {
+    await this.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  }
+
+  async failSaves(isFailing) {
+    await this.page.evaluate((fails) => {
+      window.realSetItem ??= Storage.prototype.setItem;
+      Storage.prototype.setItem = fails
+        ? () => {
+            throw new DOMException('Full', 'QuotaExceededError');
+          }
+        : window.realSetItem;
+    }, isFailing);
+  }
+
+  stored = () => this.page.evaluate(() => ({ ...localStorage }));
+
+  async see(...texts) {
+    for (const text of texts) await expect(this.text(text).first()).toBeVisible();
+  }
+
+  async finishDay(...titles) {
+    await this.tick(...titles);
+    await this.tap(/Tap to go on/);
+  }
+}
+
+/** Every test also fails on a console error or on a request that leaves localhost. */
+export const test = base.extend({
+  app: async ({ page, context }, provide) => {
+    const faults = [];
+    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on('pageerror', (error) => faults.push(error.message));
+    await context.route(
+      (url) => url.hostname !== 'localhost',
+      (route) => {
+        faults.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await provide(new TestApp(page));
+    expect(faults).toEqual([]);
+  },
+});
