@@ -1,8 +1,8 @@
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Dimensions, useWindowDimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,12 +12,9 @@ import { Navigation } from './src/navigation/Navigation';
 import { Crash } from './src/screens/launch/Crash';
 import { LoadFault } from './src/screens/launch/LoadFault';
 import { Splash } from './src/screens/launch/Splash';
-import { deviceClock } from './src/services/clock';
-import { deviceCrypto } from './src/services/crypto';
+import { device } from './src/services/device';
 import { allowRotation } from './src/services/orientation';
-import { deviceSecrets } from './src/services/secrets';
-import { deviceStorage } from './src/services/storage';
-import { createAppStore } from './src/store/createAppStore';
+import { createAppStore, type AppStore } from './src/store/createAppStore';
 import { font, size } from './src/theme/tokens';
 
 const FONTS = { [font.medium]: Inter_500Medium, [font.bold]: Inter_700Bold };
@@ -40,15 +37,7 @@ function Stage() {
   return fault ? <LoadFault fault={fault} /> : <Navigation />;
 }
 
-export function App() {
-  const [store] = useState(() =>
-    createAppStore({
-      storage: deviceStorage,
-      secrets: deviceSecrets,
-      crypto: deviceCrypto,
-      clock: deviceClock,
-    }),
-  );
+function App({ store }: { store: AppStore }) {
   useLifecycle(store);
   usePortraitOnPhones();
   return (
@@ -61,4 +50,14 @@ export function App() {
       </SafeAreaProvider>
     </AppStoreContext>
   );
+}
+
+/** Starts reading the data and the fonts, so that neither waits for React's first render. */
+export function startApp() {
+  const store = createAppStore(device);
+  void store.actions.load();
+  loadAsync(FONTS).catch(console.warn);
+  return function Root() {
+    return <App store={store} />;
+  };
 }

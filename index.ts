@@ -1,4 +1,4 @@
 import { registerRootComponent } from 'expo';
-import { App } from './App';
+import { startApp } from './App';
 
-registerRootComponent(App);
+registerRootComponent(startApp());

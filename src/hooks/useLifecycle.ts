@@ -4,7 +4,7 @@ import type { AppStore } from '../store/createAppStore';
 
 const MINUTE_MS = 60_000;
 
-/** Loads the store, then keeps it told of the date and of trips to the background. */
+/** Keeps the store told of the date and of trips to the background. */
 export function useLifecycle({ actions }: AppStore): void {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -18,7 +18,6 @@ export function useLifecycle({ actions }: AppStore): void {
       refreshAtNextMinute();
     }
 
-    void actions.load();
     refreshAtNextMinute();
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'background') actions.enterBackground();

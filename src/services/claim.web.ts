@@ -1,18 +1,23 @@
+const LOCK = 'habits';
 // After a reload, the page being replaced can hold the lock a moment longer.
-const HANDOVER_MS = 1000;
+const HANDOVER_MS = 500;
 
 let isHeld = false;
 
-/** Takes a lock that the browser releases when the tab closes. */
-export function claimData(): Promise<boolean> {
-  if (isHeld) return Promise.resolve(true);
-  return new Promise((resolve) => {
+// Asking only for a free lock has no time limit, so a slow launch is not taken for a second tab.
+const takeIfFree = () =>
+  new Promise<boolean>((resolve, reject) => {
     navigator.locks
-      .request('habits', { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
-        isHeld = true;
-        resolve(true);
-        return new Promise<never>(() => {});
+      .request(LOCK, { ifAvailable: true }, (lock) => {
+        resolve(lock !== null);
+        return lock && new Promise<never>(() => {});
       })
-      .catch(() => resolve(false));
+      .catch(reject);
   });
+
+/** Takes a lock that the browser releases when the tab closes. */
+export async function claimData(): Promise<boolean> {
+  isHeld ||= await takeIfFree();
+  if (!isHeld) await new Promise((resolve) => setTimeout(resolve, HANDOVER_MS));
+  return (isHeld ||= await takeIfFree());
 }

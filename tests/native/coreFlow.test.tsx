@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { lockAsync, unlockAsync } from 'expo-screen-orientation';
 import { getItemAsync } from 'expo-secure-store';
 import { AppState, Dimensions, StyleSheet } from 'react-native';
-import { App } from '../../App';
+import { startApp } from '../../App';
 import { addAva, playerAfter } from '../histories';
 
 // React renders when an act ends, so a timer that a render starts needs the next one.
@@ -25,6 +25,7 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 async function launch(size = { width: 390, height: 844 }) {
   const metrics = { ...size, scale: 2, fontScale: 1 };
   Dimensions.set({ window: metrics, screen: metrics });
+  const App = startApp();
   render(<App />);
   await pass(1000);
 }

@@ -1,9 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
-import { RoundButton } from '../../components/Button';
 import { Card, EmptyCard } from '../../components/Card';
-import { ChildBanner } from '../../components/ChildBanner';
-import { LogOut } from '../../components/icons';
 import { COINS_WAIT } from '../../components/labels';
 import { Screen } from '../../components/Screen';
 import { Txt } from '../../components/Txt';
@@ -14,13 +11,13 @@ import { childOf } from '../../rules/lookup';
 import { problemOf } from '../../store/state';
 import { childThemes } from '../../theme/childThemes';
 import { colour, size } from '../../theme/tokens';
+import { ChecklistHeader } from './components/ChecklistHeader';
 import { Progress } from './components/Progress';
-import { StreakPanel } from './components/StreakPanel';
 import { TaskSections } from './components/TaskSections';
 
 export function Checklist({ navigation, route }: ScreenProps<'Checklist'>) {
   const { childId } = route.params;
-  const { openToday, toggleTask, signOut } = useActions();
+  const { openToday, toggleTask } = useActions();
   const family = useFamily();
   const today = useToday();
   const { width, height } = useWindowDimensions();
@@ -61,13 +58,7 @@ export function Checklist({ navigation, route }: ScreenProps<'Checklist'>) {
         )
       }
     >
-      <ChildBanner
-        child={child}
-        isWide={isSideBySide}
-        button={<RoundButton label="Exit" icon={LogOut} onPress={signOut} />}
-      >
-        <StreakPanel childId={childId} color={theme.onSolid} />
-      </ChildBanner>
+      <ChecklistHeader child={child} isWide={isSideBySide} />
       {day.state === 'rejected' && (
         <Card>
           <Txt kind="largeBold">Today was not counted.</Txt>
