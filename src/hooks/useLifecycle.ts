@@ -20,7 +20,11 @@ export function useLifecycle({ actions }: AppStore): void {
 
     refreshAtNextMinute();
     const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'background') actions.enterBackground();
+      if (status === 'background') {
+        // A hidden checklist must not open tomorrow's list by itself.
+        clearTimeout(timer);
+        actions.enterBackground();
+      }
       if (status === 'active') {
         actions.enterForeground();
         refresh();

@@ -65,6 +65,17 @@ test('midnight passes over an open checklist', async ({ app, page }) => {
   await expect(app.image('Tuesday: missed')).toBeVisible();
 });
 
+test('a checklist in the background does not open the next day', async ({ app, page }) => {
+  await app.openAfter(addAva(), `${march(1)}T23:55`);
+  await app.signInChild();
+  await app.setVisibility('hidden');
+  const before = await app.stored();
+  await page.clock.runFor('10:00');
+  expect(await app.stored()).toEqual(before);
+  await app.setVisibility('visible');
+  await expect(app.image('Monday: missed')).toBeVisible();
+});
+
 test("a tap on yesterday's list ticks nothing and shows today's", async ({ app, page }) => {
   await app.openAfter(addAva(), morningOf(2));
   await app.signInChild();

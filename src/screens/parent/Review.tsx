@@ -31,7 +31,7 @@ export function Review({ navigation }: ScreenProps<'Review'>) {
       problem={failure?.message}
       header={
         <Header title="Review" onBack={navigation.goBack}>
-          {waiting.length > 1 && (
+          {waiting.length > 0 && (
             <Button label="Verify all" look="secondary" onPress={() => setIsVerifyingAll(true)} />
           )}
         </Header>
