@@ -84,6 +84,15 @@ test("a day finished by a parent's edit waits for its celebration, once", async 
   expect(isDue()).toBe(false);
 });
 
+test('a completed day keeps its list and pays no more, whatever is edited', async () => {
+  const player = await playerAfter([...addAva(), ...finishOn(1)]);
+  const completed = currentDay(player.family, CHILD_ID, march(1));
+  await player.play({ do: 'saveTask', task: 'Bag', weekdays: DAILY });
+  await player.play({ do: 'deleteTask', task: 'Bed' });
+  expect(currentDay(player.family, CHILD_ID, march(1))).toEqual(completed);
+  expect(player.look().coins).toBe(5);
+});
+
 test('Review lists the newest first and marks suspicious dates', async () => {
   const player = await playerAfter([...addAva(), ...finishOn(1, 9, 2)]);
   expect(waitingDays(player.family, player.today)).toMatchObject([
