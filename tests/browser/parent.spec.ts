@@ -53,6 +53,10 @@ test('tasks are ordered by drag and by the arrows', async ({ app, page }) => {
   await app.openChildDetail();
   await app.tap(/^Edit A/);
   await app.text(/^Drag a task/).scrollIntoViewIfNeeded();
+  // Rows can be dragged once the list has measured them and placed them one by one.
+  const positionOf = (handle) =>
+    getComputedStyle(handle.closest('[style*="top:"]') ?? handle).position;
+  await expect.poll(() => app.image('Drag C').evaluate(positionOf)).toBe('absolute');
   await app.image('Drag C').hover();
   const from = await app.image('Drag C').boundingBox();
   await page.mouse.down();

@@ -92,7 +92,7 @@ async function tourParent(app, inspect, name) {
   await app.text(/^Drag a task/).scrollIntoViewIfNeeded();
   await inspect('task-order');
   await app.tap('Back');
-  await visit(/^Delete .*\d$/, 'delete-task', 'Cancel');
+  await visit(/^Delete (?!child)/, 'delete-task', 'Cancel');
   await visit('Delete child', 'delete-child', 'Cancel');
   await inspect('child-history');
   await app.tap('Back');

@@ -59,7 +59,8 @@ export async function generateFamily(shape: FamilyShape) {
 
   function addTask(childId: string, index: number, now: Moment) {
     const [icon = '', ...words] = (CHORES[index % CHORES.length] ?? '').split(' ');
-    const title = shape.titleOf?.(index) ?? `${words.join(' ')} ${index + 1}`;
+    if (index >= CHORES.length) words.push('again');
+    const title = shape.titleOf?.(index) ?? words.join(' ');
     const slot = index < shape.tasks / 2 ? 'morning' : 'evening';
     const ref = { childId, taskId: nodeCrypto.uuid() };
     family = saveTask(family, ref, { title, icon, slot, weekdays: ALL_WEEKDAYS, order: [] }, now);
