@@ -1,17 +1,6 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { Failure, Outcome } from '../store/state';
-
-const DOUBLE_TAP_MS = 400;
-
-/** False for a moment after mounting, so that the end of a double tap cannot act on what opened. */
-export function useHasSettled(ms = DOUBLE_TAP_MS): boolean {
-  const [hasSettled, setHasSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasSettled(true), ms);
-    return () => clearTimeout(timer);
-  }, [ms]);
-  return hasSettled;
-}
+import { DOUBLE_TAP_MS } from './useHasSettled';
 
 /** Runs one action at a time and keeps its failure. A double tap runs it once. */
 export function useSubmit() {

@@ -52,6 +52,21 @@ test('a double tap on Verify does not verify the next day too', async ({ app }) 
   await expect(app.button(/^Verify Ava/)).toHaveCount(1);
 });
 
+test('the end of a double tap on a dialog does not verify the day beneath it', async ({ app }) => {
+  await app.openAfter([...addAva(), ...finishOn(1, 2, 3)], `${march(3)}T20:00`);
+  await app.signInParent();
+  await app.tap('Review', /^Reject Ava, Wed/);
+  const beneath = await app.button(/^Verify Ava, Mon/).elementHandle();
+  await expect(app.button('Reject day')).toBeEnabled();
+  await app.button('Reject day').evaluate(async (confirm, verify) => {
+    confirm.click();
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    verify.click();
+  }, beneath);
+  await expect(app.button(/^Verify Ava, Mon/)).toBeEnabled();
+  await expect(app.button(/^Verify Ava/)).toHaveCount(2);
+});
+
 test('days with a suspicious date are marked', async ({ app }) => {
   await app.openAfter([...addAva(), ...finishOn(1, 9, 2)], `${march(2)}T20:00`);
   await app.signInParent();

@@ -6,7 +6,7 @@ import { COINS_WAIT } from '../../components/labels';
 import { coinsText, StreakTotal } from '../../components/Totals';
 import { Txt } from '../../components/Txt';
 import { useActions, useFamily, useStreak } from '../../hooks/useAppStore';
-import { useHasSettled } from '../../hooks/useSubmit';
+import { useHasSettled } from '../../hooks/useHasSettled';
 import type { ScreenProps } from '../../navigation/routes';
 import { coinsOf, currentDay } from '../../rules/days';
 import { childOf } from '../../rules/lookup';
@@ -24,7 +24,7 @@ export function Celebration({ navigation, route }: ScreenProps<'Celebration'>) {
   const { markCelebrated } = useActions();
   const family = useFamily();
   const streak = useStreak(childId);
-  const hasSettled = useHasSettled(IGNORE_TAPS_MS);
+  const hasSettled = useHasSettled({ ms: IGNORE_TAPS_MS });
   const child = childOf(family, childId);
   const day = currentDay(family, childId, date);
   const { solid, onSolid, deep } = childThemes[child.theme];

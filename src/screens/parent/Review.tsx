@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyCard } from '../../components/Card';
 import { Header, Screen, screenStyles } from '../../components/Screen';
 import { useActions, useFamily, useToday } from '../../hooks/useAppStore';
+import { useHasSettled } from '../../hooks/useHasSettled';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { waitingDays, type DayRef } from '../../rules/review';
@@ -18,11 +19,12 @@ export function Review({ navigation }: ScreenProps<'Review'>) {
   const family = useFamily();
   const today = useToday();
   const waiting = useMemo(() => waitingDays(family, today), [family, today]);
-  // Cards move up as they are decided, so all of them are off until a double tap is over.
   const { submit, isBusy, failure } = useSubmit();
   const [chosen, setChosen] = useState<DayRef | null>(null);
   const [isVerifyingAll, setIsVerifyingAll] = useState(false);
   const rejecting = chosen && waiting.find((day) => keyOf(day) === keyOf(chosen));
+  // Verify is final and takes one tap, so it is off whenever a card has just come under a finger.
+  const hasSettled = useHasSettled({ isCovered: chosen !== null || isVerifyingAll });
   const verify = useCallback((ref: DayRef) => submit(() => verifyDay(ref)), [submit, verifyDay]);
 
   return (
@@ -51,7 +53,7 @@ export function Review({ navigation }: ScreenProps<'Review'>) {
           <ReviewCard
             family={family}
             waiting={item}
-            isBusy={isBusy}
+            canVerify={hasSettled && !isBusy}
             onVerify={verify}
             onReject={setChosen}
           />

@@ -24,13 +24,13 @@ const SUSPICIONS: Record<Suspicion, string> = {
 interface ReviewCardProps {
   family: Family;
   waiting: WaitingDay;
-  isBusy: boolean;
+  canVerify: boolean;
   onVerify: (ref: DayRef) => void;
   onReject: (ref: DayRef) => void;
 }
 
 export const ReviewCard = memo(function ReviewCard(props: ReviewCardProps) {
-  const { family, waiting, isBusy, onVerify, onReject } = props;
+  const { family, waiting, canVerify, onVerify, onReject } = props;
   const child = childOf(family, waiting.childId);
   const day = findDay(family, waiting.childId, waiting.date);
   if (!day) return null;
@@ -62,7 +62,6 @@ export const ReviewCard = memo(function ReviewCard(props: ReviewCardProps) {
           label="Reject"
           aria-label={`Reject ${child.name}, ${date}`}
           look="warning"
-          disabled={isBusy}
           onPress={() => onReject(waiting)}
           style={styles.button}
         />
@@ -70,7 +69,7 @@ export const ReviewCard = memo(function ReviewCard(props: ReviewCardProps) {
           label="Verify"
           aria-label={`Verify ${child.name}, ${date}`}
           look="confirming"
-          disabled={isBusy}
+          disabled={!canVerify}
           onPress={() => onVerify(waiting)}
           style={styles.button}
         />
