@@ -4,7 +4,7 @@ import { assertPinFree } from './pins';
 import { fieldRefusal, Refusal } from './refusal';
 import { isSameName } from './text';
 
-export const MOST_CHILDREN = 20;
+const MOST_CHILDREN = 20;
 
 export type Profile = Pick<Child, 'id' | 'name' | 'theme' | 'pinHash' | 'coinsPerDay'>;
 

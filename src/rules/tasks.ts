@@ -6,7 +6,7 @@ import { childOf, liveTasks, patchChild } from './lookup';
 import { Refusal } from './refusal';
 import { recordSchedule } from './schedule';
 
-export const MOST_LIVE_TASKS = 100;
+const MOST_LIVE_TASKS = 100;
 
 export interface TaskRef {
   childId: string;

@@ -27,7 +27,7 @@ export interface Reading {
   isUntidy: boolean;
 }
 
-export const failedReading = (fault: Fault): Reading => ({
+const failedReading = (fault: Fault): Reading => ({
   family: null,
   fault,
   owed: [],

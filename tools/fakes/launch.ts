@@ -5,12 +5,10 @@ import type { MemoryDevice } from './storage';
 
 export const PARENT_PIN = '1234';
 
-export const storeOn = (device: MemoryDevice, clock: Clock): AppStore =>
-  createAppStore({ storage: device.storage, secrets: device.secrets, crypto: nodeCrypto, clock });
-
 /** Starts the real store on a device in memory, as a launch of the app would. */
 export async function launch(device: MemoryDevice, clock: Clock): Promise<AppStore> {
-  const store = storeOn(device, clock);
+  const { storage, secrets } = device;
+  const store = createAppStore({ storage, secrets, crypto: nodeCrypto, clock });
   await store.actions.load();
   return store;
 }
