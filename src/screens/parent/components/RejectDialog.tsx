@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Dialog } from '../../../components/Dialog';
 import { TextField } from '../../../components/Field';
 import { DATE } from '../../../components/labels';
@@ -18,7 +19,7 @@ export function RejectDialog({ day, onClose }: RejectDialogProps) {
   const family = useFamily();
   const now = useAppState((state) => state.now);
   const form = useForm({ note: '' });
-  const { before, after } = previewRejection(family, day, now);
+  const { before, after } = useMemo(() => previewRejection(family, day, now), [family, day, now]);
   const isFuture = day.suspicion === 'future';
   return (
     <Dialog
