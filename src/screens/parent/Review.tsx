@@ -24,7 +24,7 @@ export function Review({ navigation }: ScreenProps<'Review'>) {
   const [isVerifyingAll, setIsVerifyingAll] = useState(false);
   const rejecting = chosen && waiting.find((day) => keyOf(day) === keyOf(chosen));
   // Verify is final and takes one tap, so it is off whenever a card has just come under a finger.
-  const hasSettled = useHasSettled({ isCovered: chosen !== null || isVerifyingAll });
+  const hasSettled = useHasSettled({ isCovered: Boolean(rejecting) || isVerifyingAll });
   const verify = useCallback((ref: DayRef) => submit(() => verifyDay(ref)), [submit, verifyDay]);
 
   return (
