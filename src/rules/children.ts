@@ -12,7 +12,7 @@ export function addChild(family: Family, profile: Profile, now: Moment): Family 
   if (family.children.length >= MOST_CHILDREN) {
     throw new Refusal(`The app holds up to ${MOST_CHILDREN} children. Delete one to add another`);
   }
-  assertPinFree(family, profile.pinHash, null);
+  assertPinFree(family, profile.pinHash, profile.id);
   const child: Child = {
     ...profile,
     coinBalance: 0,

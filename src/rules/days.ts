@@ -3,6 +3,7 @@ import { payDay } from './coins';
 import { findDay, hasFinishedDayAfter, historyOf, withDay } from './history';
 import { childOf, tasksDueOn } from './lookup';
 import { raiseBest } from './streak';
+import { isDone } from './verdict';
 
 const blankDay = (childId: string, date: DateKey): DayRecord => ({
   childId,
@@ -80,8 +81,7 @@ export function toggleTask(
   return settleDay(opened, alignTicks({ ...day, ticks }), now);
 }
 
-export const awaitsCelebration = (day: DayRecord): boolean =>
-  (day.state === 'completed' || day.state === 'verified') && !day.celebrated;
+export const awaitsCelebration = (day: DayRecord): boolean => isDone(day.state) && !day.celebrated;
 
 export function markCelebrated(family: Family, childId: string, date: DateKey): Family {
   const day = findDay(family, childId, date);

@@ -27,8 +27,8 @@ export function lockSecondsLeft(attempt: PinAttempt, nowMs: number): number {
   return left > 0 && left <= LOCK_MS ? Math.ceil(left / 1000) : 0;
 }
 
-/** `owner` is whose PIN this is to become, or null for a child who is being added. */
-export function assertPinFree(family: Family, pinHash: string, owner: string | null): void {
+/** `owner` is whose PIN this is to become. */
+export function assertPinFree(family: Family, pinHash: string, owner: string): void {
   const parent = { id: PARENT, pinHash: family.household.parentPinHash };
   if ([parent, ...family.children].some((one) => one.id !== owner && one.pinHash === pinHash)) {
     throw fieldRefusal('pin', 'PIN already in use');

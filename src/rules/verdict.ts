@@ -1,4 +1,4 @@
-import type { DateKey, Family } from '../types/family';
+import type { DateKey, DayState, Family } from '../types/family';
 import { dateOfDay, dayNumber, dayOfMonth, monthOf } from './dates';
 import { historyOf, MARK } from './history';
 import { childOf, tasksDueOn } from './lookup';
@@ -7,7 +7,7 @@ import { scheduleReader } from './schedule';
 export type Verdict =
   'completed' | 'verified' | 'rejected' | 'missed' | 'pending' | 'rest' | 'beforeStart';
 
-export const isDone = (verdict: Verdict): boolean =>
+export const isDone = (verdict: Verdict | DayState): boolean =>
   verdict === 'completed' || verdict === 'verified';
 
 /** Reads marks by day number, looking a month up once for a run of its days. */

@@ -6,6 +6,7 @@ import { BLANK_PROFILE, ProfileFields } from '../../components/ProfileFields';
 import { Screen } from '../../components/Screen';
 import { useActions } from '../../hooks/useAppStore';
 import { useForm } from '../../hooks/useForm';
+import { useHasSettled } from '../../hooks/useHasSettled';
 import { useSubmit } from '../../hooks/useSubmit';
 import { ParentPinStep } from './components/ParentPinStep';
 import { StepBar } from './components/StepBar';
@@ -16,6 +17,7 @@ export function Onboarding() {
   const [parent, setParent] = useState({ pin: '', repeatedPin: '' });
   const child = useForm(BLANK_PROFILE);
   const finishing = useSubmit();
+  const canChoose = useHasSettled({ isCovered: step !== 'verse' });
 
   const checkChild = () =>
     child.submit(
@@ -67,17 +69,16 @@ export function Onboarding() {
           header={<StepBar step={4} onBack={() => setStep('child')} />}
           problem={finishing.failure?.message}
           footer={
-            // Off while "Next" is busy, so that a double tap on it makes no choice here.
             <>
               <Button
                 label="Show a daily verse"
-                disabled={child.isBusy}
+                disabled={!canChoose}
                 onPress={() => finish(true)}
               />
               <Button
                 label="No verse"
                 look="secondary"
-                disabled={child.isBusy}
+                disabled={!canChoose}
                 onPress={() => finish(false)}
               />
             </>

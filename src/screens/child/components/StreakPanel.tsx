@@ -8,7 +8,7 @@ import { VerdictMark } from '../../../components/VerdictMark';
 import { useFamily, useStreak, useToday } from '../../../hooks/useAppStore';
 import { formatDate } from '../../../rules/dates';
 import type { Streak } from '../../../rules/streak';
-import { recentVerdicts, type JudgedDate, type Verdict } from '../../../rules/verdict';
+import { isDone, recentVerdicts, type JudgedDate, type Verdict } from '../../../rules/verdict';
 import { space } from '../../../theme/tokens';
 
 const SPOKEN: Record<Verdict, string> = {
@@ -23,7 +23,7 @@ const SPOKEN: Record<Verdict, string> = {
 
 function encouragement({ today, current, previousEnd }: Streak): string {
   if (today === 'rejected') return 'Tomorrow is a fresh start.';
-  if (today === 'completed' || today === 'verified') return 'All done for today!';
+  if (isDone(today)) return 'All done for today!';
   if (today !== 'pending')
     return current > 0 ? 'Rest day. Your streak is safe.' : 'Today is a rest day.';
   const goal = `Finish today to reach ${current + 1}!`;

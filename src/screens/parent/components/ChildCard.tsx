@@ -8,15 +8,13 @@ import { useFamily, useStreak, useToday } from '../../../hooks/useAppStore';
 import { currentDay, statusOf, type DayStatus } from '../../../rules/days';
 import { colour } from '../../../theme/tokens';
 import type { Child } from '../../../types/family';
-import { Tag, type TagProps } from './Tag';
+import { FINISHED_TAGS, Tag, type TagProps } from './Tag';
 
 const STATUSES: Record<DayStatus, TagProps> = {
   nothingScheduled: { label: 'Nothing scheduled', tone: 'quiet' },
   notStarted: { label: 'Not started', tone: 'quiet' },
   inProgress: { label: 'In progress', tone: 'accent' },
-  completed: { label: 'Completed', tone: 'good' },
-  verified: { label: 'Verified', tone: 'good' },
-  rejected: { label: 'Rejected', tone: 'danger' },
+  ...FINISHED_TAGS,
 };
 
 interface ChildCardProps {

@@ -12,14 +12,12 @@ import { recentVerdicts, type Verdict } from '../../../rules/verdict';
 import { colour, tones } from '../../../theme/tokens';
 import type { DayRecord } from '../../../types/family';
 import { Group, GroupRow } from './Group';
-import { Tag, type TagProps } from './Tag';
+import { FINISHED_TAGS, Tag, type TagProps } from './Tag';
 
 const DAYS_SHOWN = 14;
 
 const VERDICTS: Record<Verdict, TagProps> = {
-  completed: { label: 'Completed', tone: 'good' },
-  verified: { label: 'Verified', tone: 'good' },
-  rejected: { label: 'Rejected', tone: 'danger' },
+  ...FINISHED_TAGS,
   missed: { label: 'Missed', tone: 'caution' },
   pending: { label: 'Still to do', tone: 'accent' },
   rest: { label: 'Rest day', tone: 'quiet' },
