@@ -6,16 +6,16 @@ import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Dimensions, useWindowDimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppStoreContext, useAppState } from './src/hooks/useAppStore';
-import { useLifecycle } from './src/hooks/useLifecycle';
-import { Navigation } from './src/navigation/Navigation';
-import { Crash } from './src/screens/launch/Crash';
-import { LoadFault } from './src/screens/launch/LoadFault';
-import { Splash } from './src/screens/launch/Splash';
-import { device } from './src/services/device';
-import { allowRotation } from './src/services/orientation';
-import { createAppStore, type AppStore } from './src/store/createAppStore';
-import { font, size } from './src/theme/tokens';
+import { AppStoreContext, useAppState } from '@/hooks/useAppStore';
+import { useLifecycle } from '@/hooks/useLifecycle';
+import { Navigation } from '@/navigation/Navigation';
+import { Crash } from '@/screens/launch/Crash';
+import { LoadFault } from '@/screens/launch/LoadFault';
+import { Splash } from '@/screens/launch/Splash';
+import { device } from '@/services/device';
+import { allowRotation } from '@/services/orientation';
+import { createAppStore, type AppStore } from '@/store/createAppStore';
+import { font, size } from '@/theme/tokens';
 
 const FONTS = { [font.medium]: Inter_500Medium, [font.bold]: Inter_700Bold };
 

@@ -6,6 +6,12 @@ const transforms = {
   transformIgnorePatterns: [skipped.replace('(?!(', `(?!(${ES_MODULES}|`), ...otherSkipped],
 };
 
+const ROOTS = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
+  '^@tools/(.*)$': '<rootDir>/tools/$1',
+};
+
 const native = (platform) => ({
   ...transforms,
   displayName: platform,
@@ -14,6 +20,7 @@ const native = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/native/setup.ts'],
   moduleNameMapper: {
+    ...ROOTS,
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
@@ -26,6 +33,7 @@ module.exports = {
       ...transforms,
       displayName: 'logic',
       testEnvironment: 'node',
+      moduleNameMapper: ROOTS,
       testMatch: ['<rootDir>/tests/logic/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/tests/failOnConsoleError.ts'],
     },

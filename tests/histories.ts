@@ -1,5 +1,5 @@
-import { SetClock } from '../tools/fakes/clock';
-import { Player } from '../tools/replay/player';
+import { SetClock } from '@tools/fakes/clock';
+import { Player } from '@tools/replay/player';
 
 export const ZONE = 'America/New_York';
 export const DAILY = [0, 1, 2, 3, 4, 5, 6];

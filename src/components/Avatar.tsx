@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { initialOf } from '../rules/text';
-import { childThemes } from '../theme/childThemes';
-import { colour, radius, raised } from '../theme/tokens';
-import type { Child } from '../types/family';
+import { initialOf } from '@/rules/text';
+import { palettes } from '@/theme/palettes';
+import { colour, radius, raised } from '@/theme/tokens';
+import type { Child } from '@/types/family';
 import type { LucideIcon } from './icons';
 import { Txt } from './Txt';
 
@@ -14,7 +14,7 @@ interface AvatarProps {
 }
 
 export function Avatar({ child, diameter = 56, onTheme }: AvatarProps) {
-  const theme = childThemes[child.theme];
+  const theme = palettes[child.theme];
   const backgroundColor = onTheme ? colour.card : theme.solid;
   return (
     <View

@@ -1,14 +1,14 @@
 import type { LucideIcon } from './icons';
 import { StyleSheet } from 'react-native';
-import { colour, radius, raised, size, space, tones } from '../theme/tokens';
+import { colour, radius, raised, size, space, tones } from '@/theme/tokens';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
 
 const LOOKS = {
-  primary: { text: colour.card, ground: colour.accent },
+  primary: { text: colour.white, ground: colour.accent },
   secondary: tones.accent,
-  confirming: { text: colour.card, ground: colour.good },
-  destructive: { text: colour.card, ground: colour.danger },
+  confirming: { text: colour.white, ground: colour.good },
+  destructive: { text: colour.white, ground: colour.danger },
   warning: tones.danger,
 };
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colour, radius, raised, space } from '../theme/tokens';
+import { colour, radius, raised, space } from '@/theme/tokens';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
 

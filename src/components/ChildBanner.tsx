@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { childThemes } from '../theme/childThemes';
-import { radius, raised, space } from '../theme/tokens';
-import type { Child } from '../types/family';
+import { palettes } from '@/theme/palettes';
+import { radius, raised, space } from '@/theme/tokens';
+import type { Child } from '@/types/family';
 import { Avatar } from './Avatar';
 import { Fill, Row } from './Row';
 import { CoinTotal } from './Totals';
@@ -19,7 +19,7 @@ interface ChildBannerProps {
 
 /** The large card in a child's colour. */
 export function ChildBanner({ child, button, children, isWide }: ChildBannerProps) {
-  const theme = childThemes[child.theme];
+  const theme = palettes[child.theme];
   const badge = (
     <View style={[styles.badge, { backgroundColor: theme.badge }, isWide && styles.beside]}>
       {children}

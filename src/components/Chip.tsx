@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FieldBinding } from '../hooks/useForm';
-import { colour, radius, space } from '../theme/tokens';
+import type { FieldBinding } from '@/hooks/useForm';
+import { colour, radius, space } from '@/theme/tokens';
 import { Field } from './Field';
 import { Check } from './icons';
 import { Row } from './Row';

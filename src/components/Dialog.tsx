@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHasSettled } from '../hooks/useHasSettled';
-import { colour, radius, space } from '../theme/tokens';
+import { useHasSettled } from '@/hooks/useHasSettled';
+import { colour, radius, space } from '@/theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Problem } from './Notice';
 import { Row } from './Row';

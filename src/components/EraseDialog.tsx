@@ -1,6 +1,6 @@
-import { useForm } from '../hooks/useForm';
-import { ERASE_WORD, type EraseAllDraft } from '../rules/inputs';
-import type { Outcome } from '../store/state';
+import { useForm } from '@/hooks/useForm';
+import { ERASE_WORD, type EraseAllDraft } from '@/rules/inputs';
+import type { Outcome } from '@/store/state';
 import { Dialog } from './Dialog';
 import { TextField } from './Field';
 import { ParentPinField } from './ParentPinField';

@@ -1,7 +1,7 @@
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import type { FieldBinding } from '../hooks/useForm';
-import { colour, radius, size, space, textStyles } from '../theme/tokens';
+import type { FieldBinding } from '@/hooks/useForm';
+import { colour, radius, size, space, textStyles } from '@/theme/tokens';
 import { useAnnouncement } from './Notice';
 import { RevealContext } from './ScrollArea';
 import { Txt } from './Txt';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colour, space } from '../theme/tokens';
+import { colour, space } from '@/theme/tokens';
 import { Emblem } from './Avatar';
 import type { LucideIcon } from './icons';
 import { Txt } from './Txt';

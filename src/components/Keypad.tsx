@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colour, radius, raised, size, space } from '../theme/tokens';
+import { colour, radius, raised, size, space } from '@/theme/tokens';
 import { Delete } from './icons';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { radius, space, tones } from '../theme/tokens';
+import { radius, space, tones } from '@/theme/tokens';
 import { TriangleAlert } from './icons';
 import { Row } from './Row';
 import { Txt } from './Txt';

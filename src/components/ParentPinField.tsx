@@ -1,6 +1,6 @@
-import type { FieldBinding } from '../hooks/useForm';
-import { useLockMessage } from '../hooks/useLockMessage';
-import { PARENT } from '../rules/pins';
+import type { FieldBinding } from '@/hooks/useForm';
+import { useLockMessage } from '@/hooks/useLockMessage';
+import { PARENT } from '@/rules/pins';
 import { TextField } from './Field';
 
 /** Asks for the parent PIN in a form, and counts down the lock that it shares with the keypad. */

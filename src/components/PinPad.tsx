@@ -6,9 +6,9 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { PIN_LENGTH } from '../rules/inputs';
-import type { Outcome } from '../store/state';
-import { colour, radius, space } from '../theme/tokens';
+import { PIN_LENGTH } from '@/rules/inputs';
+import type { Outcome } from '@/store/state';
+import { colour, radius, space } from '@/theme/tokens';
 import { Keypad } from './Keypad';
 import { useAnnouncement } from './Notice';
 import { Txt } from './Txt';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import type { Form } from '../hooks/useForm';
-import { DEFAULT_COINS_PER_DAY, type ChildDraft } from '../rules/inputs';
-import { childThemes } from '../theme/childThemes';
-import { colour, radius } from '../theme/tokens';
-import { THEMES } from '../types/family';
+import type { Form } from '@/hooks/useForm';
+import { DEFAULT_COINS_PER_DAY, type ChildDraft } from '@/rules/inputs';
+import { palettes } from '@/theme/palettes';
+import { colour, radius } from '@/theme/tokens';
+import { CHILD_COLOURS } from '@/types/family';
 import { Options } from './Chip';
 import { TextField } from './Field';
 import { Check } from './icons';
@@ -28,8 +28,8 @@ export function ProfileFields({ form, hasPin }: ProfileFieldsProps) {
     <>
       <TextField label="Name" input="name" {...form.field('name')} />
       <Options label="Colour" {...theme}>
-        {THEMES.map((name) => {
-          const { label, solid, onSolid } = childThemes[name];
+        {CHILD_COLOURS.map((name) => {
+          const { label, solid, onSolid } = palettes[name];
           const isOn = name === theme.value;
           return (
             <Tappable

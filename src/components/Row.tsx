@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../theme/tokens';
+import { space } from '@/theme/tokens';
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof space;

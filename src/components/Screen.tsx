@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { colour, size, space } from '../theme/tokens';
+import { colour, size, space } from '@/theme/tokens';
 import { RoundButton } from './Button';
 import { ArrowLeft } from './icons';
 import { Problem } from './Notice';

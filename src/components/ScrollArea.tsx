@@ -7,7 +7,7 @@ import {
   type Ref,
 } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { space } from '../theme/tokens';
+import { space } from '@/theme/tokens';
 
 /** Scrolls a view to the top of the area that holds it. */
 export const RevealContext = createContext<(view: View | null) => void>(() => {});

@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { size } from '../theme/tokens';
+import { size } from '@/theme/tokens';
 
 export interface TappableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { isFlameLit, type Streak } from '../rules/streak';
-import { counted } from '../rules/text';
-import { colour } from '../theme/tokens';
+import { isFlameLit, type Streak } from '@/rules/streak';
+import { counted } from '@/rules/text';
+import { colour } from '@/theme/tokens';
 import { Flame, Star } from './icons';
 import { Row } from './Row';
 import { Txt } from './Txt';

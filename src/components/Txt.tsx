@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colour, textStyles } from '../theme/tokens';
+import { colour, textStyles } from '@/theme/tokens';
 
 interface TxtProps extends TextProps {
   kind?: keyof typeof textStyles;

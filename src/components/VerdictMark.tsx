@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import type { Verdict } from '../rules/verdict';
-import { colour, radius } from '../theme/tokens';
+import type { Verdict } from '@/rules/verdict';
+import { colour, radius } from '@/theme/tokens';
 import { Check, Minus, Moon, X } from './icons';
 
 interface VerdictMarkProps {

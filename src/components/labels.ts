@@ -1,4 +1,4 @@
-import type { Slot } from '../types/family';
+import type { Slot } from '@/types/family';
 
 export const SLOT_LABELS: Record<Slot, string> = { morning: 'Morning', evening: 'Evening' };
 

@@ -1,9 +1,9 @@
 import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { streakOf, type Streak } from '../rules/streak';
-import type { AppStore } from '../store/createAppStore';
-import type { AppState } from '../store/state';
-import type { DateKey, Family } from '../types/family';
+import { streakOf, type Streak } from '@/rules/streak';
+import type { AppStore } from '@/store/createAppStore';
+import type { AppState } from '@/store/state';
+import type { DateKey, Family } from '@/types/family';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Failure } from '../store/state';
+import type { Failure } from '@/store/state';
 import { useSubmit } from './useSubmit';
 
 export interface FieldBinding<Value> {

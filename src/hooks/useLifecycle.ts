@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import type { AppStore } from '../store/createAppStore';
+import type { AppStore } from '@/store/createAppStore';
 
 const MINUTE_MS = 60_000;
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { counted } from '../rules/text';
+import { counted } from '@/rules/text';
 import { useActions, useAppState } from './useAppStore';
 
 function everyQuarterSecond(onChange: () => void) {

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import type { Failure, Outcome } from '../store/state';
+import type { Failure, Outcome } from '@/store/state';
 import { DOUBLE_TAP_MS } from './useHasSettled';
 
 /** Runs one action at a time and keeps its failure. A double tap runs it once. */

@@ -16,4 +16,4 @@ export type Routes = {
   Settings: undefined;
 };
 
-export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+export type RouteProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

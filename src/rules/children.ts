@@ -1,4 +1,4 @@
-import type { Child, Family, Moment } from '../types/family';
+import type { Child, Family, Moment } from '@/types/family';
 import { childOf, patchChild } from './lookup';
 import { assertPinFree } from './pins';
 import { fieldRefusal, Refusal } from './refusal';

@@ -1,4 +1,4 @@
-import type { DayRecord, Family, Moment } from '../types/family';
+import type { DayRecord, Family, Moment } from '@/types/family';
 import { withDay, withEntry, type NewEntry } from './history';
 import { adjustmentInput, parseInput, type AdjustmentDraft } from './inputs';
 import { childOf, patchChild } from './lookup';

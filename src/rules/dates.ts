@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { DateKey, MonthKey } from '../types/family';
+import type { DateKey, MonthKey } from '@/types/family';
 
 // Day numbers count calendar dates from 1970-01-01. They are worked out in UTC, which has
 // no short, long or skipped days, so the device's zone never enters the arithmetic.

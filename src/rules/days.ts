@@ -1,4 +1,4 @@
-import type { DateKey, DayRecord, Family, Instant, Moment, Task } from '../types/family';
+import type { DateKey, DayRecord, Family, Instant, Moment, Task } from '@/types/family';
 import { payDay } from './coins';
 import { findDay, hasFinishedDayAfter, historyOf, withDay } from './history';
 import { childOf, tasksDueOn } from './lookup';

@@ -1,4 +1,4 @@
-import type { CoinEntry, DateKey, DayRecord, Family, History, Month } from '../types/family';
+import type { CoinEntry, DateKey, DayRecord, Family, History, Month } from '@/types/family';
 import { dateInMonth, dayOfMonth, monthOf } from './dates';
 
 /** What `Month.marks` says about one day. The letters are part of the storage format. */

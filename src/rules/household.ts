@@ -1,4 +1,4 @@
-import type { Family, Household, Instant, Moment } from '../types/family';
+import type { Family, Household, Instant, Moment } from '@/types/family';
 import { assertPinFree, PARENT } from './pins';
 
 export function newFamily(

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { SLOTS, THEMES } from '../types/family';
+import { SLOTS, CHILD_COLOURS } from '@/types/family';
 import { Refusal, type FieldErrors } from './refusal';
 import { ALL_WEEKDAYS } from './schedule';
 import { tidyText, toAsciiDigits, visibleLength } from './text';
@@ -37,7 +37,7 @@ const pin = v.pipe(digits, v.regex(PIN_PATTERN, PIN_MESSAGE));
 
 export const newChildInput = v.object({
   name: requiredText(20, 'Enter a name'),
-  theme: v.pipe(v.string(), v.picklist(THEMES, 'Choose a colour')),
+  theme: v.pipe(v.string(), v.picklist(CHILD_COLOURS, 'Choose a colour')),
   pin,
   coinsPerDay: wholeNumber(0, 100),
 });

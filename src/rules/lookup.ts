@@ -1,4 +1,4 @@
-import { SLOTS, type Child, type DateKey, type Family, type Task } from '../types/family';
+import { SLOTS, type Child, type DateKey, type Family, type Task } from '@/types/family';
 import { weekdayOf } from './dates';
 import { Refusal } from './refusal';
 

@@ -1,4 +1,4 @@
-import type { Family } from '../types/family';
+import type { Family } from '@/types/family';
 import { fieldRefusal } from './refusal';
 
 /** The owner of the parent PIN. A child's PIN is owned by the child's id. */

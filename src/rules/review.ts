@@ -1,4 +1,4 @@
-import type { DateKey, DayRecord, Family, Moment } from '../types/family';
+import type { DateKey, DayRecord, Family, Moment } from '@/types/family';
 import { payDay, reverseDay } from './coins';
 import { dateInMonth, monthOf } from './dates';
 import { findDay, historyOf, MARK, withDay, withoutDay } from './history';

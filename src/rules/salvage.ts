@@ -1,4 +1,4 @@
-import type { Family, Moment, MonthRef } from '../types/family';
+import type { Family, Moment, MonthRef } from '@/types/family';
 import { dateInMonth, firstOfNextMonth } from './dates';
 import { historyOf, withEntry } from './history';
 import { childOf, patchChild } from './lookup';

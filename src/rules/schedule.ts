@@ -1,4 +1,4 @@
-import type { DateKey, SchedulePeriod, Task } from '../types/family';
+import type { DateKey, SchedulePeriod, Task } from '@/types/family';
 import { dayNumber, weekdayOfDay } from './dates';
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];

@@ -1,4 +1,4 @@
-import type { DateKey, Family } from '../types/family';
+import type { DateKey, Family } from '@/types/family';
 import { dateOfDay, dayNumber } from './dates';
 import { childOf, patchChild } from './lookup';
 import { isDone, verdictReader, type Verdict } from './verdict';

@@ -1,4 +1,4 @@
-import type { Family, Moment, Task } from '../types/family';
+import type { Family, Moment, Task } from '@/types/family';
 import { currentDay, openDay, statusOf } from './days';
 import { findDay } from './history';
 import { parseInput, taskInput, type TaskDraft } from './inputs';

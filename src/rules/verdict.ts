@@ -1,4 +1,4 @@
-import type { DateKey, DayState, Family } from '../types/family';
+import type { DateKey, DayState, Family } from '@/types/family';
 import { dateOfDay, dayNumber, dayOfMonth, monthOf } from './dates';
 import { historyOf, MARK } from './history';
 import { childOf, tasksDueOn } from './lookup';

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import type { DateKey, Verse } from '../types/family';
+import type { DateKey, Verse } from '@/types/family';
 
 export function verseFor(verses: Verse[], today: DateKey): Verse | undefined {
   const days = differenceInCalendarDays(parseISO(today), parseISO('2000-01-01'));

@@ -1,4 +1,4 @@
-import type { DateKey } from '../types/family';
+import type { DateKey } from '@/types/family';
 import type { Clock } from './types';
 
 /** The calendar date at an instant, in the device's zone unless one is given. */

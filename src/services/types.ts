@@ -1,4 +1,4 @@
-import type { DateKey } from '../types/family';
+import type { DateKey } from '@/types/family';
 
 /** Text by key. Only a single `save` is taken to be atomic. */
 export interface Storage {

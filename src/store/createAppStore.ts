@@ -1,4 +1,4 @@
-import type { Services } from '../services/types';
+import type { Services } from '@/services/types';
 import { accessActions } from './actions/access';
 import { checklistActions } from './actions/checklist';
 import { launchActions } from './actions/launch';

@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { Refusal } from '../rules/refusal';
-import { NOBODY } from '../rules/session';
-import type { Clock, Services } from '../services/types';
-import type { Family, Moment } from '../types/family';
+import { Refusal } from '@/rules/refusal';
+import { NOBODY } from '@/rules/session';
+import type { Clock, Services } from '@/services/types';
+import type { Family, Moment } from '@/types/family';
 import { SAVE_ERROR, type AppState, type Outcome } from './state';
 import { createWriter } from './writing';
 

@@ -1,8 +1,8 @@
-import { childOf } from '../rules/lookup';
-import { afterWrongPin, lockSecondsLeft, NO_ATTEMPTS, PARENT } from '../rules/pins';
-import { fieldRefusal } from '../rules/refusal';
-import type { Crypto } from '../services/types';
-import type { Family } from '../types/family';
+import { childOf } from '@/rules/lookup';
+import { afterWrongPin, lockSecondsLeft, NO_ATTEMPTS, PARENT } from '@/rules/pins';
+import { fieldRefusal } from '@/rules/refusal';
+import type { Crypto } from '@/services/types';
+import type { Family } from '@/types/family';
 import type { Engine } from './engine';
 
 export const hashPin = (crypto: Crypto, salt: string, pin: string): Promise<string> =>

@@ -1,6 +1,6 @@
-import { findChild } from '../rules/lookup';
-import type { Storage } from '../services/types';
-import type { Family, History, MonthRef } from '../types/family';
+import { findChild } from '@/rules/lookup';
+import type { Storage } from '@/services/types';
+import type { Family, History, MonthRef } from '@/types/family';
 import { decodePage } from './format/page';
 import { decodeRoot, type Root } from './format/root';
 import { FormatError, ownerOfKey, pageKey, ROOT_KEY } from './format/stored';

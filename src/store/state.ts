@@ -1,7 +1,7 @@
-import type { PinAttempt } from '../rules/pins';
-import type { FieldErrors } from '../rules/refusal';
-import type { Session } from '../rules/session';
-import type { Family, Moment } from '../types/family';
+import type { PinAttempt } from '@/rules/pins';
+import type { FieldErrors } from '@/rules/refusal';
+import type { Session } from '@/rules/session';
+import type { Family, Moment } from '@/types/family';
 import type { Fault } from './reading';
 
 export interface AppState {

@@ -1,6 +1,6 @@
-import { historyOf } from '../rules/history';
-import type { Services } from '../services/types';
-import type { Family, MonthRef } from '../types/family';
+import { historyOf } from '@/rules/history';
+import type { Services } from '@/services/types';
+import type { Family, MonthRef } from '@/types/family';
 import { encodePage } from './format/page';
 import { encodeRoot } from './format/root';
 import { asideKey, pageKey, ROOT_KEY } from './format/stored';

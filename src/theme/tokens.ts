@@ -1,6 +1,7 @@
 export const colour = {
   canvas: '#FFF9F5',
   card: '#FFFFFF',
+  white: '#FFFFFF',
   ink: '#1C1917',
   softInk: '#57534E',
   outline: '#78716C',

@@ -11,7 +11,7 @@ export interface Moment {
   instant: Instant;
 }
 
-export const THEMES = [
+export const CHILD_COLOURS = [
   'red',
   'orange',
   'yellow',
@@ -21,7 +21,7 @@ export const THEMES = [
   'purple',
   'pink',
 ] as const;
-export type Theme = (typeof THEMES)[number];
+export type ChildColour = (typeof CHILD_COLOURS)[number];
 
 export const SLOTS = ['morning', 'evening'] as const;
 export type Slot = (typeof SLOTS)[number];
@@ -45,7 +45,7 @@ export interface SchedulePeriod {
 export interface Child {
   id: string;
   name: string;
-  theme: Theme;
+  theme: ChildColour;
   pinHash: string;
   coinsPerDay: number;
   coinBalance: number;

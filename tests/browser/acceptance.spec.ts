@@ -1,4 +1,4 @@
-import verses from '../../assets/verses.json';
+import verses from '@assets/verses.json';
 import { addAva, finishOn, march } from '../histories';
 import { expect, test } from './fixtures';
 

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
-import { AppPage, fillStorage, valuesOf } from '../../tools/browser/AppPage';
-import { SetClock } from '../../tools/fakes/clock';
+import { AppPage, fillStorage, valuesOf } from '@tools/browser/AppPage';
+import { SetClock } from '@tools/fakes/clock';
 import { addAva, playerAfter, ZONE } from '../histories';
 
 export { expect };

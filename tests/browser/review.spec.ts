@@ -1,4 +1,4 @@
-import { generateFamily } from '../../tools/fakes/generateFamily';
+import { generateFamily } from '@tools/fakes/generateFamily';
 import { addAva, finishOn, march } from '../histories';
 import { expect, test } from './fixtures';
 

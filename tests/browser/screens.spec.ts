@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { ROOT_KEY } from '../../src/store/format/stored';
-import { generateFamily } from '../../tools/fakes/generateFamily';
+import { ROOT_KEY } from '@/store/format/stored';
+import { generateFamily } from '@tools/fakes/generateFamily';
 import { expect, test } from './fixtures';
 
 // Visits every screen and dialog. Screenshots are left in test-results/screens/.

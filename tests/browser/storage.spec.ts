@@ -1,7 +1,7 @@
-import { pageKey, ROOT_KEY } from '../../src/store/format/stored';
-import { AppPage } from '../../tools/browser/AppPage';
-import { generateFamily } from '../../tools/fakes/generateFamily';
-import { CHILD_ID } from '../../tools/replay/player';
+import { pageKey, ROOT_KEY } from '@/store/format/stored';
+import { AppPage } from '@tools/browser/AppPage';
+import { generateFamily } from '@tools/fakes/generateFamily';
+import { CHILD_ID } from '@tools/replay/player';
 import { addAva, finishOn, march, playerAfter } from '../histories';
 import { expect, MONDAY, test } from './fixtures';
 

@@ -1,5 +1,5 @@
-import { PARENT } from '../../src/rules/pins';
-import { CHILD, CHILD_ID } from '../../tools/replay/player';
+import { PARENT } from '@/rules/pins';
+import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
 
 const MINUTE = 60_000;

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import verses from '../../assets/verses.json';
-import { firstOfNextMonth, shiftDate, weekdayOf } from '../../src/rules/dates';
-import { verseFor } from '../../src/rules/verse';
+import verses from '@assets/verses.json';
+import { firstOfNextMonth, shiftDate, weekdayOf } from '@/rules/dates';
+import { verseFor } from '@/rules/verse';
 
 // Jest cannot change its own time zone, so each of these runs in a process of its own.
 function readDeviceAt(zone, instants) {

@@ -1,12 +1,12 @@
-import { pageKey, ROOT_KEY } from '../../src/store/format/stored';
-import { SAVE_ERROR } from '../../src/store/state';
-import { SetClock } from '../../tools/fakes/clock';
-import { nodeCrypto } from '../../tools/fakes/crypto';
-import { generateFamily } from '../../tools/fakes/generateFamily';
-import { launch } from '../../tools/fakes/launch';
-import { MemoryDevice } from '../../tools/fakes/storage';
-import { waitingDays } from '../../src/rules/review';
-import { CHILD, CHILD_ID } from '../../tools/replay/player';
+import { pageKey, ROOT_KEY } from '@/store/format/stored';
+import { SAVE_ERROR } from '@/store/state';
+import { SetClock } from '@tools/fakes/clock';
+import { nodeCrypto } from '@tools/fakes/crypto';
+import { generateFamily } from '@tools/fakes/generateFamily';
+import { launch } from '@tools/fakes/launch';
+import { MemoryDevice } from '@tools/fakes/storage';
+import { waitingDays } from '@/rules/review';
+import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, DAILY, finishOn, march, playerAfter, unpacked, ZONE } from '../histories';
 
 const TODAY = '2027-04-02';

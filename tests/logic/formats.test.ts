@@ -1,7 +1,7 @@
-import { streakOf } from '../../src/rules/streak';
-import { SetClock } from '../../tools/fakes/clock';
-import { launch } from '../../tools/fakes/launch';
-import { MemoryDevice } from '../../tools/fakes/storage';
+import { streakOf } from '@/rules/streak';
+import { SetClock } from '@tools/fakes/clock';
+import { launch } from '@tools/fakes/launch';
+import { MemoryDevice } from '@tools/fakes/storage';
 import format1 from '../fixtures/format-1.json';
 import { unpacked, ZONE } from '../histories';
 

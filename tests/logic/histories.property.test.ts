@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
-import { shiftDate } from '../../src/rules/dates';
-import { historyOf } from '../../src/rules/history';
-import { previewRejection, waitingDays } from '../../src/rules/review';
-import { SetClock } from '../../tools/fakes/clock';
-import { launch } from '../../tools/fakes/launch';
-import { CHILD_ID, Player } from '../../tools/replay/player';
+import { shiftDate } from '@/rules/dates';
+import { historyOf } from '@/rules/history';
+import { previewRejection, waitingDays } from '@/rules/review';
+import { SetClock } from '@tools/fakes/clock';
+import { launch } from '@tools/fakes/launch';
+import { CHILD_ID, Player } from '@tools/replay/player';
 import { DAILY, unpacked } from '../histories';
 import { NaiveChild } from './NaiveChild';
 

@@ -1,6 +1,6 @@
-import { liveTasks } from '../../src/rules/lookup';
-import { initialOf } from '../../src/rules/text';
-import { CHILD, CHILD_ID } from '../../tools/replay/player';
+import { liveTasks } from '@/rules/lookup';
+import { initialOf } from '@/rules/text';
+import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';

@@ -1,11 +1,11 @@
-import { historyOf } from '../../src/rules/history';
-import { liveTasks } from '../../src/rules/lookup';
-import { asideKey, pageKey, ROOT_KEY } from '../../src/store/format/stored';
-import { SAVE_ERROR } from '../../src/store/state';
-import { SetClock } from '../../tools/fakes/clock';
-import { generateFamily } from '../../tools/fakes/generateFamily';
-import { launch } from '../../tools/fakes/launch';
-import { CHILD, CHILD_ID } from '../../tools/replay/player';
+import { historyOf } from '@/rules/history';
+import { liveTasks } from '@/rules/lookup';
+import { asideKey, pageKey, ROOT_KEY } from '@/store/format/stored';
+import { SAVE_ERROR } from '@/store/state';
+import { SetClock } from '@tools/fakes/clock';
+import { generateFamily } from '@tools/fakes/generateFamily';
+import { launch } from '@tools/fakes/launch';
+import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, finishOn, march, playerAfter, unpacked, ZONE } from '../histories';
 
 const MARCH_KEY = pageKey(CHILD_ID, '2027-03');

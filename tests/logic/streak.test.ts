@@ -1,8 +1,8 @@
-import { awaitsCelebration, currentDay } from '../../src/rules/days';
-import { findDay, historyOf, latestEntries } from '../../src/rules/history';
-import { waitingDays } from '../../src/rules/review';
-import { isFlameLit, isMilestone, streakOf } from '../../src/rules/streak';
-import { CHILD_ID } from '../../tools/replay/player';
+import { awaitsCelebration, currentDay } from '@/rules/days';
+import { findDay, historyOf, latestEntries } from '@/rules/history';
+import { waitingDays } from '@/rules/review';
+import { isFlameLit, isMilestone, streakOf } from '@/rules/streak';
+import { CHILD_ID } from '@tools/replay/player';
 import { addAva, DAILY, finishOn, march, playerAfter, SCHOOL_DAYS } from '../histories';
 
 const lookOn = (day) => ({ at: `${march(day)}T07:00`, do: 'look' });

@@ -1,6 +1,6 @@
-import { childThemes } from '../../src/theme/childThemes';
-import { colour, tones } from '../../src/theme/tokens';
-import { THEMES } from '../../src/types/family';
+import { palettes } from '@/theme/palettes';
+import { colour, tones } from '@/theme/tokens';
+import { CHILD_COLOURS } from '@/types/family';
 
 const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
 
@@ -23,8 +23,8 @@ function contrast(...colours) {
   return (light + 0.05) / (dark + 0.05);
 }
 
-test.each(THEMES)('text on the %s theme has a contrast of 4.5', (name) => {
-  const { solid, onSolid, badge, tint, deep } = childThemes[name];
+test.each(CHILD_COLOURS)('text on the %s theme has a contrast of 4.5', (name) => {
+  const { solid, onSolid, badge, tint, deep } = palettes[name];
   const pairs = [
     [onSolid, solid],
     [onSolid, blend(badge, solid)],

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
-import { localDate } from '../../src/services/clock';
-import type { Clock } from '../../src/services/types';
+import { localDate } from '@/services/clock';
+import type { Clock } from '@/services/types';
 
 /** A clock that stands still until it is set, in any IANA zone. */
 export class SetClock implements Clock {

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type { Crypto } from '../../src/services/types';
+import type { Crypto } from '@/services/types';
 
 /** Real digests and ids. Under jest-expo, expo-crypto hashes every PIN to the same empty text. */
 export const nodeCrypto: Crypto = {

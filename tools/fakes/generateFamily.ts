@@ -1,15 +1,15 @@
-import { addChild } from '../../src/rules/children';
-import { adjustCoins } from '../../src/rules/coins';
-import { dayOfMonth, shiftDate } from '../../src/rules/dates';
-import { currentDay, markCelebrated, settleDay } from '../../src/rules/days';
-import { newFamily } from '../../src/rules/household';
-import { liveTasks } from '../../src/rules/lookup';
-import { rejectDay, verifyDay } from '../../src/rules/review';
-import { ALL_WEEKDAYS } from '../../src/rules/schedule';
-import { deleteTask, saveTask } from '../../src/rules/tasks';
-import { hashPin } from '../../src/store/pinCheck';
-import { createWriter } from '../../src/store/writing';
-import { THEMES, type DateKey, type Family, type Moment } from '../../src/types/family';
+import { addChild } from '@/rules/children';
+import { adjustCoins } from '@/rules/coins';
+import { dayOfMonth, shiftDate } from '@/rules/dates';
+import { currentDay, markCelebrated, settleDay } from '@/rules/days';
+import { newFamily } from '@/rules/household';
+import { liveTasks } from '@/rules/lookup';
+import { rejectDay, verifyDay } from '@/rules/review';
+import { ALL_WEEKDAYS } from '@/rules/schedule';
+import { deleteTask, saveTask } from '@/rules/tasks';
+import { hashPin } from '@/store/pinCheck';
+import { createWriter } from '@/store/writing';
+import { CHILD_COLOURS, type DateKey, type Family, type Moment } from '@/types/family';
 import { nodeCrypto } from './crypto';
 import { PARENT_PIN } from './launch';
 import { MemoryDevice } from './storage';
@@ -96,7 +96,7 @@ export async function generateFamily(shape: FamilyShape) {
   for (let index = 0; index < shape.children; index++) {
     const id = nodeCrypto.uuid();
     const name = (shape.names ?? NAMES)[index] ?? `Child ${index + 1}`;
-    const theme = THEMES[(index * 3 + 4) % THEMES.length] ?? 'teal';
+    const theme = CHILD_COLOURS[(index * 3 + 4) % CHILD_COLOURS.length] ?? 'teal';
     const pinHash = await hashPin(nodeCrypto, pinSalt, pinOfChild(index));
     family = addChild(family, { id, name, theme, pinHash, coinsPerDay: 5 }, start);
     for (let task = 0; task < shape.tasks; task++) addTask(id, task, start);

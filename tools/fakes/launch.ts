@@ -1,5 +1,5 @@
-import type { Clock } from '../../src/services/types';
-import { createAppStore, type AppStore } from '../../src/store/createAppStore';
+import type { Clock } from '@/services/types';
+import { createAppStore, type AppStore } from '@/store/createAppStore';
 import { nodeCrypto } from './crypto';
 import type { MemoryDevice } from './storage';
 

@@ -1,4 +1,4 @@
-import type { Secrets, Storage } from '../../src/services/types';
+import type { Secrets, Storage } from '@/services/types';
 
 export type Operation = 'load' | 'keys' | 'save' | 'remove' | 'clear';
 

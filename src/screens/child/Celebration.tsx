@@ -2,24 +2,24 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { COINS_WAIT } from '../../components/labels';
-import { coinsText, StreakTotal } from '../../components/Totals';
-import { Txt } from '../../components/Txt';
-import { useActions, useFamily, useStreak } from '../../hooks/useAppStore';
-import { useHasSettled } from '../../hooks/useHasSettled';
-import type { ScreenProps } from '../../navigation/routes';
-import { coinsOf, currentDay } from '../../rules/days';
-import { childOf } from '../../rules/lookup';
-import { isMilestone } from '../../rules/streak';
-import { childThemes } from '../../theme/childThemes';
-import { colour, radius, raised, space } from '../../theme/tokens';
+import { COINS_WAIT } from '@/components/labels';
+import { coinsText, StreakTotal } from '@/components/Totals';
+import { Txt } from '@/components/Txt';
+import { useActions, useFamily, useStreak } from '@/hooks/useAppStore';
+import { useHasSettled } from '@/hooks/useHasSettled';
+import type { RouteProps } from '@/navigation/routes';
+import { coinsOf, currentDay } from '@/rules/days';
+import { childOf } from '@/rules/lookup';
+import { isMilestone } from '@/rules/streak';
+import { palettes } from '@/theme/palettes';
+import { colour, radius, raised, space } from '@/theme/tokens';
 import { Confetti } from './components/Confetti';
 
 const SHOWN_MS = 4000;
 // Longer than an adult's double tap, because a child's is slower.
 const IGNORE_TAPS_MS = 800;
 
-export function Celebration({ navigation, route }: ScreenProps<'Celebration'>) {
+export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
   const { childId, date } = route.params;
   const { markCelebrated } = useActions();
   const family = useFamily();
@@ -27,7 +27,7 @@ export function Celebration({ navigation, route }: ScreenProps<'Celebration'>) {
   const hasSettled = useHasSettled({ ms: IGNORE_TAPS_MS });
   const child = childOf(family, childId);
   const day = currentDay(family, childId, date);
-  const { solid, onSolid, deep } = childThemes[child.theme];
+  const { solid, onSolid, deep } = palettes[child.theme];
   const hasMilestone = isMilestone(streak.current);
 
   useEffect(() => {

@@ -1,21 +1,21 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
-import { Card, EmptyCard } from '../../components/Card';
-import { COINS_WAIT } from '../../components/labels';
-import { Screen } from '../../components/Screen';
-import { Txt } from '../../components/Txt';
-import { useActions, useFamily, useToday } from '../../hooks/useAppStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { awaitsCelebration, coinsOf, currentDay, listedTasks } from '../../rules/days';
-import { childOf } from '../../rules/lookup';
-import { problemOf } from '../../store/state';
-import { childThemes } from '../../theme/childThemes';
-import { colour, size } from '../../theme/tokens';
+import { Card, EmptyCard } from '@/components/Card';
+import { COINS_WAIT } from '@/components/labels';
+import { Screen } from '@/components/Screen';
+import { Txt } from '@/components/Txt';
+import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
+import type { RouteProps } from '@/navigation/routes';
+import { awaitsCelebration, coinsOf, currentDay, listedTasks } from '@/rules/days';
+import { childOf } from '@/rules/lookup';
+import { problemOf } from '@/store/state';
+import { palettes } from '@/theme/palettes';
+import { colour, size } from '@/theme/tokens';
 import { ChecklistHeader } from './components/ChecklistHeader';
 import { Progress } from './components/Progress';
 import { TaskSections } from './components/TaskSections';
 
-export function Checklist({ navigation, route }: ScreenProps<'Checklist'>) {
+export function Checklist({ navigation, route }: RouteProps<'Checklist'>) {
   const { childId } = route.params;
   const { openToday, toggleTask } = useActions();
   const family = useFamily();
@@ -25,7 +25,7 @@ export function Checklist({ navigation, route }: ScreenProps<'Checklist'>) {
   const scroller = useRef<ScrollView>(null);
 
   const child = childOf(family, childId);
-  const theme = childThemes[child.theme];
+  const theme = palettes[child.theme];
   const day = currentDay(family, childId, today);
   const listed = listedTasks(family, day);
   const isSideBySide = width > height && width >= size.tablet;

@@ -1,21 +1,21 @@
-import { RoundButton } from '../../components/Button';
-import { EmptyCard } from '../../components/Card';
-import { Lock } from '../../components/icons';
-import { DATE } from '../../components/labels';
-import { Notice } from '../../components/Notice';
-import { Fill, Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Txt } from '../../components/Txt';
-import { useAppState, useFamily } from '../../hooks/useAppStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { formatDate } from '../../rules/dates';
-import { eraseWaitOf } from '../../rules/household';
-import { colour } from '../../theme/tokens';
+import { RoundButton } from '@/components/Button';
+import { EmptyCard } from '@/components/Card';
+import { Lock } from '@/components/icons';
+import { DATE } from '@/components/labels';
+import { Notice } from '@/components/Notice';
+import { Fill, Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Txt } from '@/components/Txt';
+import { useAppState, useFamily } from '@/hooks/useAppStore';
+import type { RouteProps } from '@/navigation/routes';
+import { formatDate } from '@/rules/dates';
+import { eraseWaitOf } from '@/rules/household';
+import { colour } from '@/theme/tokens';
 import { eraseWaitText } from './components/eraseWaitText';
 import { TileGrid } from './components/TileGrid';
 import { VerseCard } from './components/VerseCard';
 
-export function Home({ navigation }: ScreenProps<'Home'>) {
+export function Home({ navigation }: RouteProps<'Home'>) {
   const { household, children, tasks } = useFamily();
   const now = useAppState((state) => state.now);
   const wait = eraseWaitOf(household, now);

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Emblem } from '../../components/Avatar';
-import { Lock } from '../../components/icons';
-import { PinPad } from '../../components/PinPad';
-import { Header, Screen } from '../../components/Screen';
-import { Tappable } from '../../components/Tappable';
-import { Txt } from '../../components/Txt';
-import { useActions } from '../../hooks/useAppStore';
-import { useLockMessage } from '../../hooks/useLockMessage';
-import type { ScreenProps } from '../../navigation/routes';
-import { PARENT } from '../../rules/pins';
-import { colour } from '../../theme/tokens';
+import { Emblem } from '@/components/Avatar';
+import { Lock } from '@/components/icons';
+import { PinPad } from '@/components/PinPad';
+import { Header, Screen } from '@/components/Screen';
+import { Tappable } from '@/components/Tappable';
+import { Txt } from '@/components/Txt';
+import { useActions } from '@/hooks/useAppStore';
+import { useLockMessage } from '@/hooks/useLockMessage';
+import type { RouteProps } from '@/navigation/routes';
+import { PARENT } from '@/rules/pins';
+import { colour } from '@/theme/tokens';
 import { ForgotPinDialog } from './components/ForgotPinDialog';
 
-export function ParentPin({ navigation }: ScreenProps<'ParentPin'>) {
+export function ParentPin({ navigation }: RouteProps<'ParentPin'>) {
   const { signInParent } = useActions();
   const lockMessage = useLockMessage(PARENT);
   const [hasForgotten, setHasForgotten] = useState(false);

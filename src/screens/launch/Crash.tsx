@@ -1,8 +1,8 @@
 import type { FallbackProps } from 'react-error-boundary';
-import { Button } from '../../components/Button';
-import { TriangleAlert } from '../../components/icons';
-import { Intro } from '../../components/Intro';
-import { Screen } from '../../components/Screen';
+import { Button } from '@/components/Button';
+import { TriangleAlert } from '@/components/icons';
+import { Intro } from '@/components/Intro';
+import { Screen } from '@/components/Screen';
 
 export function Crash({ resetErrorBoundary }: FallbackProps) {
   return (

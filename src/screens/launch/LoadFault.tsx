@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { EraseDialog } from '../../components/EraseDialog';
-import { TriangleAlert } from '../../components/icons';
-import { Intro } from '../../components/Intro';
-import { Screen } from '../../components/Screen';
-import { useActions } from '../../hooks/useAppStore';
-import { isBeyondRepair, type Fault } from '../../store/reading';
+import { Button } from '@/components/Button';
+import { EraseDialog } from '@/components/EraseDialog';
+import { TriangleAlert } from '@/components/icons';
+import { Intro } from '@/components/Intro';
+import { Screen } from '@/components/Screen';
+import { useActions } from '@/hooks/useAppStore';
+import { isBeyondRepair, type Fault } from '@/store/reading';
 import { ContinueDialog } from './components/ContinueDialog';
 import { explainFault } from './components/explainFault';
 

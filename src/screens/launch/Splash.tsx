@@ -1,6 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
-import mark from '../../../assets/mark.png';
-import { colour } from '../../theme/tokens';
+import mark from '@assets/mark.png';
+import { colour } from '@/theme/tokens';
 
 /** The same picture as the native splash screen, kept up until the data is read. */
 export function Splash() {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { BookOpen, ListChecks } from '../../components/icons';
-import { Intro } from '../../components/Intro';
-import { BLANK_PROFILE, ProfileFields } from '../../components/ProfileFields';
-import { Screen } from '../../components/Screen';
-import { useActions } from '../../hooks/useAppStore';
-import { useForm } from '../../hooks/useForm';
-import { useHasSettled } from '../../hooks/useHasSettled';
-import { useSubmit } from '../../hooks/useSubmit';
+import { Button } from '@/components/Button';
+import { BookOpen, ListChecks } from '@/components/icons';
+import { Intro } from '@/components/Intro';
+import { BLANK_PROFILE, ProfileFields } from '@/components/ProfileFields';
+import { Screen } from '@/components/Screen';
+import { useActions } from '@/hooks/useAppStore';
+import { useForm } from '@/hooks/useForm';
+import { useHasSettled } from '@/hooks/useHasSettled';
+import { useSubmit } from '@/hooks/useSubmit';
 import { ParentPinStep } from './components/ParentPinStep';
 import { StepBar } from './components/StepBar';
 

@@ -1,10 +1,10 @@
-import { cancelErase, eraseWaitOf, requestErase } from '../../rules/household';
-import { eraseInput, parseInput, type EraseDraft } from '../../rules/inputs';
-import { lockSecondsLeft, NO_ATTEMPTS, PARENT } from '../../rules/pins';
-import { Refusal } from '../../rules/refusal';
-import { NOBODY, sessionAfterAbsence, type Session } from '../../rules/session';
-import type { Engine } from '../engine';
-import { checkPin } from '../pinCheck';
+import { cancelErase, eraseWaitOf, requestErase } from '@/rules/household';
+import { eraseInput, parseInput, type EraseDraft } from '@/rules/inputs';
+import { lockSecondsLeft, NO_ATTEMPTS, PARENT } from '@/rules/pins';
+import { Refusal } from '@/rules/refusal';
+import { NOBODY, sessionAfterAbsence, type Session } from '@/rules/session';
+import type { Engine } from '@/store/engine';
+import { checkPin } from '@/store/pinCheck';
 
 export function accessActions(engine: Engine) {
   const { state } = engine;

@@ -1,7 +1,7 @@
-import { markCelebrated, openDay, toggleTask } from '../../rules/days';
-import { Refusal } from '../../rules/refusal';
-import type { DateKey, Family, Moment } from '../../types/family';
-import type { Engine } from '../engine';
+import { markCelebrated, openDay, toggleTask } from '@/rules/days';
+import { Refusal } from '@/rules/refusal';
+import type { DateKey, Family, Moment } from '@/types/family';
+import type { Engine } from '@/store/engine';
 
 /** These take no child id, so a child can reach no list but their own. */
 export function checklistActions(engine: Engine) {

@@ -1,18 +1,18 @@
-import { cancelErase } from '../../rules/household';
+import { cancelErase } from '@/rules/household';
 import {
   currentPinInput,
   eraseInput,
   parseInput,
   type CurrentPinDraft,
   type EraseDraft,
-} from '../../rules/inputs';
-import { PARENT } from '../../rules/pins';
-import { Refusal } from '../../rules/refusal';
-import { continueWithout } from '../../rules/salvage';
-import { raiseEveryBest } from '../../rules/streak';
-import { saving, type Engine } from '../engine';
-import { checkPin } from '../pinCheck';
-import { createReader, isBeyondRepair } from '../reading';
+} from '@/rules/inputs';
+import { PARENT } from '@/rules/pins';
+import { Refusal } from '@/rules/refusal';
+import { continueWithout } from '@/rules/salvage';
+import { raiseEveryBest } from '@/rules/streak';
+import { saving, type Engine } from '@/store/engine';
+import { checkPin } from '@/store/pinCheck';
+import { createReader, isBeyondRepair } from '@/store/reading';
 
 export function launchActions(engine: Engine) {
   const { state, services, writer } = engine;

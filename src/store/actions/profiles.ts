@@ -1,5 +1,5 @@
-import { addChild, deleteChild, editChild } from '../../rules/children';
-import { newFamily } from '../../rules/household';
+import { addChild, deleteChild, editChild } from '@/rules/children';
+import { newFamily } from '@/rules/household';
 import {
   editedChildInput,
   newChildInput,
@@ -7,12 +7,12 @@ import {
   parseInput,
   type ChildDraft,
   type NewPinDraft,
-} from '../../rules/inputs';
-import { findChild } from '../../rules/lookup';
-import { Refusal } from '../../rules/refusal';
-import type { Family, Moment } from '../../types/family';
-import { saving, type Engine } from '../engine';
-import { hashPin } from '../pinCheck';
+} from '@/rules/inputs';
+import { findChild } from '@/rules/lookup';
+import { Refusal } from '@/rules/refusal';
+import type { Family, Moment } from '@/types/family';
+import { saving, type Engine } from '@/store/engine';
+import { hashPin } from '@/store/pinCheck';
 
 export function profileActions(engine: Engine) {
   const { crypto, secrets } = engine.services;

@@ -1,8 +1,8 @@
-import { adjustCoins } from '../../rules/coins';
-import type { AdjustmentDraft, RejectionDraft, TaskDraft } from '../../rules/inputs';
-import { rejectDay, verificationParts, verifyDay, type DayRef } from '../../rules/review';
-import { deleteTask, effectsOfEdit, saveTask, type TaskRef } from '../../rules/tasks';
-import type { Engine } from '../engine';
+import { adjustCoins } from '@/rules/coins';
+import type { AdjustmentDraft, RejectionDraft, TaskDraft } from '@/rules/inputs';
+import { rejectDay, verificationParts, verifyDay, type DayRef } from '@/rules/review';
+import { deleteTask, effectsOfEdit, saveTask, type TaskRef } from '@/rules/tasks';
+import type { Engine } from '@/store/engine';
 
 /** What a parent does to tasks, days and coins. */
 export function routineActions(engine: Engine) {

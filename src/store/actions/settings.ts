@@ -1,14 +1,14 @@
-import { changeParentPin, patchHousehold } from '../../rules/household';
+import { changeParentPin, patchHousehold } from '@/rules/household';
 import {
   eraseAllInput,
   parseInput,
   pinChangeInput,
   type EraseAllDraft,
   type PinChangeDraft,
-} from '../../rules/inputs';
-import { PARENT } from '../../rules/pins';
-import type { Engine } from '../engine';
-import { checkPin, hashPin } from '../pinCheck';
+} from '@/rules/inputs';
+import { PARENT } from '@/rules/pins';
+import type { Engine } from '@/store/engine';
+import { checkPin, hashPin } from '@/store/pinCheck';
 
 export function settingsActions(engine: Engine) {
   const { crypto } = engine.services;

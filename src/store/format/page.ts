@@ -1,6 +1,6 @@
 import { str as crc32 } from 'crc-32';
 import * as v from 'valibot';
-import type { Month, MonthKey } from '../../types/family';
+import type { Month, MonthKey } from '@/types/family';
 import { packRows, unpackRows } from './rows';
 import { count, FORMAT, FormatError, parseStored } from './stored';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { historyOf } from '../../rules/history';
-import { ALL_WEEKDAYS } from '../../rules/schedule';
-import { SLOTS, THEMES, type Family, type MonthRef, type Task } from '../../types/family';
+import { historyOf } from '@/rules/history';
+import { ALL_WEEKDAYS } from '@/rules/schedule';
+import { SLOTS, CHILD_COLOURS, type Family, type MonthRef, type Task } from '@/types/family';
 import { count, FORMAT, parseStored } from './stored';
 
 const id = v.pipe(v.string(), v.nonEmpty());
@@ -21,7 +21,7 @@ const householdSchema = v.object({
 const childSchema = v.object({
   id,
   name: v.string(),
-  theme: v.picklist(THEMES),
+  theme: v.picklist(CHILD_COLOURS),
   pinHash: id,
   coinsPerDay: count,
   coinBalance: count,

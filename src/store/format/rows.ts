@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { DAY_COMPLETE_REASON } from '../../rules/coins';
-import { dateInMonth, dayOfMonth } from '../../rules/dates';
-import type { CoinEntry, DateKey, DayRecord, Instant, Month, MonthKey } from '../../types/family';
+import { DAY_COMPLETE_REASON } from '@/rules/coins';
+import { dateInMonth, dayOfMonth } from '@/rules/dates';
+import type { CoinEntry, DateKey, DayRecord, Instant, Month, MonthKey } from '@/types/family';
 import { count, FormatError, parseStored } from './stored';
 
 // Positions in these lists are stored. Add to the end only.

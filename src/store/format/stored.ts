@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { MonthKey } from '../../types/family';
+import type { MonthKey } from '@/types/family';
 
 export const FORMAT = 1;
 

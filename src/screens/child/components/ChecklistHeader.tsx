@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { RoundButton } from '../../../components/Button';
-import { ChildBanner } from '../../../components/ChildBanner';
-import { LogOut } from '../../../components/icons';
-import { useActions } from '../../../hooks/useAppStore';
-import { childThemes } from '../../../theme/childThemes';
-import type { Child } from '../../../types/family';
+import { RoundButton } from '@/components/Button';
+import { ChildBanner } from '@/components/ChildBanner';
+import { LogOut } from '@/components/icons';
+import { useActions } from '@/hooks/useAppStore';
+import { palettes } from '@/theme/palettes';
+import type { Child } from '@/types/family';
 import { StreakPanel } from './StreakPanel';
 
 interface ChecklistHeaderProps {
@@ -16,7 +16,7 @@ export const ChecklistHeader = memo(function ChecklistHeader(props: ChecklistHea
   const { signOut } = useActions();
   return (
     <ChildBanner {...props} button={<RoundButton label="Exit" icon={LogOut} onPress={signOut} />}>
-      <StreakPanel childId={props.child.id} color={childThemes[props.child.theme].onSolid} />
+      <StreakPanel childId={props.child.id} color={palettes[props.child.theme].onSolid} />
     </ChildBanner>
   );
 });

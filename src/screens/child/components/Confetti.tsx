@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 import { useReducedMotion } from 'react-native-reanimated';
-import { childThemes } from '../../../theme/childThemes';
-import { colour } from '../../../theme/tokens';
+import { palettes } from '@/theme/palettes';
+import { colour } from '@/theme/tokens';
 
 // More pieces than this are slow on Android.
 const PIECES = 100;
-const COLOURS = [colour.card, ...Object.values(childThemes).map((theme) => theme.solid)];
+const COLOURS = [colour.white, ...Object.values(palettes).map((theme) => theme.solid)];
 
 export function Confetti() {
   const { width } = useWindowDimensions();

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { Row } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
-import { colour, radius } from '../../../theme/tokens';
+import { Row } from '@/components/Row';
+import { Txt } from '@/components/Txt';
+import { colour, radius } from '@/theme/tokens';
 
 interface ProgressProps {
   done: number;

@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Trophy } from '../../../components/icons';
-import { Row } from '../../../components/Row';
-import { StreakTotal } from '../../../components/Totals';
-import { Txt } from '../../../components/Txt';
-import { VerdictMark } from '../../../components/VerdictMark';
-import { useFamily, useStreak, useToday } from '../../../hooks/useAppStore';
-import { formatDate } from '../../../rules/dates';
-import type { Streak } from '../../../rules/streak';
-import { isDone, recentVerdicts, type JudgedDate, type Verdict } from '../../../rules/verdict';
-import { space } from '../../../theme/tokens';
+import { Trophy } from '@/components/icons';
+import { Row } from '@/components/Row';
+import { StreakTotal } from '@/components/Totals';
+import { Txt } from '@/components/Txt';
+import { VerdictMark } from '@/components/VerdictMark';
+import { useFamily, useStreak, useToday } from '@/hooks/useAppStore';
+import { formatDate } from '@/rules/dates';
+import type { Streak } from '@/rules/streak';
+import { isDone, recentVerdicts, type JudgedDate, type Verdict } from '@/rules/verdict';
+import { space } from '@/theme/tokens';
 
 const SPOKEN: Record<Verdict, string> = {
   completed: 'done',

@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Check } from '../../../components/icons';
-import { Tappable } from '../../../components/Tappable';
-import { Txt } from '../../../components/Txt';
-import type { ChildTheme } from '../../../theme/childThemes';
-import { colour, radius, raised, size, space } from '../../../theme/tokens';
-import type { Task } from '../../../types/family';
+import { Check } from '@/components/icons';
+import { Tappable } from '@/components/Tappable';
+import { Txt } from '@/components/Txt';
+import type { Palette } from '@/theme/palettes';
+import { colour, radius, raised, size, space } from '@/theme/tokens';
+import type { Task } from '@/types/family';
 
 interface TaskRowProps {
   task: Task;
   isTicked: boolean;
   isLocked: boolean;
-  theme: ChildTheme;
+  theme: Palette;
   onToggle: (taskId: string) => void;
 }
 

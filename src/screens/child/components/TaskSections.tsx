@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Moon, Sun } from '../../../components/icons';
-import { SLOT_LABELS } from '../../../components/labels';
-import { Row } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
-import type { ListedTask } from '../../../rules/days';
-import type { ChildTheme } from '../../../theme/childThemes';
-import { colour, space } from '../../../theme/tokens';
-import { SLOTS } from '../../../types/family';
+import { Moon, Sun } from '@/components/icons';
+import { SLOT_LABELS } from '@/components/labels';
+import { Row } from '@/components/Row';
+import { Txt } from '@/components/Txt';
+import type { ListedTask } from '@/rules/days';
+import type { Palette } from '@/theme/palettes';
+import { colour, space } from '@/theme/tokens';
+import { SLOTS } from '@/types/family';
 import { TaskRow } from './TaskRow';
 
 const ICONS = { morning: Sun, evening: Moon };
@@ -15,7 +15,7 @@ interface TaskSectionsProps {
   listed: ListedTask[];
   isLocked: boolean;
   isSideBySide: boolean;
-  theme: ChildTheme;
+  theme: Palette;
   onToggle: (taskId: string) => void;
 }
 

@@ -1,18 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { Tappable } from '../../../components/Tappable';
-import {
-  coinsText,
-  CoinTotal,
-  flameText,
-  streakText,
-  StreakTotal,
-} from '../../../components/Totals';
-import { Txt } from '../../../components/Txt';
-import { useStreak } from '../../../hooks/useAppStore';
-import { childThemes } from '../../../theme/childThemes';
-import { radius, raised, space } from '../../../theme/tokens';
-import type { Child } from '../../../types/family';
+import { Avatar } from '@/components/Avatar';
+import { Tappable } from '@/components/Tappable';
+import { coinsText, CoinTotal, flameText, streakText, StreakTotal } from '@/components/Totals';
+import { Txt } from '@/components/Txt';
+import { useStreak } from '@/hooks/useAppStore';
+import { palettes } from '@/theme/palettes';
+import { radius, raised, space } from '@/theme/tokens';
+import type { Child } from '@/types/family';
 
 interface ChildTileProps {
   child: Child;
@@ -21,7 +15,7 @@ interface ChildTileProps {
 
 export function ChildTile({ child, onPress }: ChildTileProps) {
   const streak = useStreak(child.id);
-  const { solid, onSolid, badge } = childThemes[child.theme];
+  const { solid, onSolid, badge } = palettes[child.theme];
   const spoken = [child.name, coinsText(child.coinBalance), streakText(streak), flameText(streak)];
   return (
     <Tappable

@@ -1,9 +1,9 @@
-import { Dialog } from '../../../components/Dialog';
-import { EraseDialog } from '../../../components/EraseDialog';
-import { Txt } from '../../../components/Txt';
-import { useActions, useAppState, useFamily } from '../../../hooks/useAppStore';
-import { useSubmit } from '../../../hooks/useSubmit';
-import { eraseWaitOf } from '../../../rules/household';
+import { Dialog } from '@/components/Dialog';
+import { EraseDialog } from '@/components/EraseDialog';
+import { Txt } from '@/components/Txt';
+import { useActions, useAppState, useFamily } from '@/hooks/useAppStore';
+import { useSubmit } from '@/hooks/useSubmit';
+import { eraseWaitOf } from '@/rules/household';
 import { eraseWaitText } from './eraseWaitText';
 
 export function ForgotPinDialog({ onClose }: { onClose: () => void }) {

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { size, space } from '../../../theme/tokens';
-import type { Child } from '../../../types/family';
+import { size, space } from '@/theme/tokens';
+import type { Child } from '@/types/family';
 import { ChildTile } from './ChildTile';
 
 const NARROWEST_TILE = 156;

@@ -1,11 +1,11 @@
-import verses from '../../../../assets/verses.json';
-import { Card } from '../../../components/Card';
-import { BookOpen } from '../../../components/icons';
-import { Row } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
-import { verseFor } from '../../../rules/verse';
-import { colour } from '../../../theme/tokens';
-import type { DateKey } from '../../../types/family';
+import verses from '@assets/verses.json';
+import { Card } from '@/components/Card';
+import { BookOpen } from '@/components/icons';
+import { Row } from '@/components/Row';
+import { Txt } from '@/components/Txt';
+import { verseFor } from '@/rules/verse';
+import { colour } from '@/theme/tokens';
+import type { DateKey } from '@/types/family';
 
 export function VerseCard({ today }: { today: DateKey }) {
   const verse = verseFor(verses, today);

@@ -1,6 +1,6 @@
-import { DATE } from '../../../components/labels';
-import { formatDate } from '../../../rules/dates';
-import type { EraseWait } from '../../../rules/household';
+import { DATE } from '@/components/labels';
+import { formatDate } from '@/rules/dates';
+import type { EraseWait } from '@/rules/household';
 
 export function eraseWaitText({ isOver, endsAt, lapsesAt }: EraseWait): string {
   const when = isOver

@@ -1,8 +1,8 @@
-import { Dialog } from '../../../components/Dialog';
-import { ParentPinField } from '../../../components/ParentPinField';
-import { Txt } from '../../../components/Txt';
-import { useActions } from '../../../hooks/useAppStore';
-import { useForm } from '../../../hooks/useForm';
+import { Dialog } from '@/components/Dialog';
+import { ParentPinField } from '@/components/ParentPinField';
+import { Txt } from '@/components/Txt';
+import { useActions } from '@/hooks/useAppStore';
+import { useForm } from '@/hooks/useForm';
 
 export function ContinueDialog({ onClose }: { onClose: () => void }) {
   const { continueWithoutLostPages } = useActions();

@@ -1,6 +1,6 @@
-import { formatDate } from '../../../rules/dates';
-import { childOf } from '../../../rules/lookup';
-import type { Fault } from '../../../store/reading';
+import { formatDate } from '@/rules/dates';
+import { childOf } from '@/rules/lookup';
+import type { Fault } from '@/store/reading';
 
 const ASK = 'Nothing has been changed. Please ask a parent.';
 const MOST_NAMED = 3;

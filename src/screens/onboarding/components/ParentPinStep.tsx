@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Emblem } from '../../../components/Avatar';
-import { KeyRound } from '../../../components/icons';
-import { Intro } from '../../../components/Intro';
-import { PinPad } from '../../../components/PinPad';
-import { useActions } from '../../../hooks/useAppStore';
-import type { NewPinDraft } from '../../../rules/inputs';
-import type { Outcome } from '../../../store/state';
+import { Emblem } from '@/components/Avatar';
+import { KeyRound } from '@/components/icons';
+import { Intro } from '@/components/Intro';
+import { PinPad } from '@/components/PinPad';
+import { useActions } from '@/hooks/useAppStore';
+import type { NewPinDraft } from '@/rules/inputs';
+import type { Outcome } from '@/store/state';
 
 export function ParentPinStep({ onDone }: { onDone: (draft: NewPinDraft) => void }) {
   const { checkNewPin } = useActions();

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { RoundButton } from '../../../components/Button';
-import { ArrowLeft } from '../../../components/icons';
-import { Row } from '../../../components/Row';
-import { colour, radius, size, space } from '../../../theme/tokens';
+import { RoundButton } from '@/components/Button';
+import { ArrowLeft } from '@/components/icons';
+import { Row } from '@/components/Row';
+import { colour, radius, size, space } from '@/theme/tokens';
 
 const STEPS = [1, 2, 3, 4];
 

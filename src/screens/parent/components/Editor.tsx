@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ComponentProps } from 'react';
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
-import { Header, Screen } from '../../../components/Screen';
-import { Txt } from '../../../components/Txt';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { Header, Screen } from '@/components/Screen';
+import { Txt } from '@/components/Txt';
 
 interface EditorProps extends Pick<ComponentProps<typeof Screen>, 'children' | 'scrollRef'> {
   title: string;

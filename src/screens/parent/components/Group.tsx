@@ -1,10 +1,10 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChevronRight, type LucideIcon } from '../../../components/icons';
-import { Fill, Row } from '../../../components/Row';
-import { Tappable } from '../../../components/Tappable';
-import { Txt } from '../../../components/Txt';
-import { colour, radius, raised, space } from '../../../theme/tokens';
+import { ChevronRight, type LucideIcon } from '@/components/icons';
+import { Fill, Row } from '@/components/Row';
+import { Tappable } from '@/components/Tappable';
+import { Txt } from '@/components/Txt';
+import { colour, radius, raised, space } from '@/theme/tokens';
 
 /** One card of rows with a line between them. */
 export function Group({ children }: { children: ReactNode }) {

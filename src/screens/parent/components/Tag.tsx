@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Txt } from '../../../components/Txt';
-import { radius, space, tones, type Tone } from '../../../theme/tokens';
+import { Txt } from '@/components/Txt';
+import { radius, space, tones, type Tone } from '@/theme/tokens';
 
 export interface TagProps {
   label: string;

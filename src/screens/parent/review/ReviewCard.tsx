@@ -1,20 +1,20 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { DATE } from '../../../components/labels';
-import { Notice } from '../../../components/Notice';
-import { Fill, Row } from '../../../components/Row';
-import { coinsText } from '../../../components/Totals';
-import { Txt } from '../../../components/Txt';
-import { formatDate } from '../../../rules/dates';
-import { listedTasks } from '../../../rules/days';
-import { findDay } from '../../../rules/history';
-import { childOf } from '../../../rules/lookup';
-import type { DayRef, Suspicion, WaitingDay } from '../../../rules/review';
-import { colour, space } from '../../../theme/tokens';
-import type { Family } from '../../../types/family';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DATE } from '@/components/labels';
+import { Notice } from '@/components/Notice';
+import { Fill, Row } from '@/components/Row';
+import { coinsText } from '@/components/Totals';
+import { Txt } from '@/components/Txt';
+import { formatDate } from '@/rules/dates';
+import { listedTasks } from '@/rules/days';
+import { findDay } from '@/rules/history';
+import { childOf } from '@/rules/lookup';
+import type { DayRef, Suspicion, WaitingDay } from '@/rules/review';
+import { colour, space } from '@/theme/tokens';
+import type { Family } from '@/types/family';
 
 const SUSPICIONS: Record<Suspicion, string> = {
   future: "Dated after today. Check the device's clock.",

@@ -1,7 +1,7 @@
-import type { Theme } from '../types/family';
+import type { ChildColour } from '@/types/family';
 import { colour } from './tokens';
 
-export interface ChildTheme {
+export interface Palette {
   label: string;
   solid: string;
   /** Text on `solid`. */
@@ -13,10 +13,10 @@ export interface ChildTheme {
   deep: string;
 }
 
-const dark = { onSolid: colour.card, badge: 'rgba(0, 0, 0, 0.2)' };
+const dark = { onSolid: colour.white, badge: 'rgba(0, 0, 0, 0.2)' };
 const light = { onSolid: colour.ink, badge: 'rgba(255, 255, 255, 0.45)' };
 
-export const childThemes: Record<Theme, ChildTheme> = {
+export const palettes: Record<ChildColour, Palette> = {
   red: { label: 'Red', solid: '#DC2626', tint: '#FEE2E2', deep: '#991B1B', ...dark },
   orange: { label: 'Orange', solid: '#FB923C', tint: '#FFEDD5', deep: '#9A3412', ...light },
   yellow: { label: 'Yellow', solid: '#FACC15', tint: '#FEF9C3', deep: '#854D0E', ...light },

@@ -1,28 +1,28 @@
 import { useEffect, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
-import { Choice } from '../../components/Chip';
-import { Dialog } from '../../components/Dialog';
-import { TextField } from '../../components/Field';
-import { SLOT_LABELS } from '../../components/labels';
-import { useActions, useFamily } from '../../hooks/useAppStore';
-import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/routes';
-import type { TaskDraft } from '../../rules/inputs';
-import { liveTasks } from '../../rules/lookup';
-import { ALL_WEEKDAYS } from '../../rules/schedule';
-import { placeTask, type EditEffect } from '../../rules/tasks';
-import type { Outcome } from '../../store/state';
-import { SLOTS } from '../../types/family';
-import { EditEffects } from './components/EditEffects';
-import { Editor } from './components/Editor';
-import { DEFAULT_ICON, IconPicker } from './components/IconPicker';
-import { OrderList } from './components/OrderList';
-import { WeekdayChips } from './components/WeekdayChips';
+import { Choice } from '@/components/Chip';
+import { Dialog } from '@/components/Dialog';
+import { TextField } from '@/components/Field';
+import { SLOT_LABELS } from '@/components/labels';
+import { useActions, useFamily } from '@/hooks/useAppStore';
+import { useForm } from '@/hooks/useForm';
+import type { RouteProps } from '@/navigation/routes';
+import type { TaskDraft } from '@/rules/inputs';
+import { liveTasks } from '@/rules/lookup';
+import { ALL_WEEKDAYS } from '@/rules/schedule';
+import { placeTask, type EditEffect } from '@/rules/tasks';
+import type { Outcome } from '@/store/state';
+import { SLOTS } from '@/types/family';
+import { EditEffects } from './EditEffects';
+import { Editor } from '@/screens/parent/components/Editor';
+import { DEFAULT_ICON, IconPicker } from './IconPicker';
+import { OrderList } from './OrderList';
+import { WeekdayChips } from './WeekdayChips';
 
 const SLOT_OPTIONS = SLOTS.map((value) => ({ value, label: SLOT_LABELS[value] }));
 
-export function TaskEditor({ navigation, route }: ScreenProps<'TaskEditor'>) {
+export function TaskEditor({ navigation, route }: RouteProps<'TaskEditor'>) {
   // A second tap while the screen slides in changes the params, but not the form.
   const [ref] = useState(route.params);
   const { previewTask, saveTask } = useActions();

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Coins, Trash } from '../../components/icons';
-import { Header, Screen } from '../../components/Screen';
-import { useFamily } from '../../hooks/useAppStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { findChild } from '../../rules/lookup';
-import { ChildSummary } from './components/ChildSummary';
-import { DeleteChildDialog } from './components/DeleteChildDialog';
-import { RecentDays } from './components/RecentDays';
-import { TaskList } from './components/TaskList';
+import { Button } from '@/components/Button';
+import { Coins, Trash } from '@/components/icons';
+import { Header, Screen } from '@/components/Screen';
+import { useFamily } from '@/hooks/useAppStore';
+import type { RouteProps } from '@/navigation/routes';
+import { findChild } from '@/rules/lookup';
+import { ChildSummary } from './ChildSummary';
+import { DeleteChildDialog } from './DeleteChildDialog';
+import { RecentDays } from '@/screens/parent/days/RecentDays';
+import { TaskList } from '@/screens/parent/tasks/TaskList';
 
-export function ChildDetail({ navigation, route }: ScreenProps<'ChildDetail'>) {
+export function ChildDetail({ navigation, route }: RouteProps<'ChildDetail'>) {
   const { childId } = route.params;
   const child = findChild(useFamily(), childId);
   const [isDeleting, setIsDeleting] = useState(false);

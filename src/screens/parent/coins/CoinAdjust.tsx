@@ -1,23 +1,23 @@
 import { Keyboard } from 'react-native';
-import { Choice } from '../../components/Chip';
-import { TextField } from '../../components/Field';
-import { coinsText } from '../../components/Totals';
-import { Txt } from '../../components/Txt';
-import { useActions, useFamily } from '../../hooks/useAppStore';
-import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/routes';
-import { historyOf } from '../../rules/history';
-import type { AdjustmentDraft } from '../../rules/inputs';
-import { childOf } from '../../rules/lookup';
-import { Editor } from './components/Editor';
-import { Ledger } from './components/Ledger';
+import { Choice } from '@/components/Chip';
+import { TextField } from '@/components/Field';
+import { coinsText } from '@/components/Totals';
+import { Txt } from '@/components/Txt';
+import { useActions, useFamily } from '@/hooks/useAppStore';
+import { useForm } from '@/hooks/useForm';
+import type { RouteProps } from '@/navigation/routes';
+import { historyOf } from '@/rules/history';
+import type { AdjustmentDraft } from '@/rules/inputs';
+import { childOf } from '@/rules/lookup';
+import { Editor } from '@/screens/parent/components/Editor';
+import { Ledger } from './Ledger';
 
 const DIRECTIONS: { value: AdjustmentDraft['direction']; label: string }[] = [
   { value: 'add', label: 'Add' },
   { value: 'deduct', label: 'Deduct' },
 ];
 
-export function CoinAdjust({ route }: ScreenProps<'CoinAdjust'>) {
+export function CoinAdjust({ route }: RouteProps<'CoinAdjust'>) {
   const { childId } = route.params;
   const { adjustCoins } = useActions();
   const family = useFamily();

@@ -1,5 +1,5 @@
-import { Chip, Options } from '../../../components/Chip';
-import type { FieldBinding } from '../../../hooks/useForm';
+import { Chip, Options } from '@/components/Chip';
+import type { FieldBinding } from '@/hooks/useForm';
 import { WEEKDAYS } from './weekdays';
 
 export function WeekdayChips({ value, onChange, ...field }: FieldBinding<number[]>) {

@@ -1,20 +1,20 @@
 import { useCallback, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyCard } from '../../components/Card';
-import { Header, Screen, screenStyles } from '../../components/Screen';
-import { useActions, useFamily, useToday } from '../../hooks/useAppStore';
-import { useHasSettled } from '../../hooks/useHasSettled';
-import { useSubmit } from '../../hooks/useSubmit';
-import type { ScreenProps } from '../../navigation/routes';
-import { waitingDays, type DayRef } from '../../rules/review';
-import { RejectDialog } from './components/RejectDialog';
-import { ReviewCard } from './components/ReviewCard';
-import { VerifyAllDialog } from './components/VerifyAllDialog';
+import { Button } from '@/components/Button';
+import { EmptyCard } from '@/components/Card';
+import { Header, Screen, screenStyles } from '@/components/Screen';
+import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
+import { useHasSettled } from '@/hooks/useHasSettled';
+import { useSubmit } from '@/hooks/useSubmit';
+import type { RouteProps } from '@/navigation/routes';
+import { waitingDays, type DayRef } from '@/rules/review';
+import { RejectDialog } from '@/screens/parent/days/RejectDialog';
+import { ReviewCard } from './ReviewCard';
+import { VerifyAllDialog } from './VerifyAllDialog';
 
 const keyOf = ({ childId, date }: DayRef) => `${childId}:${date}`;
 
-export function Review({ navigation }: ScreenProps<'Review'>) {
+export function Review({ navigation }: RouteProps<'Review'>) {
   const { verifyDay } = useActions();
   const family = useFamily();
   const today = useToday();

@@ -1,25 +1,27 @@
 import { useEffect, useState } from 'react';
-import { TextField } from '../../components/Field';
-import { BLANK_PROFILE, ProfileFields } from '../../components/ProfileFields';
-import { useActions, useFamily } from '../../hooks/useAppStore';
-import { useForm } from '../../hooks/useForm';
-import type { ScreenProps } from '../../navigation/routes';
-import type { ChildDraft } from '../../rules/inputs';
-import { findChild } from '../../rules/lookup';
-import { THEMES } from '../../types/family';
-import { Editor } from './components/Editor';
+import { TextField } from '@/components/Field';
+import { BLANK_PROFILE, ProfileFields } from '@/components/ProfileFields';
+import { useActions, useFamily } from '@/hooks/useAppStore';
+import { useForm } from '@/hooks/useForm';
+import type { RouteProps } from '@/navigation/routes';
+import type { ChildDraft } from '@/rules/inputs';
+import { findChild } from '@/rules/lookup';
+import { CHILD_COLOURS } from '@/types/family';
+import { Editor } from '@/screens/parent/components/Editor';
 
-export function ChildEditor({ navigation, route }: ScreenProps<'ChildEditor'>) {
+export function ChildEditor({ navigation, route }: RouteProps<'ChildEditor'>) {
   const [{ childId }] = useState(route.params);
   const { saveChild } = useActions();
   const family = useFamily();
   const [child] = useState(() => findChild(family, childId));
   const [isSaved, setIsSaved] = useState(false);
-  const unusedTheme = THEMES.find((theme) => family.children.every((one) => one.theme !== theme));
+  const unusedTheme = CHILD_COLOURS.find((theme) =>
+    family.children.every((one) => one.theme !== theme),
+  );
   const form = useForm<ChildDraft>(
     child
       ? { name: child.name, theme: child.theme, pin: '', coinsPerDay: String(child.coinsPerDay) }
-      : { ...BLANK_PROFILE, theme: unusedTheme ?? THEMES[0] },
+      : { ...BLANK_PROFILE, theme: unusedTheme ?? CHILD_COLOURS[0] },
   );
 
   useEffect(() => {

@@ -2,13 +2,13 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { RoundButton } from '../../../components/Button';
-import { Field } from '../../../components/Field';
-import { ChevronDown, ChevronUp, GripVertical } from '../../../components/icons';
-import { Fill, Row } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
-import { colour, radius, size, space } from '../../../theme/tokens';
-import type { Task } from '../../../types/family';
+import { RoundButton } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { ChevronDown, ChevronUp, GripVertical } from '@/components/icons';
+import { Fill, Row } from '@/components/Row';
+import { Txt } from '@/components/Txt';
+import { colour, radius, size, space } from '@/theme/tokens';
+import type { Task } from '@/types/family';
 
 type Item = Pick<Task, 'id' | 'title' | 'icon'>;
 

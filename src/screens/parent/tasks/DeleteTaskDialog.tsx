@@ -1,9 +1,9 @@
-import { Dialog } from '../../../components/Dialog';
-import { Txt } from '../../../components/Txt';
-import { useActions, useAppState, useFamily } from '../../../hooks/useAppStore';
-import { useSubmit } from '../../../hooks/useSubmit';
-import { deleteTask, effectsOfEdit } from '../../../rules/tasks';
-import type { Task } from '../../../types/family';
+import { Dialog } from '@/components/Dialog';
+import { Txt } from '@/components/Txt';
+import { useActions, useAppState, useFamily } from '@/hooks/useAppStore';
+import { useSubmit } from '@/hooks/useSubmit';
+import { deleteTask, effectsOfEdit } from '@/rules/tasks';
+import type { Task } from '@/types/family';
 import { EditEffects } from './EditEffects';
 
 interface DeleteTaskDialogProps {

@@ -1,10 +1,10 @@
-import { Dialog } from '../../../components/Dialog';
-import { Notice } from '../../../components/Notice';
-import { Txt } from '../../../components/Txt';
-import { useActions } from '../../../hooks/useAppStore';
-import { useSubmit } from '../../../hooks/useSubmit';
-import type { WaitingDay } from '../../../rules/review';
-import { counted } from '../../../rules/text';
+import { Dialog } from '@/components/Dialog';
+import { Notice } from '@/components/Notice';
+import { Txt } from '@/components/Txt';
+import { useActions } from '@/hooks/useAppStore';
+import { useSubmit } from '@/hooks/useSubmit';
+import type { WaitingDay } from '@/rules/review';
+import { counted } from '@/rules/text';
 
 interface VerifyAllDialogProps {
   waiting: WaitingDay[];

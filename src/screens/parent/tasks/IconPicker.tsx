@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Options } from '../../../components/Chip';
-import { Tappable } from '../../../components/Tappable';
-import { Txt } from '../../../components/Txt';
-import type { FieldBinding } from '../../../hooks/useForm';
-import { colour, radius } from '../../../theme/tokens';
+import { Options } from '@/components/Chip';
+import { Tappable } from '@/components/Tappable';
+import { Txt } from '@/components/Txt';
+import type { FieldBinding } from '@/hooks/useForm';
+import { colour, radius } from '@/theme/tokens';
 
 export const DEFAULT_ICON = '⭐';
 

@@ -1,16 +1,16 @@
-import { Button, RoundButton } from '../../components/Button';
-import { EmptyCard } from '../../components/Card';
-import { ClipboardCheck, Lock, Settings, UserPlus } from '../../components/icons';
-import { Header, Screen } from '../../components/Screen';
-import { useActions, useFamily, useToday } from '../../hooks/useAppStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { waitingDays } from '../../rules/review';
-import { SAVE_ERROR } from '../../store/state';
-import { ChildCard } from './components/ChildCard';
-import { ActionRow, Group } from './components/Group';
-import { Tag } from './components/Tag';
+import { Button, RoundButton } from '@/components/Button';
+import { EmptyCard } from '@/components/Card';
+import { ClipboardCheck, Lock, Settings, UserPlus } from '@/components/icons';
+import { Header, Screen } from '@/components/Screen';
+import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
+import type { RouteProps } from '@/navigation/routes';
+import { waitingDays } from '@/rules/review';
+import { SAVE_ERROR } from '@/store/state';
+import { ChildCard } from './ChildCard';
+import { ActionRow, Group } from '@/screens/parent/components/Group';
+import { Tag } from '@/screens/parent/components/Tag';
 
-export function ParentPanel({ navigation }: ScreenProps<'ParentPanel'>) {
+export function ParentPanel({ navigation }: RouteProps<'ParentPanel'>) {
   const { signOut, newId } = useActions();
   const family = useFamily();
   const today = useToday();

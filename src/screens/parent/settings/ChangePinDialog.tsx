@@ -1,8 +1,8 @@
-import { Dialog } from '../../../components/Dialog';
-import { TextField } from '../../../components/Field';
-import { ParentPinField } from '../../../components/ParentPinField';
-import { useActions } from '../../../hooks/useAppStore';
-import { useForm } from '../../../hooks/useForm';
+import { Dialog } from '@/components/Dialog';
+import { TextField } from '@/components/Field';
+import { ParentPinField } from '@/components/ParentPinField';
+import { useActions } from '@/hooks/useAppStore';
+import { useForm } from '@/hooks/useForm';
 
 interface ChangePinDialogProps {
   onChanged: () => void;

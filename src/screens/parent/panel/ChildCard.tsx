@@ -1,14 +1,14 @@
-import { Avatar } from '../../../components/Avatar';
-import { CardButton } from '../../../components/Card';
-import { ChevronRight } from '../../../components/icons';
-import { Fill, Row } from '../../../components/Row';
-import { coinsText, CoinTotal, streakText, StreakTotal } from '../../../components/Totals';
-import { Txt } from '../../../components/Txt';
-import { useFamily, useStreak, useToday } from '../../../hooks/useAppStore';
-import { currentDay, statusOf, type DayStatus } from '../../../rules/days';
-import { colour } from '../../../theme/tokens';
-import type { Child } from '../../../types/family';
-import { FINISHED_TAGS, Tag, type TagProps } from './Tag';
+import { Avatar } from '@/components/Avatar';
+import { CardButton } from '@/components/Card';
+import { ChevronRight } from '@/components/icons';
+import { Fill, Row } from '@/components/Row';
+import { coinsText, CoinTotal, streakText, StreakTotal } from '@/components/Totals';
+import { Txt } from '@/components/Txt';
+import { useFamily, useStreak, useToday } from '@/hooks/useAppStore';
+import { currentDay, statusOf, type DayStatus } from '@/rules/days';
+import { colour } from '@/theme/tokens';
+import type { Child } from '@/types/family';
+import { FINISHED_TAGS, Tag, type TagProps } from '@/screens/parent/components/Tag';
 
 const STATUSES: Record<DayStatus, TagProps> = {
   nothingScheduled: { label: 'Nothing scheduled', tone: 'quiet' },

@@ -1,17 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/Card';
-import { ChildBanner } from '../../../components/ChildBanner';
-import { RoundButton } from '../../../components/Button';
-import { Coins, Flame, Pencil, Trophy, type LucideIcon } from '../../../components/icons';
-import { DATE } from '../../../components/labels';
-import { Row } from '../../../components/Row';
-import { StreakTotal } from '../../../components/Totals';
-import { Txt } from '../../../components/Txt';
-import { useStreak } from '../../../hooks/useAppStore';
-import { formatDate } from '../../../rules/dates';
-import { childThemes } from '../../../theme/childThemes';
-import { colour, radius, space } from '../../../theme/tokens';
-import type { Child } from '../../../types/family';
+import { Card } from '@/components/Card';
+import { ChildBanner } from '@/components/ChildBanner';
+import { RoundButton } from '@/components/Button';
+import { Coins, Flame, Pencil, Trophy, type LucideIcon } from '@/components/icons';
+import { DATE } from '@/components/labels';
+import { Row } from '@/components/Row';
+import { StreakTotal } from '@/components/Totals';
+import { Txt } from '@/components/Txt';
+import { useStreak } from '@/hooks/useAppStore';
+import { formatDate } from '@/rules/dates';
+import { palettes } from '@/theme/palettes';
+import { colour, radius, space } from '@/theme/tokens';
+import type { Child } from '@/types/family';
 
 interface StatTileProps {
   icon: LucideIcon;
@@ -39,7 +39,7 @@ interface ChildSummaryProps {
 export function ChildSummary({ child, onEdit }: ChildSummaryProps) {
   const streak = useStreak(child.id);
   const { began, previousEnd } = streak;
-  const color = childThemes[child.theme].onSolid;
+  const color = palettes[child.theme].onSolid;
   return (
     <>
       <ChildBanner

@@ -1,19 +1,19 @@
 import Constants from 'expo-constants';
 import { useState } from 'react';
-import { Section } from '../../components/Card';
-import { EraseDialog } from '../../components/EraseDialog';
-import { BookOpen, ClipboardCheck, KeyRound, Trash } from '../../components/icons';
-import { Header, Screen } from '../../components/Screen';
-import { Txt } from '../../components/Txt';
-import { useActions, useFamily } from '../../hooks/useAppStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { problemOf } from '../../store/state';
-import { colour } from '../../theme/tokens';
-import { ChangePinDialog } from './components/ChangePinDialog';
-import { ActionRow, Group, SwitchRow } from './components/Group';
-import { Tag } from './components/Tag';
+import { Section } from '@/components/Card';
+import { EraseDialog } from '@/components/EraseDialog';
+import { BookOpen, ClipboardCheck, KeyRound, Trash } from '@/components/icons';
+import { Header, Screen } from '@/components/Screen';
+import { Txt } from '@/components/Txt';
+import { useActions, useFamily } from '@/hooks/useAppStore';
+import type { RouteProps } from '@/navigation/routes';
+import { problemOf } from '@/store/state';
+import { colour } from '@/theme/tokens';
+import { ChangePinDialog } from './ChangePinDialog';
+import { ActionRow, Group, SwitchRow } from '@/screens/parent/components/Group';
+import { Tag } from '@/screens/parent/components/Tag';
 
-export function Settings({ navigation }: ScreenProps<'Settings'>) {
+export function Settings({ navigation }: RouteProps<'Settings'>) {
   const { setSwitch, eraseAll } = useActions();
   const { household } = useFamily();
   const [problem, setProblem] = useState<string>();

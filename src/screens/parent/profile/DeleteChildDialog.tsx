@@ -1,9 +1,9 @@
-import { Dialog } from '../../../components/Dialog';
-import { TextField } from '../../../components/Field';
-import { Txt } from '../../../components/Txt';
-import { useActions } from '../../../hooks/useAppStore';
-import { useForm } from '../../../hooks/useForm';
-import type { Child } from '../../../types/family';
+import { Dialog } from '@/components/Dialog';
+import { TextField } from '@/components/Field';
+import { Txt } from '@/components/Txt';
+import { useActions } from '@/hooks/useAppStore';
+import { useForm } from '@/hooks/useForm';
+import type { Child } from '@/types/family';
 
 interface DeleteChildDialogProps {
   child: Child;

@@ -1,18 +1,18 @@
-import { Section } from '../../../components/Card';
-import { DATE } from '../../../components/labels';
-import { Fill, Row } from '../../../components/Row';
-import { coinsText } from '../../../components/Totals';
-import { Txt } from '../../../components/Txt';
-import { VerdictMark } from '../../../components/VerdictMark';
-import { useFamily, useToday } from '../../../hooks/useAppStore';
-import { formatDate } from '../../../rules/dates';
-import { coinsOf } from '../../../rules/days';
-import { findDay } from '../../../rules/history';
-import { recentVerdicts, type Verdict } from '../../../rules/verdict';
-import { colour, tones } from '../../../theme/tokens';
-import type { DayRecord } from '../../../types/family';
-import { Group, GroupRow } from './Group';
-import { FINISHED_TAGS, Tag, type TagProps } from './Tag';
+import { Section } from '@/components/Card';
+import { DATE } from '@/components/labels';
+import { Fill, Row } from '@/components/Row';
+import { coinsText } from '@/components/Totals';
+import { Txt } from '@/components/Txt';
+import { VerdictMark } from '@/components/VerdictMark';
+import { useFamily, useToday } from '@/hooks/useAppStore';
+import { formatDate } from '@/rules/dates';
+import { coinsOf } from '@/rules/days';
+import { findDay } from '@/rules/history';
+import { recentVerdicts, type Verdict } from '@/rules/verdict';
+import { colour, tones } from '@/theme/tokens';
+import type { DayRecord } from '@/types/family';
+import { Group, GroupRow } from '@/screens/parent/components/Group';
+import { FINISHED_TAGS, Tag, type TagProps } from '@/screens/parent/components/Tag';
 
 const DAYS_SHOWN = 14;
 

@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { Section } from '../../../components/Card';
-import { DATE } from '../../../components/labels';
-import { Fill } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
-import { formatDate } from '../../../rules/dates';
-import { latestEntries } from '../../../rules/history';
-import { colour } from '../../../theme/tokens';
-import type { History } from '../../../types/family';
-import { Group, GroupRow } from './Group';
+import { Section } from '@/components/Card';
+import { DATE } from '@/components/labels';
+import { Fill } from '@/components/Row';
+import { Txt } from '@/components/Txt';
+import { formatDate } from '@/rules/dates';
+import { latestEntries } from '@/rules/history';
+import { colour } from '@/theme/tokens';
+import type { History } from '@/types/family';
+import { Group, GroupRow } from '@/screens/parent/components/Group';
 
 const ENTRIES_SHOWN = 20;
 

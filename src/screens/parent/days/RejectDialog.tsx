@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
-import { Dialog } from '../../../components/Dialog';
-import { TextField } from '../../../components/Field';
-import { DATE } from '../../../components/labels';
-import { Txt } from '../../../components/Txt';
-import { useActions, useAppState, useFamily } from '../../../hooks/useAppStore';
-import { useForm } from '../../../hooks/useForm';
-import { formatDate } from '../../../rules/dates';
-import { childOf } from '../../../rules/lookup';
-import { previewRejection, type WaitingDay } from '../../../rules/review';
+import { Dialog } from '@/components/Dialog';
+import { TextField } from '@/components/Field';
+import { DATE } from '@/components/labels';
+import { Txt } from '@/components/Txt';
+import { useActions, useAppState, useFamily } from '@/hooks/useAppStore';
+import { useForm } from '@/hooks/useForm';
+import { formatDate } from '@/rules/dates';
+import { childOf } from '@/rules/lookup';
+import { previewRejection, type WaitingDay } from '@/rules/review';
 
 interface RejectDialogProps {
   day: WaitingDay;

@@ -1,6 +1,6 @@
-import { Notice } from '../../../components/Notice';
-import { coinsText } from '../../../components/Totals';
-import type { EditEffect } from '../../../rules/tasks';
+import { Notice } from '@/components/Notice';
+import { coinsText } from '@/components/Totals';
+import type { EditEffect } from '@/rules/tasks';
 
 function describe(effect: EditEffect): string {
   switch (effect.kind) {

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, RoundButton } from '../../../components/Button';
-import { Card, EmptyCard, Section } from '../../../components/Card';
-import { Plus, Trash } from '../../../components/icons';
-import { SLOT_LABELS } from '../../../components/labels';
-import { Fill } from '../../../components/Row';
-import { Tappable } from '../../../components/Tappable';
-import { Txt } from '../../../components/Txt';
-import { useActions, useFamily } from '../../../hooks/useAppStore';
-import { liveTasks } from '../../../rules/lookup';
-import { colour, space } from '../../../theme/tokens';
+import { Button, RoundButton } from '@/components/Button';
+import { Card, EmptyCard, Section } from '@/components/Card';
+import { Plus, Trash } from '@/components/icons';
+import { SLOT_LABELS } from '@/components/labels';
+import { Fill } from '@/components/Row';
+import { Tappable } from '@/components/Tappable';
+import { Txt } from '@/components/Txt';
+import { useActions, useFamily } from '@/hooks/useAppStore';
+import { liveTasks } from '@/rules/lookup';
+import { colour, space } from '@/theme/tokens';
 import { DeleteTaskDialog } from './DeleteTaskDialog';
 import { weekdaysText } from './weekdays';
 
