@@ -1,46 +1,78 @@
 import type { Child, Family, Moment } from '@/types/family';
-import { childOf, patchChild } from './lookup';
+import type { Context } from './applyDayEvent';
 import { assertPinFree } from './pins';
 import { fieldRefusal, Refusal } from './refusal';
-import { isSameName } from './text';
+import { isolate, isSameName, spellsName } from './text';
 
-const MOST_CHILDREN = 20;
+export const MOST_CHILDREN = 20;
 
-export type Profile = Pick<Child, 'id' | 'name' | 'theme' | 'pinHash' | 'coinsPerDay'>;
+export type Profile = Pick<Child, 'id' | 'name' | 'colour' | 'pinHash' | 'coinsPerDay'>;
 
-export function addChild(family: Family, profile: Profile, now: Moment): Family {
-  if (family.children.length >= MOST_CHILDREN) {
-    throw new Refusal(`The app holds up to ${MOST_CHILDREN} children. Delete one to add another`);
-  }
-  assertPinFree(family, profile.pinHash, profile.id);
-  const child: Child = {
-    ...profile,
-    coinBalance: 0,
-    bestStreak: 0,
-    addedOn: now.today,
-    schedule: [],
-    createdAt: now.instant,
-  };
-  return {
-    ...family,
-    children: [...family.children, child],
-    histories: { ...family.histories, [child.id]: {} },
-  };
+export const findChild = (family: Family, childId: string): Child | undefined =>
+  family.children.find((child) => child.id === childId);
+
+export function childOf(family: Family, childId: string): Child {
+  const child = findChild(family, childId);
+  if (!child) throw new Refusal('That child has been deleted');
+  return child;
 }
 
-export function editChild(family: Family, profile: Profile): Family {
+export type ChildRule = (child: Child, now: Context) => Child;
+
+/** Applies a rule to one child. The family keeps its identity if the child does. */
+export function updateChild(family: Family, childId: string, rule: ChildRule, now: Moment): Family {
+  const before = childOf(family, childId);
+  const after = rule(before, { ...now, requireVerification: family.household.requireVerification });
+  if (after === before) return family;
+  return { ...family, children: family.children.map((one) => (one === before ? after : one)) };
+}
+
+/** Why no child can be added, if none can. */
+export const childLimitProblem = ({ children }: Family): string | undefined =>
+  children.length >= MOST_CHILDREN
+    ? `The app holds up to ${MOST_CHILDREN} children. Delete one to add another`
+    : undefined;
+
+const looksLike = (a: Profile, b: Profile) => a.colour === b.colour && isSameName(a.name, b.name);
+
+function assertDistinct(family: Family, profile: Profile): void {
+  const self = findChild(family, profile.id);
+  // A pair that is already stored can still have its PINs and coins edited.
+  const keepsLook = self && looksLike(self, profile);
+  if (!keepsLook && family.children.some((other) => looksLike(other, profile))) {
+    throw fieldRefusal('name', 'Another child has this name and colour. Change one of them');
+  }
   assertPinFree(family, profile.pinHash, profile.id);
-  return patchChild(family, profile.id, profile);
+}
+
+export function addChild(family: Family, profile: Profile, now: Moment): Family {
+  const problem = childLimitProblem(family);
+  if (problem) throw new Refusal(problem);
+  assertDistinct(family, profile);
+  const child: Child = {
+    ...profile,
+    bestFloor: 0,
+    addedOn: now.today,
+    createdAt: now.instant,
+    tasks: [],
+    schedule: [],
+    daysOff: [],
+    news: [],
+    history: {},
+    coinBalance: 0,
+    coinsWaiting: 0,
+    lastFinishedOn: null,
+  };
+  return { ...family, children: [...family.children, child] };
+}
+
+export function editChild(family: Family, profile: Profile, now: Moment): Family {
+  assertDistinct(family, profile);
+  return updateChild(family, profile.id, (child) => ({ ...child, ...profile }), now);
 }
 
 export function deleteChild(family: Family, childId: string, typedName: string): Family {
   const { name } = childOf(family, childId);
-  if (!isSameName(typedName, name)) throw fieldRefusal('name', `Type ${name} to confirm`);
-  const { [childId]: _deleted, ...histories } = family.histories;
-  return {
-    ...family,
-    children: family.children.filter((child) => child.id !== childId),
-    tasks: family.tasks.filter((task) => task.childId !== childId),
-    histories,
-  };
+  if (!spellsName(typedName, name)) throw fieldRefusal('name', `Type ${isolate(name)} to confirm`);
+  return { ...family, children: family.children.filter((child) => child.id !== childId) };
 }

@@ -1,63 +1,73 @@
-import type { DayRecord, Family, Moment } from '@/types/family';
-import { withDay, withEntry, type NewEntry } from './history';
+import type { Child, CoinEntry, DateKey, DayRecord, Moment } from '@/types/family';
+import { monthAt, withEntry, type NewEntry } from './history';
 import { adjustmentInput, parseInput, type AdjustmentDraft } from './inputs';
-import { childOf, patchChild } from './lookup';
+import { tell } from './news';
 import { fieldRefusal } from './refusal';
-import { counted } from './text';
+import { counted, isolate } from './text';
 
 export const DAY_COMPLETE_REASON = 'Day completed';
 
+export const sumOf = (entries: CoinEntry[]): number =>
+  entries.reduce((sum, entry) => sum + entry.amount, 0);
+
+export const isForDay = (entry: CoinEntry): boolean => entry.kind !== 'manual';
+
+/** The sum of the whole ledger. It unpacks every month. */
+export const ledgerTotal = ({ history }: Child): number =>
+  Object.values(history).reduce((sum, month) => sum + sumOf(month.entries()), 0);
+
+/** What a date has put into the balance and still holds. */
+export const coinsHeld = (child: Child, date: DateKey): number =>
+  sumOf(
+    monthAt(child, date)
+      .entries()
+      .filter((entry) => entry.date === date && isForDay(entry)),
+  );
+
+/** What verifying this record would pay. */
+export const coinsOwed = (child: Child, record: DayRecord | undefined): number =>
+  record?.state === 'completed' && !record.paid
+    ? Math.max(0, record.reward - coinsHeld(child, record.date))
+    : 0;
+
 /** The only way that a balance changes, so it always equals the ledger's sum. */
-function post(family: Family, entry: NewEntry): Family {
-  const coinBalance = childOf(family, entry.childId).coinBalance + entry.amount;
-  return patchChild(withEntry(family, entry), entry.childId, { coinBalance });
+export const post = (child: Child, entry: NewEntry): Child => ({
+  ...withEntry(child, entry),
+  coinBalance: child.coinBalance + entry.amount,
+});
+
+/** Tops what a day holds up to its reward. */
+export function payDay(child: Child, record: DayRecord, reason: string, now: Moment): Child {
+  const { date, reward } = record;
+  const amount = reward - coinsHeld(child, date);
+  if (amount <= 0) return child;
+  return post(child, { amount, kind: 'day_complete', reason, date, createdAt: now.instant });
 }
 
-export function payDay(family: Family, day: DayRecord, now: Moment): Family {
-  if (day.paid) return family;
-  return post(withDay(family, { ...day, paid: true }), {
-    childId: day.childId,
-    amount: day.reward,
-    kind: 'day_complete',
-    reason: DAY_COMPLETE_REASON,
-    date: day.date,
-    createdAt: now.instant,
-  });
-}
-
-export function reverseDay(family: Family, day: DayRecord, now: Moment): Family {
-  if (!day.paid || day.reward === 0) return family;
-  const taken = Math.min(day.reward, childOf(family, day.childId).coinBalance);
-  const clamp = ` (${taken} of ${counted(day.reward, 'coin')} taken back: the balance stops at 0)`;
-  return post(family, {
-    childId: day.childId,
+/** Takes back what a day holds, as far as the balance goes. */
+export function takeBack(child: Child, date: DateKey, reason: string, now: Moment): Child {
+  const held = coinsHeld(child, date);
+  if (held <= 0) return child;
+  const taken = Math.min(held, child.coinBalance);
+  const clamp = ` (${taken} of ${counted(held, 'coin')} taken back: the balance stops at 0)`;
+  return post(child, {
     // A bare minus sign would make -0 of nothing taken.
     amount: 0 - taken,
     kind: 'reversal',
-    reason: `Day rejected${taken < day.reward ? clamp : ''}`,
-    date: day.date,
+    reason: reason + (taken < held ? clamp : ''),
+    date,
     createdAt: now.instant,
   });
 }
 
-export function adjustCoins(
-  family: Family,
-  childId: string,
-  draft: AdjustmentDraft,
-  now: Moment,
-): Family {
-  const { direction, amount, reason } = parseInput(adjustmentInput, draft);
-  const { name, coinBalance } = childOf(family, childId);
-  if (direction === 'deduct' && amount > coinBalance) {
-    const has = counted(coinBalance, 'coin');
-    throw fieldRefusal('amount', `${name} has ${has}. The balance can't go below 0`);
+export function adjustCoins(child: Child, draft: AdjustmentDraft, now: Moment): Child {
+  const { direction, amount: size, reason } = parseInput(adjustmentInput, draft);
+  const amount = direction === 'deduct' ? -size : size;
+  if (child.coinBalance + amount < 0) {
+    const has = counted(child.coinBalance, 'coin');
+    throw fieldRefusal('amount', `${isolate(child.name)} has ${has}. The balance can't go below 0`);
   }
-  return post(family, {
-    childId,
-    amount: direction === 'deduct' ? -amount : amount,
-    kind: 'manual',
-    reason,
-    date: now.today,
-    createdAt: now.instant,
-  });
+  const date = now.today;
+  const posted = post(child, { amount, kind: 'manual', reason, date, createdAt: now.instant });
+  return tell(posted, 'coins', { from: date, to: date }, { coins: amount, note: reason });
 }

@@ -1,31 +1,24 @@
-import type { CoinEntry, DateKey, DayRecord, Family, History, Month } from '@/types/family';
+import type {
+  Child,
+  CoinEntry,
+  DateKey,
+  DayRecord,
+  DayState,
+  History,
+  Month,
+} from '@/types/family';
 import { dateInMonth, dayOfMonth, monthOf } from './dates';
 
-/** What `Month.marks` says about one day. The letters are part of the storage format. */
-export const MARK = {
-  noRecord: '.',
-  openWithoutTasks: 'e',
-  open: 'o',
-  completed: 'c',
-  completedOutOfOrder: 'l',
-  verified: 'v',
-  rejected: 'x',
-} as const;
+/** The child ticked every task, or a parent counted the day. It may have been rejected since. */
+export const isFinished = (state: DayState | null | undefined): boolean =>
+  Boolean(state) && state !== 'open' && state !== 'empty';
 
-const isUnfinished = (mark: string) =>
-  mark === MARK.noRecord || mark === MARK.openWithoutTasks || mark === MARK.open;
-
-function markOf(day: DayRecord): string {
-  if (day.state === 'open' && day.scheduledTaskIds.length === 0) return MARK.openWithoutTasks;
-  if (day.state === 'completed' && day.outOfOrder) return MARK.completedOutOfOrder;
-  return MARK[day.state];
-}
-
-function buildMonth(days: DayRecord[], entries: CoinEntry[]): Month {
-  const marks = Array<string>(31).fill(MARK.noRecord);
-  for (const day of days) marks[dayOfMonth(day.date) - 1] = markOf(day);
+/** `days` are in date order. */
+export function buildMonth(days: DayRecord[], entries: CoinEntry[]): Month {
+  const states = Array<DayState | null>(31).fill(null);
+  for (const day of days) states[dayOfMonth(day.date) - 1] = day.state;
   return {
-    marks: marks.join(''),
+    states,
     lastSerial: entries.at(-1)?.serial ?? 0,
     days: () => days,
     entries: () => entries,
@@ -33,45 +26,40 @@ function buildMonth(days: DayRecord[], entries: CoinEntry[]): Month {
 }
 
 const EMPTY_MONTH = buildMonth([], []);
-const EMPTY_HISTORY: History = {};
 
-export const historyOf = (family: Family, childId: string): History =>
-  family.histories[childId] ?? EMPTY_HISTORY;
+export const monthAt = (child: Child, date: DateKey): Month =>
+  child.history[monthOf(date)] ?? EMPTY_MONTH;
 
-const monthAt = (family: Family, childId: string, date: DateKey): Month =>
-  historyOf(family, childId)[monthOf(date)] ?? EMPTY_MONTH;
+/** Oldest first. */
+export const monthsOf = (history: History) =>
+  Object.entries(history).sort(([a], [b]) => (a < b ? -1 : 1));
 
-function withMonth(family: Family, childId: string, date: DateKey, month: Month): Family {
-  const history = { ...historyOf(family, childId), [monthOf(date)]: month };
-  return { ...family, histories: { ...family.histories, [childId]: history } };
-}
+const withMonth = (child: Child, date: DateKey, month: Month): Child => ({
+  ...child,
+  history: { ...child.history, [monthOf(date)]: month },
+});
 
-export const findDay = (family: Family, childId: string, date: DateKey): DayRecord | undefined =>
-  monthAt(family, childId, date)
+export const findRecord = (child: Child, date: DateKey): DayRecord | undefined =>
+  monthAt(child, date)
     .days()
     .find((day) => day.date === date);
 
-function replaceDay(family: Family, childId: string, date: DateKey, days: DayRecord[]): Family {
-  const month = monthAt(family, childId, date);
+/** Stores a date's record, or removes it. */
+export function withRecord(child: Child, date: DateKey, record: DayRecord | undefined): Child {
+  const month = monthAt(child, date);
   const before = month.days().filter((day) => day.date < date);
   const after = month.days().filter((day) => day.date > date);
-  const replaced = buildMonth([...before, ...days, ...after], month.entries());
-  return withMonth(family, childId, date, replaced);
+  const days = [...before, ...(record ? [record] : []), ...after];
+  return withMonth(child, date, buildMonth(days, month.entries()));
 }
-
-export const withDay = (family: Family, day: DayRecord): Family =>
-  replaceDay(family, day.childId, day.date, [day]);
-
-export const withoutDay = (family: Family, day: DayRecord): Family =>
-  replaceDay(family, day.childId, day.date, []);
 
 export type NewEntry = Omit<CoinEntry, 'serial'>;
 
-export function withEntry(family: Family, entry: NewEntry): Family {
-  const serials = Object.values(historyOf(family, entry.childId)).map((month) => month.lastSerial);
-  const month = monthAt(family, entry.childId, entry.date);
+export function withEntry(child: Child, entry: NewEntry): Child {
+  const serials = Object.values(child.history).map((month) => month.lastSerial);
+  const month = monthAt(child, entry.date);
   const entries = [...month.entries(), { ...entry, serial: Math.max(0, ...serials) + 1 }];
-  return withMonth(family, entry.childId, entry.date, buildMonth(month.days(), entries));
+  return withMonth(child, entry.date, buildMonth(month.days(), entries));
 }
 
 /** Newest first. */
@@ -85,12 +73,22 @@ export function latestEntries(history: History, count: number): CoinEntry[] {
     .slice(0, count);
 }
 
-export function hasFinishedDayAfter(history: History, date: DateKey): boolean {
-  return Object.entries(history).some(
-    ([key, month]) =>
-      key >= monthOf(date) &&
-      Array.from(month.marks).some(
-        (mark, index) => !isUnfinished(mark) && dateInMonth(key, index + 1) > date,
-      ),
-  );
+/** The dates after `after` whose record's state passes, oldest first. No month is unpacked. */
+export function datesWhere(
+  { history }: Child,
+  passes: (state: DayState) => boolean,
+  after: DateKey = '',
+): DateKey[] {
+  const dates: DateKey[] = [];
+  const firstMonth = monthOf(after);
+  for (const [month, { states }] of Object.entries(history)) {
+    if (month < firstMonth) continue;
+    states.forEach((state, index) => {
+      if (state && passes(state)) dates.push(dateInMonth(month, index + 1));
+    });
+  }
+  return dates.filter((date) => date > after).sort();
 }
+
+export const firstFinishedAfter = (child: Child, date: DateKey): DateKey | undefined =>
+  datesWhere(child, isFinished, date)[0];

@@ -1,5 +1,6 @@
-import type { Family, Household, Instant, Moment } from '@/types/family';
+import type { Family, Household, Moment } from '@/types/family';
 import { assertPinFree, PARENT } from './pins';
+import { fieldRefusal } from './refusal';
 
 export function newFamily(
   settings: Pick<Household, 'parentPinHash' | 'pinSalt' | 'verseEnabled'>,
@@ -10,11 +11,10 @@ export function newFamily(
       ...settings,
       requireVerification: false,
       eraseRequestedAt: null,
+      lastBackupAt: null,
       createdAt: now.instant,
     },
     children: [],
-    tasks: [],
-    histories: {},
   };
 }
 
@@ -24,40 +24,9 @@ export const patchHousehold = (family: Family, patch: Partial<Household>): Famil
 });
 
 export function changeParentPin(family: Family, parentPinHash: string): Family {
+  if (parentPinHash === family.household.parentPinHash) {
+    throw fieldRefusal('pin', 'That is the same as the current PIN');
+  }
   assertPinFree(family, parentPinHash, PARENT);
   return patchHousehold(family, { parentPinHash });
 }
-
-// These are lengths of real time, not calendar days, so midnight cannot shorten the wait.
-const HOUR_MS = 3_600_000;
-const ERASE_WAIT_MS = 72 * HOUR_MS;
-const ERASE_LAPSE_MS = 168 * HOUR_MS;
-
-export interface EraseWait {
-  isOver: boolean;
-  endsAt: Instant;
-  lapsesAt: Instant;
-}
-
-/** The wait that "Forgot PIN?" started, or null if there is none or it has lapsed. */
-export function eraseWaitOf({ eraseRequestedAt }: Household, now: Moment): EraseWait | null {
-  if (eraseRequestedAt === null) return null;
-  const requestedMs = Date.parse(eraseRequestedAt);
-  const waitedMs = Date.parse(now.instant) - requestedMs;
-  if (waitedMs < 0 || waitedMs >= ERASE_LAPSE_MS) return null;
-  return {
-    isOver: waitedMs >= ERASE_WAIT_MS,
-    endsAt: new Date(requestedMs + ERASE_WAIT_MS).toISOString(),
-    lapsesAt: new Date(requestedMs + ERASE_LAPSE_MS).toISOString(),
-  };
-}
-
-export const requestErase = (family: Family, now: Moment): Family =>
-  eraseWaitOf(family.household, now)
-    ? family
-    : patchHousehold(family, { eraseRequestedAt: now.instant });
-
-export const cancelErase = (family: Family): Family =>
-  family.household.eraseRequestedAt === null
-    ? family
-    : patchHousehold(family, { eraseRequestedAt: null });

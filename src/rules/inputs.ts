@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { SLOTS, CHILD_COLOURS } from '@/types/family';
-import { Refusal, type FieldErrors } from './refusal';
-import { ALL_WEEKDAYS } from './schedule';
-import { tidyText, toAsciiDigits, visibleLength } from './text';
+import { ALL_WEEKDAYS } from './dates';
+import { PIN_IN_USE } from './pins';
+import { fieldRefusal, Refusal, type FieldErrors } from './refusal';
+import { isOneEmoji, tidyText, toAsciiDigits, visibleLength } from './text';
 
 export const PIN_LENGTH = 4;
 export const DEFAULT_COINS_PER_DAY = 5;
@@ -37,7 +38,7 @@ const pin = v.pipe(digits, v.regex(PIN_PATTERN, PIN_MESSAGE));
 
 export const newChildInput = v.object({
   name: requiredText(20, 'Enter a name'),
-  theme: v.pipe(v.string(), v.picklist(CHILD_COLOURS, 'Choose a colour')),
+  colour: v.pipe(v.string(), v.picklist(CHILD_COLOURS, 'Choose a colour')),
   pin,
   coinsPerDay: wholeNumber(0, 100),
 });
@@ -54,7 +55,7 @@ export const editedChildInput = v.object({
 
 export const taskInput = v.object({
   title: requiredText(40, 'Enter a title'),
-  icon: requiredText(1, 'Choose an icon'),
+  icon: v.pipe(v.string(), v.transform(tidyText), v.check(isOneEmoji, 'Choose one emoji')),
   slot: v.picklist(SLOTS),
   weekdays: v.pipe(
     v.array(v.number()),
@@ -62,8 +63,6 @@ export const taskInput = v.object({
     v.nonEmpty('Choose at least one day'),
     v.transform((days) => ALL_WEEKDAYS.filter((day) => days.includes(day))),
   ),
-  /** Task ids in the order wanted. Tasks left out follow them, in the order that they had. */
-  order: v.array(v.string()),
 });
 export type TaskDraft = v.InferInput<typeof taskInput>;
 
@@ -74,8 +73,10 @@ export const adjustmentInput = v.object({
 });
 export type AdjustmentDraft = v.InferInput<typeof adjustmentInput>;
 
-export const rejectionInput = v.object({ note: optionalText(200) });
-export type RejectionDraft = v.InferInput<typeof rejectionInput>;
+export const noteInput = v.object({ note: optionalText(200) });
+
+/** PINs by the name of their field. */
+export const pinsInput = v.record(v.string(), pin);
 
 export const newPinInput = v.pipe(
   v.object({ pin, repeatedPin: digits }),
@@ -110,4 +111,11 @@ export function parseInput<Schema extends v.GenericSchema>(
   const fields: FieldErrors = {};
   for (const issue of result.issues) fields[String(issue.path?.[0]?.key)] ??= issue.message;
   throw new Refusal(result.issues[0].message, fields);
+}
+
+/** Onboarding's check of its first child, made before anything is hashed or saved. */
+export function checkFirstChild(parent: NewPinDraft, child: ChildDraft): void {
+  if (parseInput(newChildInput, child).pin === parseInput(newPinInput, parent).pin) {
+    throw fieldRefusal('pin', PIN_IN_USE);
+  }
 }

@@ -6,19 +6,25 @@ export const PARENT = 'parent';
 
 const TRIES = 5;
 const LOCK_MS = 30_000;
+// A sibling's guesses at breakfast must not lock the keypad at bedtime.
+const LAPSE_MS = 3 * 60_000;
+
+export const PIN_IN_USE = 'PIN already in use';
 
 export interface PinAttempt {
   failures: number;
+  failedAt: number;
   lockedUntil: number;
 }
 
-export const NO_ATTEMPTS: PinAttempt = { failures: 0, lockedUntil: 0 };
+export const NO_ATTEMPTS: PinAttempt = { failures: 0, failedAt: 0, lockedUntil: 0 };
 
 export function afterWrongPin(attempt: PinAttempt, nowMs: number): PinAttempt {
-  const failures = attempt.failures + 1;
+  const hasLapsed = Math.abs(nowMs - attempt.failedAt) >= LAPSE_MS;
+  const failures = (hasLapsed ? 0 : attempt.failures) + 1;
   return failures < TRIES
-    ? { failures, lockedUntil: 0 }
-    : { failures: 0, lockedUntil: nowMs + LOCK_MS };
+    ? { failures, failedAt: nowMs, lockedUntil: 0 }
+    : { failures: 0, failedAt: nowMs, lockedUntil: nowMs + LOCK_MS };
 }
 
 export function lockSecondsLeft(attempt: PinAttempt, nowMs: number): number {
@@ -31,6 +37,6 @@ export function lockSecondsLeft(attempt: PinAttempt, nowMs: number): number {
 export function assertPinFree(family: Family, pinHash: string, owner: string): void {
   const parent = { id: PARENT, pinHash: family.household.parentPinHash };
   if ([parent, ...family.children].some((one) => one.id !== owner && one.pinHash === pinHash)) {
-    throw fieldRefusal('pin', 'PIN already in use');
+    throw fieldRefusal('pin', PIN_IN_USE);
   }
 }

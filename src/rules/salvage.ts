@@ -1,38 +1,109 @@
-import type { Family, Moment, MonthRef } from '@/types/family';
-import { dateInMonth, firstOfNextMonth } from './dates';
-import { historyOf, withEntry } from './history';
-import { childOf, patchChild } from './lookup';
-import { excuseDates } from './schedule';
+import type { Child, DateKey, Family, Moment, MonthKey, MonthRef } from '@/types/family';
+import { findChild } from './children';
+import { ledgerTotal, post } from './coins';
+import { earlierOf, laterOf, monthOf, rangeOfMonth, shiftDate } from './dates';
+import { blankRecord, followTasks } from './day';
+import { withDaysOff } from './daysOff';
+import { datesWhere, findRecord, isFinished, withEntry, withRecord } from './history';
+import { countCoinsWaiting } from './review';
+import { tasksDueOn } from './schedule';
 
-function excuseMonth(family: Family, { childId, month }: MonthRef, now: Moment): Family {
-  const monthEnd = firstOfNextMonth(month);
-  const until = monthEnd < now.today ? monthEnd : now.today;
-  const schedule = excuseDates(childOf(family, childId).schedule, dateInMonth(month, 1), until);
-  return patchChild(family, childId, { schedule });
+/** A family that was read without some of its months. */
+export interface Remains {
+  rest: Family;
+  lost: MonthRef[];
+  /** Each child's best streak when the history was whole, by id. */
+  bests: Record<string, number>;
 }
 
-function carryBalance(family: Family, childId: string, now: Moment): Family {
-  const entries = Object.values(historyOf(family, childId)).flatMap((month) => month.entries());
-  const listed = entries.reduce((sum, entry) => sum + entry.amount, 0);
-  const amount = childOf(family, childId).coinBalance - listed;
-  if (amount === 0) return family;
-  return withEntry(family, {
-    childId,
-    amount,
-    kind: 'manual',
-    reason: 'Carried over from history that could not be read',
-    date: now.today,
-    createdAt: now.instant,
+/** The month's dates from `since` to yesterday become days off. */
+function excuse(child: Child, month: MonthKey, since: DateKey, now: Moment): Child {
+  const { from, to } = rangeOfMonth(month);
+  const yesterday = shiftDate(now.today, -1);
+  return withDaysOff(child, { from: laterOf(from, since), to: earlierOf(to, yesterday) });
+}
+
+/** A finished today stays finished, or it could be done and paid a second time. */
+function keepToday(child: Child, now: Moment): Child {
+  const tasks = followTasks([], tasksDueOn(child, now.today));
+  return withRecord(child, now.today, {
+    ...blankRecord(now.today),
+    state: 'verified',
+    tasks: tasks.map((task) => ({ ...task, tickedAt: now.instant })),
+    completedAt: now.instant,
+    paid: true,
+    celebrated: true,
   });
 }
 
-/**
- * Makes a family whole without some of its months. Their days become rest days, so that the
- * loss ends no streak, and one ledger entry stands in for their coins.
- */
-export function continueWithout(family: Family, lost: MonthRef[], now: Moment): Family {
-  return lost.reduce(
-    (next, month) => carryBalance(excuseMonth(next, month, now), month.childId, now),
-    family,
+/** The balance stands, and coins that waited on a lost day are paid, since it cannot be verified. */
+function carryCoins(child: Child, now: Moment): Child {
+  const entry = { kind: 'manual', date: now.today, createdAt: now.instant } as const;
+  const unlisted = child.coinBalance - ledgerTotal(child);
+  const coinsWaiting = countCoinsWaiting(child);
+  const stranded = child.coinsWaiting - coinsWaiting;
+  let next = { ...child, coinsWaiting };
+  if (unlisted !== 0) {
+    const reason = 'Carried over from history that could not be read';
+    next = withEntry(next, { ...entry, amount: unlisted, reason });
+  }
+  if (stranded <= 0) return next;
+  const reason = 'Waiting in history that could not be read';
+  return post(next, { ...entry, amount: stranded, reason });
+}
+
+const hasLostToday = (child: Child, { today }: Moment) =>
+  child.lastFinishedOn === today && !isFinished(findRecord(child, today)?.state);
+
+/** Whether the history, with these months filled in, bears out all that is kept beside it. */
+function isWhole(child: Child, months: MonthKey[]): boolean {
+  const last = child.lastFinishedOn;
+  const isBehind =
+    last !== null && months.includes(monthOf(last)) && !isFinished(findRecord(child, last)?.state);
+  const addsUp =
+    ledgerTotal(child) === child.coinBalance && countCoinsWaiting(child) === child.coinsWaiting;
+  return addsUp && !isBehind;
+}
+
+/** Takes what another copy has of the lost months, and makes up for what it lacks. */
+function mend(
+  child: Child,
+  months: MonthKey[],
+  copy: Child | undefined,
+  best: number,
+  now: Moment,
+) {
+  const found = Object.entries(copy?.history ?? {}).filter(([month]) => months.includes(month));
+  const filled = { ...child, history: { ...child.history, ...Object.fromEntries(found) } };
+  if (found.length === months.length && isWhole(filled, months)) return filled;
+
+  // A copy that had fallen behind is right up to its last finished day.
+  const lastKnown = copy && datesWhere(copy, isFinished).at(-1);
+  const sinceOf = (month: MonthKey) =>
+    lastKnown && copy.history[month] ? shiftDate(lastKnown, 1) : child.addedOn;
+  const excused = months.reduce((next, month) => excuse(next, month, sinceOf(month), now), filled);
+  const kept = hasLostToday(filled, now) ? keepToday(excused, now) : excused;
+  return { ...carryCoins(kept, now), bestFloor: Math.max(child.bestFloor, best) };
+}
+
+function mendFamily({ rest, lost, bests }: Remains, copy: Family | null, now: Moment): Family {
+  const children = rest.children.map((child) => {
+    const months = lost.filter(({ childId }) => childId === child.id).map(({ month }) => month);
+    if (months.length === 0) return child;
+    const twin = copy ? findChild(copy, child.id) : undefined;
+    return mend(child, months, twin, bests[child.id] ?? 0, now);
+  });
+  return { ...rest, children };
+}
+
+/** Makes a family whole without its lost months. They become days off, so they end no streak. */
+export const continueWithout = (remains: Remains, now: Moment): Family =>
+  mendFamily(remains, null, now);
+
+/** Fills the lost months from another copy of the family. Null if it has none of them. */
+export function fillFrom(remains: Remains, copy: Family, now: Moment): Family | null {
+  const hasAny = remains.lost.some(
+    ({ childId, month }) => findChild(copy, childId)?.history[month],
   );
+  return hasAny ? mendFamily(remains, copy, now) : null;
 }

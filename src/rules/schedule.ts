@@ -1,42 +1,67 @@
-import type { DateKey, SchedulePeriod, Task } from '@/types/family';
-import { dayNumber, weekdayOfDay } from './dates';
+import type { Child, DateKey, SchedulePeriod, Task } from '@/types/family';
+import { ALL_WEEKDAYS, earlierOf, shiftDate, weekdayOf } from './dates';
+import { datesWhere, firstFinishedAfter, isFinished } from './history';
 
-export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+// A finished day this near ahead is taken to mean that the clock is behind. One further off is
+// taken for a stray, done under a clock that was ahead. docs/streak.md gives the reasoning.
+const NEAR_DAYS = 31;
 
-const weekdaysOn = (schedule: SchedulePeriod[], date: DateKey): number[] =>
-  schedule.findLast((period) => period.from <= date)?.weekdays ?? [];
-
-/** Records the live tasks as the schedule from `today` onward. Earlier dates keep theirs. */
-export function recordSchedule(
-  schedule: SchedulePeriod[],
-  tasks: Task[],
-  today: DateKey,
-): SchedulePeriod[] {
-  const weekdays = ALL_WEEKDAYS.filter((day) => tasks.some((task) => task.weekdays.includes(day)));
-  const past = schedule.filter((period) => period.from < today);
-  const unchanged = weekdaysOn(past, today).join() === weekdays.join();
-  return unchanged ? past : [...past, { from: today, weekdays }];
+export function tasksDueOn({ tasks }: Child, date: DateKey): Task[] {
+  const weekday = weekdayOf(date);
+  return tasks.filter((task) => task.weekdays.includes(weekday));
 }
 
-/** Makes rest days of the dates from `from` up to, but not including, `until`. */
-export function excuseDates(
-  schedule: SchedulePeriod[],
-  from: DateKey,
-  until: DateKey,
-): SchedulePeriod[] {
-  if (from >= until) return schedule;
-  return [
-    ...schedule.filter((period) => period.from < from),
-    { from, weekdays: [] },
-    { from: until, weekdays: weekdaysOn(schedule, until) },
-    ...schedule.filter((period) => period.from > until),
-  ];
+const isNear = (later: DateKey | undefined, today: DateKey): boolean =>
+  later !== undefined && later <= shiftDate(today, NEAR_DAYS);
+
+export const isClockBehind = (child: Child, today: DateKey): boolean =>
+  isNear(firstFinishedAfter(child, today), today);
+
+/** The schedule with the live tasks in force from `from`, and with or without later periods. */
+function scheduleFrom(child: Child, from: DateKey, keepsLater: boolean): SchedulePeriod[] {
+  const weekdays = ALL_WEEKDAYS.filter((day) =>
+    child.tasks.some((task) => task.weekdays.includes(day)),
+  );
+  const past = child.schedule.filter((period) => period.from < from);
+  const later = keepsLater ? child.schedule.filter((period) => period.from > from) : [];
+  const isUnchanged = (past.at(-1)?.weekdays ?? []).join() === weekdays.join();
+  return [...past, ...(isUnchanged ? [] : [{ from, weekdays }]), ...later];
 }
 
-/** Answers whether `day` had tasks by the schedule as it stood at the end of day `asOf`. */
-export function scheduleReader(schedule: SchedulePeriod[]) {
-  const periods = schedule.map(({ from, weekdays }) => ({ from: dayNumber(from), weekdays }));
-  return (day: number, asOf: number): boolean =>
-    periods.findLast((period) => period.from <= asOf)?.weekdays.includes(weekdayOfDay(day)) ??
-    false;
+/** Whether most of the child's life lies after today. One such day could be a stray. */
+function isMostlyAhead(child: Child, today: DateKey): boolean {
+  const finished = datesWhere(child, isFinished);
+  const ahead = finished.filter((date) => date > today).length;
+  return ahead > Math.max(1, finished.length - ahead);
+}
+
+/** Makes a period begin on `date`, so that no period recorded before it can reach past it. */
+function withPeriodFrom(child: Child, date: DateKey): Child {
+  const earlier = child.schedule.filter(({ from }) => from <= date);
+  const inForce = earlier.at(-1);
+  if (inForce?.from === date) return child;
+  const period = { from: date, weekdays: inForce?.weekdays ?? [] };
+  return { ...child, schedule: [...earlier, period, ...child.schedule.slice(earlier.length)] };
+}
+
+/** Records the live tasks as the schedule from today on, unless that could change days lived. */
+export function recordSchedule(child: Child, today: DateKey): Child {
+  const laterFinished = firstFinishedAfter(child, today);
+  if (today < child.addedOn || isNear(laterFinished, today)) return child;
+  const fenced =
+    laterFinished && isMostlyAhead(child, today) ? withPeriodFrom(child, laterFinished) : child;
+  const schedule = scheduleFrom(fenced, today, laterFinished !== undefined);
+  const isSame = JSON.stringify(schedule) === JSON.stringify(child.schedule);
+  return isSame ? child : { ...child, schedule };
+}
+
+/** A visit before the date added moves that date back, if it was the profile's clock that erred. */
+export function correctStart(child: Child, today: DateKey): Child {
+  if (today >= child.addedOn) return child;
+  const finished = datesWhere(child, isFinished);
+  const since = finished.filter((date) => date >= child.addedOn).length;
+  const isOutnumbered = finished.length - since > since && !isNear(child.addedOn, today);
+  if (since > 0 && !isOutnumbered) return child;
+  const addedOn = earlierOf(finished[0] ?? today, today);
+  return { ...child, addedOn, schedule: scheduleFrom(child, addedOn, since > 0) };
 }

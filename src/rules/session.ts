@@ -2,11 +2,16 @@ export type Session = { role: 'nobody' } | { role: 'parent' } | { role: 'child';
 
 export const NOBODY: Session = { role: 'nobody' };
 
-// Long enough for a tablet that falls asleep while teeth are brushed.
-const CHILD_AWAY_MS = 15 * 60_000;
+const MINUTE_MS = 60_000;
+// A child's is long enough for a tablet that falls asleep while teeth are brushed.
+const QUIET_MS = { nobody: 5 * MINUTE_MS, parent: 5 * MINUTE_MS, child: 15 * MINUTE_MS };
+// More than a device takes back when it corrects its own clock.
+const SET_BACK_MS = 30_000;
 
-/** Who is still signed in after the app has been in the background for this long. */
-export function sessionAfterAbsence(session: Session, awayMs: number): Session {
-  const isShort = awayMs >= 0 && awayMs < CHILD_AWAY_MS;
-  return session.role === 'child' && isShort ? session : NOBODY;
-}
+/** Whether whoever was here must be taken to have gone, after this long with no touch. */
+export const hasGone = ({ role }: Session, quietMs: number): boolean =>
+  quietMs >= QUIET_MS[role] || quietMs < -SET_BACK_MS;
+
+/** Who is still signed in once the app is in the background. */
+export const sessionInBackground = (session: Session): Session =>
+  session.role === 'child' ? session : NOBODY;

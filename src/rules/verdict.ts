@@ -1,55 +1,77 @@
-import type { DateKey, DayState, Family } from '@/types/family';
-import { dateOfDay, dayNumber, dayOfMonth, monthOf } from './dates';
-import { historyOf, MARK } from './history';
-import { childOf, tasksDueOn } from './lookup';
-import { scheduleReader } from './schedule';
+import type { Child, DateKey, DateRange, DayState } from '@/types/family';
+import { dateOfDay, datesIn, dayNumber, dayOfMonth, shiftDate, weekdayOfDay } from './dates';
+import { monthAt } from './history';
+import { tasksDueOn } from './schedule';
 
 export type Verdict =
-  'completed' | 'verified' | 'rejected' | 'missed' | 'pending' | 'rest' | 'beforeStart';
+  | 'completed'
+  | 'verified'
+  | 'off'
+  | 'rejected'
+  | 'pending'
+  | 'beforeStart'
+  | 'missed'
+  | 'rest'
+  | 'ahead';
 
-export const isDone = (verdict: Verdict | DayState): boolean =>
-  verdict === 'completed' || verdict === 'verified';
+export const isDone = (day: Verdict | DayState | null | undefined): boolean =>
+  day === 'completed' || day === 'verified' || day === 'counted';
 
-/** Reads marks by day number, looking a month up once for a run of its days. */
-function markReader(family: Family, childId: string) {
-  const history = historyOf(family, childId);
-  let marks = '';
-  let firstDay = 0;
-  let knownUntil = -1;
-  return (day: number): string => {
-    if (day < firstDay || day > knownUntil) {
+const SHORTEST_MONTH = 28;
+
+/** Reads states by day number, looking a month up once for a run of its days. */
+function stateReader(child: Child) {
+  let states: (DayState | null)[] = [];
+  let firstDay = -Infinity;
+  return (day: number): DayState | null => {
+    if (day < firstDay || day >= firstDay + SHORTEST_MONTH) {
       const date = dateOfDay(day);
-      marks = history[monthOf(date)]?.marks ?? '';
+      states = monthAt(child, date).states;
       firstDay = day - dayOfMonth(date) + 1;
-      knownUntil = day;
     }
-    return marks[day - firstDay] ?? MARK.noRecord;
+    return states[day - firstDay] ?? null;
   };
 }
 
 /**
- * The one place that judges a date. The returned function takes the day number of any date
- * up to today. docs/streak.md explains each branch.
+ * The one place that judges a date, by day number. Without `today`, every date is judged as if
+ * it were over. docs/streak.md explains each branch.
  */
-export function verdictReader(family: Family, childId: string, today: DateKey) {
-  const child = childOf(family, childId);
-  const markOn = markReader(family, childId);
-  const hadTasks = scheduleReader(child.schedule);
-  const todayNumber = dayNumber(today);
-  const startNumber = dayNumber(child.addedOn);
+export function judgeOf(child: Child, today?: DateKey) {
+  const stateOn = stateReader(child);
+  const start = dayNumber(child.addedOn);
+  const todayNumber = today ? dayNumber(today) : Infinity;
+  const periods = child.schedule.map(({ from, weekdays }) => ({ from: dayNumber(from), weekdays }));
+  const breaks = child.daysOff.map(({ from, to }) => ({
+    from: dayNumber(from),
+    to: dayNumber(to),
+  }));
 
-  return (day: number): Verdict => {
-    const mark = markOn(day);
-    if (mark === MARK.completed || mark === MARK.completedOutOfOrder) return 'completed';
-    if (mark === MARK.verified) return 'verified';
-    if (mark === MARK.rejected) return 'rejected';
-    if (day === todayNumber && tasksDueOn(family, childId, today).length > 0) return 'pending';
-    if (day < startNumber) return 'beforeStart';
+  const weekdaysAsOf = (day: number) => periods.findLast(({ from }) => from <= day)?.weekdays ?? [];
+  const breakOn = (day: number) => breaks.find(({ from, to }) => from <= day && day <= to);
+
+  function verdictOn(day: number): Verdict {
+    const state = stateOn(day);
+    if (isDone(state)) return state === 'completed' ? 'completed' : 'verified';
+    if (day >= start && breakOn(day)) return 'off';
+    if (state === 'rejected') return 'rejected';
+    if (day > todayNumber) return 'ahead';
+    if (today && day === todayNumber && tasksDueOn(child, today).length > 0) return 'pending';
+    if (day < start) return 'beforeStart';
     if (day === todayNumber) return 'rest';
+    const weekday = weekdayOfDay(day);
     // With no record, only what stood when the day began can have been asked of the child.
-    const asked = mark === MARK.noRecord ? hadTasks(day, day - 1) : mark === MARK.open;
-    return asked && hadTasks(day, day) ? 'missed' : 'rest';
-  };
+    const wasAsked = state ? state === 'open' : weekdaysAsOf(day - 1).includes(weekday);
+    return wasAsked && weekdaysAsOf(day).includes(weekday) ? 'missed' : 'rest';
+  }
+
+  /** The next day that could be missed. Breaks and times with no tasks pass in one step. */
+  function nextAtRisk(day: number): number {
+    if (weekdaysAsOf(day).length > 0) return (breakOn(day)?.to ?? day) + 1;
+    return periods.find(({ from }) => from > day)?.from ?? Infinity;
+  }
+
+  return { verdictOn, nextAtRisk };
 }
 
 export interface JudgedDate {
@@ -57,17 +79,11 @@ export interface JudgedDate {
   verdict: Verdict;
 }
 
-/** The last `count` dates, ending with today. */
-export function recentVerdicts(
-  family: Family,
-  childId: string,
-  today: DateKey,
-  count: number,
-): JudgedDate[] {
-  const verdictOn = verdictReader(family, childId, today);
-  const firstDay = dayNumber(today) - count + 1;
-  return Array.from({ length: count }, (_, offset) => ({
-    date: dateOfDay(firstDay + offset),
-    verdict: verdictOn(firstDay + offset),
-  }));
+export function verdictsIn(child: Child, range: DateRange, today: DateKey): JudgedDate[] {
+  const { verdictOn } = judgeOf(child, today);
+  return datesIn(range).map((date) => ({ date, verdict: verdictOn(dayNumber(date)) }));
 }
+
+/** The last `count` dates, ending with today. */
+export const recentVerdicts = (child: Child, today: DateKey, count: number): JudgedDate[] =>
+  verdictsIn(child, { from: shiftDate(today, 1 - count), to: today }, today);

@@ -14,4 +14,24 @@ export function localDate(ms: number, timeZone?: string): DateKey {
   return `${year}-${month}-${day}`;
 }
 
-export const deviceClock: Clock = { nowMs: () => Date.now(), dateAt: (ms) => localDate(ms) };
+/** "7:05 pm" or "19:05". The habit is the device's, and the words and digits stay English. */
+export function localTimeWriter(timeZone?: string, locale?: string): (ms: number) => string {
+  const { hour12, hourCycle } = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+  }).resolvedOptions();
+  const isTwelveHour = hourCycle ? hourCycle === 'h11' || hourCycle === 'h12' : hour12;
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    hour: isTwelveHour ? 'numeric' : '2-digit',
+    minute: '2-digit',
+    hourCycle: isTwelveHour ? 'h12' : 'h23',
+    timeZone,
+  });
+  return (ms) => formatter.format(ms).replace(/\s/, ' ').toLowerCase();
+}
+
+export const deviceClock: Clock = {
+  nowMs: () => Date.now(),
+  dateAt: (ms) => localDate(ms),
+  timeWriter: () => localTimeWriter(),
+  later: (work, ms) => void setTimeout(work, ms),
+};

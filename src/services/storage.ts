@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { claimData } from './claim';
 import type { Storage } from './types';
 
 export const deviceStorage: Storage = {
@@ -9,5 +8,4 @@ export const deviceStorage: Storage = {
   remove: (key) => AsyncStorage.removeItem(key),
   keys: () => AsyncStorage.getAllKeys(),
   clear: () => AsyncStorage.clear(),
-  claim: claimData,
 };

@@ -7,8 +7,6 @@ export interface Storage {
   remove(key: string): Promise<void>;
   keys(): Promise<readonly string[]>;
   clear(): Promise<void>;
-  /** False if another copy of the app, such as a second browser tab, is using the data. */
-  claim(): Promise<boolean>;
 }
 
 /** The PIN salt's place in secure storage. */
@@ -16,6 +14,19 @@ export interface Secrets {
   load(): Promise<string | null>;
   save(salt: string): Promise<void>;
   clear(): Promise<void>;
+}
+
+export interface PickedFile {
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+/** Files in a place that the parent picks. */
+export interface Files {
+  /** False if the picker was cancelled. */
+  save(name: string, text: string): Promise<boolean>;
+  /** Null if the picker was cancelled. */
+  pick(): Promise<PickedFile | null>;
 }
 
 export interface Crypto {
@@ -26,11 +37,19 @@ export interface Crypto {
 export interface Clock {
   nowMs(): number;
   dateAt(ms: number): DateKey;
+  /** Writes times of day in the device's present zone and its 12- or 24-hour habit. */
+  timeWriter(): (ms: number) => string;
+  later(work: () => void, ms: number): void;
 }
 
 export interface Services {
   storage: Storage;
+  /** Outside the database, so that it outlives the loss of it. */
+  spare: Storage;
+  /** False if another copy of the app, such as a second browser tab, is using the data. */
+  claim(): Promise<boolean>;
   secrets: Secrets;
+  files: Files;
   crypto: Crypto;
   clock: Clock;
 }

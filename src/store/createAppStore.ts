@@ -1,9 +1,11 @@
 import type { Services } from '@/services/types';
 import { accessActions } from './actions/access';
+import { backupActions } from './actions/backup';
+import { changeActions } from './actions/changes';
 import { checklistActions } from './actions/checklist';
+import { eraseActions } from './actions/erase';
 import { launchActions } from './actions/launch';
 import { profileActions } from './actions/profiles';
-import { routineActions } from './actions/routine';
 import { settingsActions } from './actions/settings';
 import { createEngine } from './engine';
 
@@ -11,13 +13,17 @@ export function createAppStore(services: Services) {
   const engine = createEngine(services);
   return {
     state: engine.state,
+    clock: services.clock,
+    settle: engine.settle,
     actions: {
       ...launchActions(engine),
       ...accessActions(engine),
       ...checklistActions(engine),
       ...profileActions(engine),
-      ...routineActions(engine),
+      ...changeActions(engine),
       ...settingsActions(engine),
+      ...eraseActions(engine),
+      ...backupActions(engine),
     },
   };
 }

@@ -1,90 +1,119 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { Refusal } from '@/rules/refusal';
-import { NOBODY } from '@/rules/session';
+import { failureOf, Refusal, type Outcome } from '@/rules/refusal';
+import { NOBODY, type Session } from '@/rules/session';
 import type { Clock, Services } from '@/services/types';
 import type { Family, Moment } from '@/types/family';
-import { SAVE_ERROR, type AppState, type Outcome } from './state';
-import { createWriter } from './writing';
+import { SAVE_ERROR, saving } from './saving';
+import type { AppState } from './state';
+import { createSpareCopy } from './storage/spareCopy';
+import { Writer } from './storage/Writer';
 
 function readClock(clock: Clock): Moment {
   const ms = Math.floor(clock.nowMs() / 1000) * 1000;
   return { today: clock.dateAt(ms), instant: new Date(ms).toISOString() };
 }
 
-/** Turns a failure of the device into the message that the user sees. */
-export const saving = (write: Promise<void>): Promise<void> =>
-  write.catch(() => {
-    throw new Refusal(SAVE_ERROR);
-  });
+const ROLE_REFUSALS = {
+  parent: 'Only a parent can do that',
+  child: 'Enter your PIN first',
+  nobody: 'Go back to Home first',
+};
 
-type Work<Value> = (family: Family, now: Moment) => Value | Promise<Value>;
+type Role = Session['role'] | 'anyone';
+type SessionOf<Who extends Role> = Who extends 'anyone' ? Session : Extract<Session, { role: Who }>;
+type Work<Who extends Role, Value> = (
+  family: Family,
+  now: Moment,
+  session: SessionOf<Who>,
+) => Value | Promise<Value>;
 
-const ROLE_REFUSALS = { parent: 'Only a parent can do that', nobody: 'Go back to Home first' };
-
-type Role = keyof typeof ROLE_REFUSALS | 'anyone';
+const isInRole = <Who extends Role>(session: Session, role: Who): session is SessionOf<Who> =>
+  role === 'anyone' || session.role === role;
 
 /** Runs actions one at a time. Each one saves first and publishes afterwards. */
 export function createEngine(services: Services) {
   const state = createStore<AppState>(() => ({
     isLoaded: false,
     fault: null,
+    spare: null,
     family: null,
     session: NOBODY,
-    awaySinceMs: null,
+    isInBackground: false,
     now: readClock(services.clock),
     attempts: {},
+    pickerResult: null,
   }));
-  const writer = createWriter(services);
+  const writer = new Writer(services.storage);
+  const spare = createSpareCopy(services);
   const queue = pLimit(1);
+  let erasing = Promise.resolve();
 
-  function run<Value>(work: (now: Moment) => Value | Promise<Value>): Promise<Outcome<Value>> {
+  /** The root that says "erased" goes last, or a later launch would offer the spare copy. */
+  async function finishErase() {
+    const ifStillErasing = (work: () => Promise<void>) =>
+      queue(() => (writer.isErasing ? work() : undefined));
+    await ifStillErasing(async () => {
+      spare.follow(null);
+      await services.secrets.clear();
+    });
+    if (await spare.catchUp()) await ifStillErasing(() => writer.clear());
+  }
+
+  /** Every action answers with an outcome, and never throws. */
+  function run<Who extends Role, Value>(
+    role: Who,
+    work: (now: Moment, session: SessionOf<Who>) => Value | Promise<Value>,
+  ): Promise<Outcome<Value>> {
+    // The session at the tap decides, so a save that is still queued at Lock counts.
+    const { session } = state.getState();
     return queue(async (): Promise<Outcome<Value>> => {
       try {
         const now = readClock(services.clock);
         state.setState({ now });
-        return { ok: true, value: await work(now) };
+        if (!isInRole(session, role)) throw new Refusal(ROLE_REFUSALS[role as Session['role']]);
+        return { ok: true, value: await work(now, session) };
       } catch (error) {
-        if (error instanceof Refusal) {
-          return { ok: false, message: error.message, fields: error.fields };
-        }
+        if (error instanceof Refusal) return failureOf(error);
         console.error(error);
-        return { ok: false, message: SAVE_ERROR, fields: {} };
+        return failureOf(new Refusal(SAVE_ERROR));
       } finally {
         await writer.tidy();
+        // The erase stands whatever happens here, and the next action or launch tries again.
+        if (writer.isErasing) erasing = finishErase().catch(() => {});
       }
     });
   }
 
-  function runAs<Value>(role: Role, work: Work<Value>) {
-    // The session at the tap decides, so a save that is still queued at Lock counts.
-    const { session } = state.getState();
-    return run((now) => {
+  const withFamily = <Who extends Role, Value>(role: Who, work: Work<Who, Value>) =>
+    run(role, (now, session) => {
       const { family } = state.getState();
-      if (role !== 'anyone' && session.role !== role) throw new Refusal(ROLE_REFUSALS[role]);
       if (!family) throw new Refusal('Finish setting up first');
-      return work(family, now);
+      return work(family, now, session);
     });
-  }
 
-  async function commit(before: Family | null, after: Family | null): Promise<void> {
-    await saving(writer.commit(before, after));
-    state.setState({
-      family: after,
-      fault: null,
-      ...(!after && { session: NOBODY, attempts: {} }),
-    });
+  async function commit(family: Family | null): Promise<void> {
+    await saving(writer.commit(family));
+    const signedOut = !family && { session: NOBODY, attempts: {} };
+    state.setState({ family, fault: null, spare: null, ...signedOut });
+    spare.follow(family);
   }
 
   /** Applies a rule and saves its result. A rule that changes nothing writes nothing. */
-  function change(role: Role, rule: Work<Family>) {
-    return runAs(role, async (family, now) => {
-      const next = await rule(family, now);
-      if (next !== family) await commit(family, next);
+  const change = <Who extends Role>(role: Who, rule: Work<Who, Family>) =>
+    withFamily(role, async (family, now, session) => {
+      const next = await rule(family, now, session);
+      if (next !== family) await commit(next);
     });
+
+  /** Resolves once the work that follows an action in the background is done. */
+  async function settle(): Promise<void> {
+    await queue(() => {});
+    await erasing;
+    await spare.catchUp();
   }
 
-  return { services, state, writer, run, runAs, commit, change };
+  return { services, state, writer, spare, run, withFamily, commit, change, settle };
 }
 
 export type Engine = ReturnType<typeof createEngine>;

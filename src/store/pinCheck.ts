@@ -1,4 +1,4 @@
-import { childOf } from '@/rules/lookup';
+import { childOf } from '@/rules/children';
 import { afterWrongPin, lockSecondsLeft, NO_ATTEMPTS, PARENT } from '@/rules/pins';
 import { fieldRefusal } from '@/rules/refusal';
 import type { Crypto } from '@/services/types';

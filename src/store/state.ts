@@ -1,33 +1,31 @@
 import type { PinAttempt } from '@/rules/pins';
-import type { FieldErrors } from '@/rules/refusal';
+import type { Backup } from '@/rules/restore';
 import type { Session } from '@/rules/session';
 import type { Family, Moment } from '@/types/family';
-import type { Fault } from './reading';
+import type { Fault } from './storage/reading';
+
+/** How a trip to the file picker ended. It outlives the Parent Panel, which Android's picker locks. */
+export type PickerResult =
+  | { kind: 'saved'; name: string }
+  | { kind: 'notSaved' | 'notOpened'; message: string }
+  | { kind: 'opened'; backup: Backup };
 
 export interface AppState {
   isLoaded: boolean;
   /** Why the stored data could not be opened. */
   fault: Fault | null;
-  /** Null until onboarding is finished. */
+  /** With a fault: what the spare copy would give. */
+  spare: Family | null;
+  /** Null until onboarding is finished, and with a fault. */
   family: Family | null;
   session: Session;
-  /** When the app went to the background, if it is there. */
-  awaySinceMs: number | null;
+  isInBackground: boolean;
   now: Moment;
   /** By PIN owner. Held in memory only. */
   attempts: Record<string, PinAttempt>;
+  pickerResult: PickerResult | null;
 }
 
-export interface Failure {
-  ok: false;
-  message: string;
-  fields: FieldErrors;
-}
-
-/** Every action answers with one of these, and never throws. */
-export type Outcome<Value = unknown> = { ok: true; value: Value } | Failure;
-
-export const problemOf = (outcome: Outcome): string | undefined =>
-  outcome.ok ? undefined : outcome.message;
-
-export const SAVE_ERROR = "Couldn't save — please try again";
+/** The family whose PINs guard this device, whether or not all of its history has opened. */
+export const knownFamily = ({ family, fault }: AppState): Family | null =>
+  fault?.cause === 'lostPages' ? fault.rest : family;

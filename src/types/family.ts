@@ -11,6 +11,12 @@ export interface Moment {
   instant: Instant;
 }
 
+/** Both ends are included. */
+export interface DateRange {
+  from: DateKey;
+  to: DateKey;
+}
+
 export const CHILD_COLOURS = [
   'red',
   'orange',
@@ -33,6 +39,7 @@ export interface Household {
   requireVerification: boolean;
   /** When "Forgot PIN?" started its wait. */
   eraseRequestedAt: Instant | null;
+  lastBackupAt: Instant | null;
   createdAt: Instant;
 }
 
@@ -42,63 +49,45 @@ export interface SchedulePeriod {
   weekdays: number[];
 }
 
-export interface Child {
+export interface TaskLabel {
   id: string;
-  name: string;
-  theme: ChildColour;
-  pinHash: string;
-  coinsPerDay: number;
-  coinBalance: number;
-  bestStreak: number;
-  /** The local date of `createdAt`, kept so that a change of time zone cannot move it. */
-  addedOn: DateKey;
-  /** Oldest first. */
-  schedule: SchedulePeriod[];
-  createdAt: Instant;
-}
-
-export interface Task {
-  id: string;
-  childId: string;
   title: string;
   icon: string;
   slot: Slot;
+}
+
+export interface Task extends TaskLabel {
   weekdays: number[];
-  order: number;
-  archived: boolean;
-  updatedAt: Instant;
 }
 
-export interface TaskTick {
-  taskId: string;
-  tickedAt: Instant;
+/** A day's own copy of a task, so that no later edit can change the past. */
+export interface ListedTask extends TaskLabel {
+  tickedAt: Instant | null;
 }
 
-export type DayState = 'open' | 'completed' | 'verified' | 'rejected';
+/** `empty` is an open day whose list has no tasks. `counted` is a missed day that a parent counted. */
+export type DayState = 'empty' | 'open' | 'completed' | 'verified' | 'counted' | 'rejected';
 
 export interface DayRecord {
-  childId: string;
   date: DateKey;
-  scheduledTaskIds: string[];
-  /** In the order of `scheduledTaskIds`. */
-  ticks: TaskTick[];
   state: DayState;
+  tasks: ListedTask[];
   completedAt: Instant | null;
-  rejectNote: string | null;
-  /** The coins that the day is worth, fixed at completion. */
+  /** What the parent wrote on rejecting the day or sending it back. */
+  note: string | null;
+  /** The coins that the day is worth, fixed at each completion. */
   reward: number;
+  /** Paid since its last completion. What it holds now is in the ledger. */
   paid: boolean;
-  /** Completed after a later date had been. */
-  outOfOrder: boolean;
-  /** Completing it raised the best streak. */
-  newBest: boolean;
   celebrated: boolean;
+  sentBack: boolean;
+  /** The nearest later date that was already finished when this one was. */
+  finishedAfter: DateKey | null;
 }
 
 export interface CoinEntry {
   /** Counts up per child, so the ledger keeps its order under a wrong clock. */
   serial: number;
-  childId: string;
   amount: number;
   kind: 'day_complete' | 'manual' | 'reversal';
   reason: string;
@@ -112,11 +101,60 @@ export interface CoinEntry {
  * fields, so a stored month is not unpacked until a screen asks for its records.
  */
 export interface Month {
-  /** One `MARK` for each day of the month. */
-  marks: string;
+  /** From the 1st on, and null for a date with no record. */
+  states: (DayState | null)[];
   lastSerial: number;
   days: () => DayRecord[];
   entries: () => CoinEntry[];
+}
+
+export type History = Record<MonthKey, Month>;
+
+export const NEWS_KINDS = [
+  'rejected',
+  'cleared',
+  'sentBack',
+  'counted',
+  'rejectionUndone',
+  'verificationUndone',
+  'countUndone',
+  'daysOff',
+  'daysOffCancelled',
+  'coins',
+] as const;
+
+/** Something that a parent did, which the child has not been told yet. */
+export interface News extends DateRange {
+  kind: (typeof NEWS_KINDS)[number];
+  /** How the balance moved. */
+  coins: number;
+  /** The parent's own words. */
+  note: string | null;
+}
+
+export interface Child {
+  id: string;
+  name: string;
+  colour: ChildColour;
+  pinHash: string;
+  coinsPerDay: number;
+  /** The best streak never shows less than this. */
+  bestFloor: number;
+  /** The local date of `createdAt`, kept so that a change of time zone cannot move it. */
+  addedOn: DateKey;
+  createdAt: Instant;
+  /** The live tasks: morning first, then in the parent's order. */
+  tasks: Task[];
+  /** Oldest first. */
+  schedule: SchedulePeriod[];
+  /** Oldest first. No two touch. */
+  daysOff: DateRange[];
+  news: News[];
+  history: History;
+  // The last three follow from the history, and are kept beside it to outlive a lost month.
+  coinBalance: number;
+  coinsWaiting: number;
+  lastFinishedOn: DateKey | null;
 }
 
 export interface MonthRef {
@@ -124,14 +162,15 @@ export interface MonthRef {
   month: MonthKey;
 }
 
-export type History = Record<MonthKey, Month>;
+export interface DayRef {
+  childId: string;
+  date: DateKey;
+}
 
 /** Everything a household stores. Never changed in place: saving relies on identity. */
 export interface Family {
   household: Household;
   children: Child[];
-  tasks: Task[];
-  histories: Record<string, History>;
 }
 
 export interface Verse {

@@ -1,10 +1,12 @@
 import { TZDate } from '@date-fns/tz';
-import { localDate } from '@/services/clock';
+import { localDate, localTimeWriter } from '@/services/clock';
 import type { Clock } from '@/services/types';
 
 /** A clock that stands still until it is set, in any IANA zone. */
 export class SetClock implements Clock {
   ms = Date.now();
+  /** Nothing runs these by itself. */
+  timers: { work: () => void; ms: number }[] = [];
 
   constructor(public zone: string) {}
 
@@ -18,4 +20,6 @@ export class SetClock implements Clock {
 
   nowMs = () => this.ms;
   dateAt = (ms: number) => localDate(ms, this.zone);
+  timeWriter = () => localTimeWriter(this.zone);
+  later = (work: () => void, ms: number) => void this.timers.push({ work, ms });
 }

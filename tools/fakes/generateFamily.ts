@@ -1,17 +1,17 @@
+import { applyDayEvent } from '@/rules/applyDayEvent';
+import { markCelebrated, openChecklist } from '@/rules/checklist';
 import { addChild } from '@/rules/children';
 import { adjustCoins } from '@/rules/coins';
-import { dayOfMonth, shiftDate } from '@/rules/dates';
-import { currentDay, markCelebrated, settleDay } from '@/rules/days';
+import { ALL_WEEKDAYS, shiftDate } from '@/rules/dates';
+import { findRecord, withRecord } from '@/rules/history';
 import { newFamily } from '@/rules/household';
-import { liveTasks } from '@/rules/lookup';
-import { rejectDay, verifyDay } from '@/rules/review';
-import { ALL_WEEKDAYS } from '@/rules/schedule';
-import { deleteTask, saveTask } from '@/rules/tasks';
+import { markNewsRead } from '@/rules/news';
+import { deleteTask, saveTasks } from '@/rules/tasks';
 import { hashPin } from '@/store/pinCheck';
-import { createWriter } from '@/store/writing';
-import { CHILD_COLOURS, type DateKey, type Family, type Moment } from '@/types/family';
+import { Writer } from '@/store/storage/Writer';
+import { CHILD_COLOURS, type Child, type DateKey, type Family } from '@/types/family';
 import { nodeCrypto } from './crypto';
-import { PARENT_PIN } from './launch';
+import { PARENT_PIN, pinOfChild } from './launch';
 import { MemoryDevice } from './storage';
 
 export interface FamilyShape {
@@ -23,96 +23,113 @@ export interface FamilyShape {
   seed?: number;
   /** How many of the oldest days are left waiting in Review. A parent has decided the rest. */
   unreviewed?: number;
+  /** Tasks that each child has replaced every week. Otherwise one goes now and then. */
+  replacedWeekly?: number;
   names?: string[];
   titleOf?: (index: number) => string;
 }
 
 const NAMES = ['Ava', 'Ben', 'Zoë', 'Dev', '李明', 'Finn', 'Gia', 'Hugo'];
-const CHORES = [
-  '🦷 Brush teeth',
-  '🛏️ Make bed',
-  '👕 Get dressed',
-  '🎒 Pack bag',
-  '📖 Read',
-  '🧸 Tidy up',
-];
+const CHORES = {
+  morning: ['🛏️ Make bed', '👕 Get dressed', '🦷 Brush teeth', '🎒 Pack bag', '🥣 Eat breakfast'],
+  evening: ['✏️ Homework', '🧸 Tidy up', '🛁 Have a bath', '📖 Read', '🐶 Feed the dog'],
+};
+const HOUR = 3600;
 
-export const pinOfChild = (index: number): string => String(1111 + index);
-
-const momentAt = (today: DateKey, second: number): Moment => ({
+const momentAt = (today: DateKey, second: number) => ({
   today,
   instant: new Date(Date.parse(today) + Math.floor(second) * 1000).toISOString(),
+  requireVerification: false,
 });
 
+/** A device whose main storage holds this family in the real format. */
+export async function deviceWith(family: Family): Promise<MemoryDevice> {
+  const device = new MemoryDevice();
+  device.salt = family.household.pinSalt;
+  const { capacity } = device;
+  device.capacity = Infinity;
+  await new Writer(device.storage).commit(family);
+  return Object.assign(device, { capacity });
+}
+
 /**
- * Lives through a family's history with the real rules and saves it in the real format. Every
- * other child never misses a day, which makes the longest streaks to walk.
+ * Lives through a family's history with the real rules. Every other child never misses a day,
+ * which makes the longest streaks to walk.
  */
 export async function generateFamily(shape: FamilyShape) {
   let state = shape.seed ?? 1;
   const random = () => (state = (state * 48271) % 2147483647) / 2147483647;
-  const start = momentAt(shiftDate(shape.today, -shape.days), 6 * 3600);
-  const firstReviewed = shiftDate(start.today, shape.unreviewed ?? 0);
-  const pinSalt = nodeCrypto.uuid();
-  const parentPinHash = await hashPin(nodeCrypto, pinSalt, PARENT_PIN);
-  let family = newFamily({ parentPinHash, pinSalt, verseEnabled: true }, start);
+  const start = momentAt(shiftDate(shape.today, -shape.days), 6 * HOUR);
+  const mornings = Math.ceil(shape.tasks / 2);
 
-  function addTask(childId: string, index: number, now: Moment) {
-    const [icon = '', ...words] = (CHORES[index % CHORES.length] ?? '').split(' ');
-    if (index >= CHORES.length) words.push('again');
+  function draftOf(index: number) {
+    const slot = index < mornings ? 'morning' : 'evening';
+    const place = index % mornings;
+    const [icon = '', ...words] = (CHORES[slot][place % CHORES[slot].length] ?? '').split(' ');
+    if (place >= CHORES[slot].length) words.push('again');
     const title = shape.titleOf?.(index) ?? words.join(' ');
-    const slot = index < shape.tasks / 2 ? 'morning' : 'evening';
-    const ref = { childId, taskId: nodeCrypto.uuid() };
-    family = saveTask(family, ref, { title, icon, slot, weekdays: ALL_WEEKDAYS, order: [] }, now);
+    return { id: nodeCrypto.uuid(), title, icon, slot, weekdays: ALL_WEEKDAYS } as const;
   }
 
-  function liveDay(childId: string, isPerfect: boolean, date: DateKey) {
-    const evening = momentAt(date, 20 * 3600);
+  function replaceTask(child: Child, index: number, date: DateKey): Child {
+    const now = momentAt(date, 21 * HOUR);
+    const task = draftOf(index);
+    const order = child.tasks.map(({ id }, place) => (place === index ? task.id : id));
+    return deleteTask(saveTasks(child, [task], order, now), child.tasks[index]?.id ?? '', now);
+  }
+
+  function doTasks(child: Child, date: DateKey, skipped: number): Child {
+    const now = momentAt(date, 20 * HOUR);
+    const opened = openChecklist(child, now);
+    const record = findRecord(opened, date);
+    if (!record) return opened;
+    // All of the ticks at once, which is many times quicker than an event for each.
+    const tasks = record.tasks.map((task, index) => {
+      const hour = (task.slot === 'morning' ? 7 : 18.5) + random();
+      return index === skipped ? task : { ...task, tickedAt: momentAt(date, hour * HOUR).instant };
+    });
+    const ticked = withRecord(opened, date, { ...record, tasks });
+    return markCelebrated(applyDayEvent(ticked, date, { type: 'list' }, now), date, now);
+  }
+
+  function liveDay(before: Child, isPerfect: boolean, day: number): Child {
+    const date = shiftDate(start.today, day);
+    const now = momentAt(date, 20 * HOUR);
     const luck = isPerfect ? 1 : random();
-    if (luck < 0.04) return;
-    const day = currentDay(family, childId, date);
-    const ticks = day.scheduledTaskIds
-      .slice(luck < 0.08 ? 1 : 0)
-      .map((taskId) => ({ taskId, tickedAt: momentAt(date, 25_000 + random() * 45_000).instant }));
-    family = markCelebrated(settleDay(family, { ...day, ticks }, evening), childId, date);
-    if (luck >= 0.08 && date >= firstReviewed) {
-      family =
-        luck < 0.1
-          ? rejectDay(family, { childId, date }, { note: 'The bed was not made' }, evening)
-          : verifyDay(family, { childId, date }, evening);
+    const skipped = luck < 0.08 ? Math.floor(random() * shape.tasks) : -1;
+    let child = luck < 0.04 ? before : doTasks(before, date, skipped);
+    if (luck >= 0.08 && day >= (shape.unreviewed ?? 0) && shape.tasks > 0) {
+      const type = luck < 0.1 ? 'reject' : 'verify';
+      child = applyDayEvent(child, date, { type, note: 'The bed was not made' }, now);
     }
     if (random() < 0.1) {
       const draft = { direction: 'add', amount: '3', reason: 'Helped with the shopping' } as const;
-      family = adjustCoins(family, childId, draft, evening);
+      child = adjustCoins(child, draft, now);
     }
-    const index = Math.floor(random() * shape.tasks);
-    const replaced = random() < 0.01 && liveTasks(family, childId)[index];
-    if (replaced) {
-      addTask(childId, index, evening);
-      family = deleteTask(family, { childId, taskId: replaced.id }, evening);
+    const weekly = day % 7 === 6 ? shape.replacedWeekly : 0;
+    const replaced = shape.replacedWeekly ? (weekly ?? 0) : Number(random() < 0.01);
+    for (let count = 0; count < replaced; count++) {
+      child = replaceTask(child, Math.floor(random() * shape.tasks), date);
     }
+    return markNewsRead(child);
   }
 
+  const pinSalt = nodeCrypto.uuid();
+  const parentPinHash = await hashPin(nodeCrypto, pinSalt, PARENT_PIN);
+  let family = newFamily({ parentPinHash, pinSalt, verseEnabled: true }, start);
   for (let index = 0; index < shape.children; index++) {
-    const id = nodeCrypto.uuid();
     const name = (shape.names ?? NAMES)[index] ?? `Child ${index + 1}`;
-    const theme = CHILD_COLOURS[(index * 3 + 4) % CHILD_COLOURS.length] ?? 'teal';
+    const colour = CHILD_COLOURS[(index * 3 + 4) % CHILD_COLOURS.length] ?? 'teal';
     const pinHash = await hashPin(nodeCrypto, pinSalt, pinOfChild(index));
-    family = addChild(family, { id, name, theme, pinHash, coinsPerDay: 5 }, start);
-    for (let task = 0; task < shape.tasks; task++) addTask(id, task, start);
+    const profile = { id: nodeCrypto.uuid(), name, colour, pinHash, coinsPerDay: 5 };
+    family = addChild(family, profile, start);
   }
-
-  const device = new MemoryDevice();
-  device.salt = pinSalt;
-  const writer = createWriter(device);
-  let saved: Family | null = null;
-  for (let date = start.today; date <= shape.today; date = shiftDate(date, 1)) {
-    if (date === shape.today || dayOfMonth(date) === 1) {
-      await writer.commit(saved, family);
-      await writer.tidy();
-      saved = family;
-    }
-    if (date < shape.today) family.children.forEach(({ id }, n) => liveDay(id, n % 2 === 0, date));
-  }
-  return { device, family };
+  const children = family.children.map((added, index) => {
+    const drafts = Array.from({ length: shape.tasks }, (_, task) => draftOf(task));
+    let child = saveTasks(added, drafts, [], start);
+    for (let day = 0; day < shape.days; day++) child = liveDay(child, index % 2 === 0, day);
+    return child;
+  });
+  family = { ...family, children };
+  return { device: await deviceWith(family), family };
 }

@@ -1,37 +1,27 @@
-import type { Secrets, Storage } from '@/services/types';
+import type { Files, Secrets, Storage } from '@/services/types';
 
 export type Operation = 'load' | 'keys' | 'save' | 'remove' | 'clear';
+/** Sees each call before it happens. It may throw to fail it, or wait to delay it. */
+export type Intercept = (operation: Operation, key: string) => void | Promise<void>;
 
 const ANDROID_VALUE_BYTES = 1024 * 1024;
 const ANDROID_TOTAL_BYTES = 6 * 1024 * 1024;
 
 const sizeOf = (key: string, value: string) => Buffer.byteLength(key) + Buffer.byteLength(value);
 
-/** Storage and secure store in memory, with Android's limits and a hook for faults. */
-export class MemoryDevice {
+/** Storage in memory, with Android's limits and a hook for faults. */
+export class MemoryStorage {
   values = new Map<string, string>();
-  salt: string | null = null;
-  capacity = ANDROID_TOTAL_BYTES;
+  capacity = Infinity;
   bytesWritten = 0;
-  /** Sees each call before it happens. It may throw to fail it, or wait to delay it. */
-  intercept: (operation: Operation, key: string) => void | Promise<void> = () => {};
+  intercept: Intercept = () => {};
 
   get bytesUsed(): number {
     return Array.from(this.values).reduce((sum, [key, value]) => sum + sizeOf(key, value), 0);
   }
 
-  failSaves(isFailing: boolean): void {
-    this.intercept = (operation) => {
-      if (isFailing && operation === 'save') throw new Error('The save failed');
-    };
-  }
-
-  /** What a later launch would find if the app stopped dead now. */
-  copy(): MemoryDevice {
-    const device = new MemoryDevice();
-    device.values = new Map(this.values);
-    device.salt = this.salt;
-    return device;
+  private hasRoomFor(growth: number): boolean {
+    return growth <= 0 || this.capacity === Infinity || this.bytesUsed + growth <= this.capacity;
   }
 
   readonly storage: Storage = {
@@ -45,7 +35,7 @@ export class MemoryDevice {
       await this.intercept('save', key);
       const earlier = this.values.get(key);
       const growth = sizeOf(key, value) - (earlier === undefined ? 0 : sizeOf(key, earlier));
-      if (growth > 0 && this.bytesUsed + growth > this.capacity) throw new Error('Disk is full');
+      if (!this.hasRoomFor(growth)) throw new Error('database or disk is full');
       this.values.set(key, value);
       this.bytesWritten += Buffer.byteLength(value);
     },
@@ -61,8 +51,31 @@ export class MemoryDevice {
       await this.intercept('clear', '');
       this.values.clear();
     },
-    claim: async () => true,
   };
+}
+
+/** A device's database, with its secure store, its spare copy and its file pickers. */
+export class MemoryDevice extends MemoryStorage {
+  override capacity = ANDROID_TOTAL_BYTES;
+  salt: string | null = null;
+  spare = new MemoryStorage();
+  /** The last file saved, and the one that is picked. With none, the picker is cancelled. */
+  file: string | Uint8Array | null = null;
+
+  failSaves(isFailing: boolean): void {
+    this.intercept = (operation) => {
+      if (isFailing && operation === 'save') throw new Error('The save failed');
+    };
+  }
+
+  /** What a later launch would find if the app stopped dead now. */
+  copy(): MemoryDevice {
+    const { salt, file, capacity } = this;
+    const device = Object.assign(new MemoryDevice(), { salt, file, capacity });
+    device.values = new Map(this.values);
+    device.spare.values = new Map(this.spare.values);
+    return device;
+  }
 
   readonly secrets: Secrets = {
     load: async () => {
@@ -76,6 +89,18 @@ export class MemoryDevice {
     clear: async () => {
       await this.intercept('clear', 'salt');
       this.salt = null;
+    },
+  };
+
+  readonly files: Files = {
+    save: async (_name, text) => {
+      this.file = text;
+      return true;
+    },
+    pick: async () => {
+      if (this.file === null) return null;
+      const bytes = Buffer.from(this.file);
+      return { size: bytes.length, bytes: async () => bytes };
     },
   };
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isRealDate } from '@/rules/dates';
 
 function isZone(timeZone: string): boolean {
   try {
@@ -8,10 +9,6 @@ function isZone(timeZone: string): boolean {
   }
 }
 
-// Date rolls 30 February over into March, so a real date is one that comes back unchanged.
-const isRealDate = (text: string) =>
-  new Date(text.slice(0, 10)).toJSON()?.slice(0, 10) === text.slice(0, 10);
-
 const zone = v.pipe(v.string(), v.check(isZone, 'Expected an IANA time zone'));
 const localTime = v.pipe(
   v.string(),
@@ -19,8 +16,10 @@ const localTime = v.pipe(
     /^\d{4}-\d\d-\d\d([T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?)?$/,
     'Expected a local time such as 2027-03-01T06:00',
   ),
-  v.check(isRealDate, 'No such date'),
+  v.check((text) => isRealDate(text.slice(0, 10)), 'No such date'),
 );
+const date = v.pipe(v.string(), v.isoDate());
+const realDate = v.pipe(date, v.check(isRealDate, 'No such date'));
 
 const stepOf = <const Name extends string, Fields extends v.ObjectEntries>(
   names: Name[],
@@ -42,10 +41,12 @@ const lookSchema = v.object({
 });
 
 const stepSchema = v.variant('do', [
-  stepOf(['addChild', 'open', 'finish', 'relaunch'], {}),
+  stepOf(['addChild', 'open', 'finish', 'relaunch', 'moveDevice'], {}),
   stepOf(['saveTask'], { task: v.string(), weekdays: v.array(v.number()) }),
-  stepOf(['deleteTask', 'toggle'], { task: v.string() }),
-  stepOf(['verify', 'reject'], { date: v.pipe(v.string(), v.isoDate()) }),
+  stepOf(['deleteTask', 'toggle', 'sendBack'], { task: v.string() }),
+  stepOf(['verify', 'reject'], { date }),
+  stepOf(['credit', 'undo'], { date: realDate }),
+  stepOf(['dayOff', 'cancelDayOff'], { from: realDate, to: realDate }),
   stepOf(['adjust'], { amount: v.number() }),
   stepOf(['set'], {
     coinsPerDay: v.optional(v.number()),

@@ -1,38 +1,42 @@
-import { currentDay, listedTasks } from '@/rules/days';
+import type { Change } from '@/rules/changes';
+import { childOf, findChild } from '@/rules/children';
+import { dayOf, tasksOf } from '@/rules/day';
+import type { Decision } from '@/rules/dayEvents';
 import { DEFAULT_COINS_PER_DAY } from '@/rules/inputs';
-import { findChild, liveTasks } from '@/rules/lookup';
 import { streakOf } from '@/rules/streak';
 import { tidyText } from '@/rules/text';
 import { recentVerdicts, type Verdict } from '@/rules/verdict';
 import type { AppStore } from '@/store/createAppStore';
-import type { Family } from '@/types/family';
-import type { SetClock } from '../fakes/clock';
-import { launch, PARENT_PIN } from '../fakes/launch';
-import { MemoryDevice } from '../fakes/storage';
+import type { Child, DateKey, Family } from '@/types/family';
+import type { SetClock } from '@tools/fakes/clock';
+import { launch, PARENT_PIN, pinOfChild, restoreDraftFor } from '@tools/fakes/launch';
+import { MemoryDevice } from '@tools/fakes/storage';
 import type { Look, Step } from './cases';
 
 export const CHILD_ID = 'child';
 export const CHILD = {
   name: 'Ava',
-  theme: 'teal',
-  pin: '1111',
+  colour: 'teal',
+  pin: pinOfChild(0),
   coinsPerDay: String(DEFAULT_COINS_PER_DAY),
 };
 
 const LETTERS: Record<Verdict, string> = {
   completed: 'C',
   verified: 'V',
+  off: 'O',
   rejected: 'X',
   missed: 'M',
   pending: 'P',
   rest: 'R',
   beforeStart: '-',
+  ahead: ' ',
 };
 
 /** Performs steps on the real store, as the screens would. It holds no rules of its own. */
 export class Player {
   constructor(
-    readonly device: MemoryDevice,
+    public device: MemoryDevice,
     readonly clock: SetClock,
     public store: AppStore,
   ) {}
@@ -54,6 +58,10 @@ export class Player {
     return family;
   }
 
+  get child(): Child {
+    return childOf(this.family, CHILD_ID);
+  }
+
   get today(): string {
     return this.store.state.getState().now.today;
   }
@@ -72,75 +80,95 @@ export class Player {
   look(): Look {
     const child = findChild(this.family, CHILD_ID);
     if (!child) return { streak: 0, best: 0, coins: 0, week: LETTERS.beforeStart.repeat(7) };
-    const { current, best } = streakOf(this.family, CHILD_ID, this.today);
-    const days = recentVerdicts(this.family, CHILD_ID, this.today, 7);
-    const week = days.map(({ verdict }) => LETTERS[verdict]).join('');
-    return { streak: current, best, coins: child.coinBalance, week };
+    const { current, best } = streakOf(child, this.today);
+    const week = recentVerdicts(child, this.today, 7).map(({ verdict }) => LETTERS[verdict]);
+    return { streak: current, best, coins: child.coinBalance, week: week.join('') };
   }
 
   async play(step: Step): Promise<void> {
-    if (step.savesFail) this.device.failSaves(true);
+    const { device } = this;
+    if (step.savesFail) device.failSaves(true);
     if (step.zone) this.clock.zone = step.zone;
     if (step.at) this.clock.set(step.at);
     if (step.zone || step.at) await this.store.actions.refresh();
     await this.perform(step);
-    if (step.savesFail) this.device.failSaves(false);
+    if (step.savesFail) device.failSaves(false);
   }
 
   taskIdOf(title: string): string | undefined {
-    return liveTasks(this.family, CHILD_ID).find((task) => task.title === tidyText(title))?.id;
+    const tasks = findChild(this.family, CHILD_ID)?.tasks;
+    return tasks?.find((task) => task.title === tidyText(title))?.id;
+  }
+
+  apply = async (change: Change) => (await this.asParent()).apply([CHILD_ID], change);
+
+  decide = (date: DateKey, decision: Decision) => this.apply({ kind: 'decide', date, decision });
+
+  /** If the restore fails, the family stays on the device that it has. */
+  private async moveDevice(savesFail: boolean) {
+    await (await this.asParent()).saveBackup();
+    const device = new MemoryDevice();
+    device.file = this.device.file;
+    device.failSaves(savesFail);
+    const store = await launch(device, this.clock);
+    await store.actions.openBackup();
+    const { ok } = await store.actions.restoreBackup(restoreDraftFor(this.family.children));
+    if (ok) Object.assign(this, { device, store });
   }
 
   private async perform(step: Step): Promise<unknown> {
-    const childId = CHILD_ID;
-    const child = findChild(this.family, childId);
+    const child = findChild(this.family, CHILD_ID);
+    const taskId = 'task' in step ? this.taskIdOf(step.task) : undefined;
     switch (step.do) {
       case 'look':
         return;
       case 'relaunch':
         return (this.store = await launch(this.device, this.clock));
+      case 'moveDevice':
+        return this.moveDevice(step.savesFail ?? false);
       case 'addChild':
-        return child ?? (await this.asParent()).saveChild(childId, CHILD);
+        return child ?? (await this.asParent()).saveChild(CHILD_ID, CHILD);
       case 'saveTask': {
-        const taskId = this.taskIdOf(step.task) ?? this.store.actions.newId();
-        return (await this.asParent()).saveTask(
-          { childId, taskId },
-          { title: step.task, icon: '⭐', slot: 'morning', weekdays: step.weekdays, order: [] },
-        );
+        const id = taskId ?? this.store.actions.newId();
+        const { task: title, weekdays } = step;
+        const task = { id, title, icon: '⭐', slot: 'morning', weekdays } as const;
+        return this.apply({ kind: 'saveTasks', tasks: [task] });
       }
-      case 'deleteTask': {
-        const taskId = this.taskIdOf(step.task);
-        return taskId && (await this.asParent()).deleteTask({ childId, taskId });
-      }
+      case 'deleteTask':
+        return taskId && this.apply({ kind: 'deleteTask', taskId });
       case 'open':
         return (await this.asChild()).openToday();
-      case 'toggle': {
+      case 'toggle':
         await this.perform({ do: 'open' });
-        const taskId = this.taskIdOf(step.task);
         return taskId && this.store.actions.toggleTask(taskId, this.today);
-      }
-      case 'finish': {
+      case 'finish':
         await this.perform({ do: 'open' });
-        const listed = listedTasks(this.family, currentDay(this.family, childId, this.today));
-        for (const { task, tickedAt } of listed) {
-          if (!tickedAt) await this.store.actions.toggleTask(task.id, this.today);
+        for (const task of child ? tasksOf(dayOf(this.child, this.today, this.today)) : []) {
+          if (!task.tickedAt) await this.store.actions.toggleTask(task.id, this.today);
         }
         return;
-      }
       case 'verify':
-        return (await this.asParent()).verifyDay({ childId, date: step.date });
       case 'reject':
-        return (await this.asParent()).rejectDay({ childId, date: step.date }, { note: '' });
-      case 'adjust':
-        return (await this.asParent()).adjustCoins(childId, {
-          direction: step.amount < 0 ? 'deduct' : 'add',
-          amount: String(Math.abs(step.amount)),
-          reason: 'Replay',
-        });
+      case 'undo':
+        return this.decide(step.date, { type: step.do });
+      case 'credit':
+        return this.decide(step.date, { type: 'count' });
+      case 'sendBack':
+        return taskId && this.decide(this.today, { type: 'sendBack', taskIds: [taskId] });
+      case 'dayOff':
+      case 'cancelDayOff': {
+        const kind = step.do === 'dayOff' ? 'giveDaysOff' : 'cancelDaysOff';
+        return this.apply({ kind, range: { from: step.from, to: step.to } });
+      }
+      case 'adjust': {
+        const direction = step.amount < 0 ? 'deduct' : 'add';
+        const amount = String(Math.abs(step.amount));
+        return this.apply({ kind: 'adjustCoins', draft: { direction, amount, reason: 'Replay' } });
+      }
       case 'set': {
         const actions = await this.asParent();
         if (child && step.coinsPerDay !== undefined) {
-          await actions.saveChild(childId, { ...CHILD, coinsPerDay: String(step.coinsPerDay) });
+          await actions.saveChild(CHILD_ID, { ...CHILD, coinsPerDay: String(step.coinsPerDay) });
         }
         if (step.requireVerification !== undefined) {
           await actions.setSwitch('requireVerification', step.requireVerification);

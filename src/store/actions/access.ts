@@ -1,33 +1,54 @@
-import { cancelErase, eraseWaitOf, requestErase } from '@/rules/household';
-import { eraseInput, parseInput, type EraseDraft } from '@/rules/inputs';
+import { cancelErase } from '@/rules/eraseWait';
 import { lockSecondsLeft, NO_ATTEMPTS, PARENT } from '@/rules/pins';
-import { Refusal } from '@/rules/refusal';
-import { NOBODY, sessionAfterAbsence, type Session } from '@/rules/session';
+import { hasGone, NOBODY, sessionInBackground, type Session } from '@/rules/session';
 import type { Engine } from '@/store/engine';
 import { checkPin } from '@/store/pinCheck';
 
 export function accessActions(engine: Engine) {
   const { state } = engine;
   const { clock } = engine.services;
+  // Not in the state, because it changes at every touch and nothing shows it.
+  let touchedAtMs = clock.nowMs();
+
+  function noteTouch() {
+    touchedAtMs = clock.nowMs();
+  }
 
   function admit(session: Session) {
+    noteTouch();
     // The app may have gone to the background while the PIN was being checked.
-    if (state.getState().awaySinceMs === null) state.setState({ session });
+    if (!state.getState().isInBackground) state.setState({ session });
+  }
+
+  /** An unconfirmed restore goes too, since its form may hold the parent PIN. */
+  function leave(session: Session) {
+    const { pickerResult } = state.getState();
+    state.setState({
+      session,
+      pickerResult: pickerResult?.kind === 'opened' ? null : pickerResult,
+    });
+  }
+
+  function lockIfIdle() {
+    if (hasGone(state.getState().session, clock.nowMs() - touchedAtMs)) leave(NOBODY);
   }
 
   return {
+    noteTouch,
+    lockIfIdle,
+
     signInChild: (childId: string, pin: string) =>
-      engine.runAs('anyone', async (family) => {
+      engine.withFamily('anyone', async (family) => {
         await checkPin(engine, family, childId, pin);
         admit({ role: 'child', childId });
       }),
 
     signInParent: (pin: string) =>
-      engine.runAs('anyone', async (family) => {
+      engine.withFamily('anyone', async (family) => {
         await checkPin(engine, family, PARENT, pin);
         const cancelled = cancelErase(family);
         try {
-          if (cancelled !== family) await engine.commit(family, cancelled);
+          if (cancelled !== family) await engine.commit(cancelled);
         } finally {
           // A full disk must not keep out the one person who can make room.
           admit({ role: 'parent' });
@@ -39,30 +60,20 @@ export function accessActions(engine: Engine) {
     lockSecondsLeft: (owner: string) =>
       lockSecondsLeft(state.getState().attempts[owner] ?? NO_ATTEMPTS, clock.nowMs()),
 
-    enterBackground: () =>
-      state.setState(({ session, awaySinceMs }) => ({
-        session: sessionAfterAbsence(session, 0),
-        awaySinceMs: awaySinceMs ?? clock.nowMs(),
-      })),
+    enterBackground() {
+      if (state.getState().isInBackground) return;
+      lockIfIdle();
+      leave(sessionInBackground(state.getState().session));
+      state.setState({ isInBackground: true });
+      // Timers stop here, and the app may never be brought back.
+      void engine.spare.catchUp();
+    },
 
-    enterForeground: () =>
-      state.setState(({ session, awaySinceMs }) => ({
-        session:
-          awaySinceMs === null
-            ? session
-            : sessionAfterAbsence(session, clock.nowMs() - awaySinceMs),
-        awaySinceMs: null,
-      })),
-
-    requestErase: () => engine.change('nobody', requestErase),
-
-    eraseAfterWait: (draft: EraseDraft) =>
-      engine.runAs('nobody', async (family, now) => {
-        if (!eraseWaitOf(family.household, now)?.isOver) {
-          throw new Refusal('Erasing without the PIN needs a three-day wait first');
-        }
-        parseInput(eraseInput, draft);
-        await engine.commit(family, null);
-      }),
+    enterForeground() {
+      // A file that was picked after a long search is not a form left lying open.
+      if (state.getState().session.role === 'nobody') noteTouch();
+      lockIfIdle();
+      state.setState({ isInBackground: false });
+    },
   };
 }

@@ -1,25 +1,22 @@
-import { markCelebrated, openDay, toggleTask } from '@/rules/days';
-import { Refusal } from '@/rules/refusal';
-import type { DateKey, Family, Moment } from '@/types/family';
+import { markCelebrated, openChecklist, toggleTask } from '@/rules/checklist';
+import { updateChild, type ChildRule } from '@/rules/children';
+import { markNewsRead } from '@/rules/news';
 import type { Engine } from '@/store/engine';
+import type { DateKey } from '@/types/family';
 
 /** These take no child id, so a child can reach no list but their own. */
 export function checklistActions(engine: Engine) {
-  function changeOwn(rule: (family: Family, childId: string, now: Moment) => Family) {
-    const { session } = engine.state.getState();
-    return engine.change('anyone', (family, now) => {
-      if (session.role !== 'child') throw new Refusal('Enter your PIN first');
-      return rule(family, session.childId, now);
-    });
-  }
+  const changeOwn = (rule: ChildRule) =>
+    engine.change('child', (family, now, { childId }) => updateChild(family, childId, rule, now));
 
   return {
-    openToday: () => changeOwn(openDay),
+    openToday: () => changeOwn(openChecklist),
 
     toggleTask: (taskId: string, listDate: DateKey) =>
-      changeOwn((family, childId, now) => toggleTask(family, childId, taskId, listDate, now)),
+      changeOwn((child, now) => toggleTask(child, taskId, listDate, now)),
 
-    markCelebrated: (date: DateKey) =>
-      changeOwn((family, childId) => markCelebrated(family, childId, date)),
+    markCelebrated: (date: DateKey) => changeOwn((child, now) => markCelebrated(child, date, now)),
+
+    markNewsRead: () => changeOwn(markNewsRead),
   };
 }

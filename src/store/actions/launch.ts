@@ -1,61 +1,67 @@
-import { cancelErase } from '@/rules/household';
-import {
-  currentPinInput,
-  eraseInput,
-  parseInput,
-  type CurrentPinDraft,
-  type EraseDraft,
-} from '@/rules/inputs';
+import { cancelErase } from '@/rules/eraseWait';
+import { currentPinInput, parseInput, type CurrentPinDraft } from '@/rules/inputs';
 import { PARENT } from '@/rules/pins';
 import { Refusal } from '@/rules/refusal';
 import { continueWithout } from '@/rules/salvage';
-import { raiseEveryBest } from '@/rules/streak';
-import { saving, type Engine } from '@/store/engine';
+import type { Engine } from '@/store/engine';
 import { checkPin } from '@/store/pinCheck';
-import { createReader, isBeyondRepair } from '@/store/reading';
+import { saving } from '@/store/saving';
+import { createOpener } from '@/store/storage/opening';
+import type { Family } from '@/types/family';
 
 export function launchActions(engine: Engine) {
   const { state, services, writer } = engine;
-  const read = createReader(services.storage);
-
-  /** Reads the clock again. Screens derive the rest from the date. */
-  const refresh = () => engine.change('anyone', (family, now) => raiseEveryBest(family, now.today));
+  const open = createOpener(services, engine.spare.read);
 
   // Android can lose the secure copy. PINs are checked with the household's, so a refusal
   // here locks nobody out, and the next launch tries again.
-  const restoreSalt = () =>
-    engine.runAs('anyone', async ({ household }) => {
-      const stored = await services.secrets.load().catch(() => null);
-      if (stored !== household.pinSalt) await saving(services.secrets.save(household.pinSalt));
-    });
+  async function restoreSalt({ household }: Family) {
+    const stored = await services.secrets.load().catch(() => null);
+    if (stored !== household.pinSalt)
+      await services.secrets.save(household.pinSalt).catch(() => {});
+  }
+
+  async function recoverAs(family: Family) {
+    await saving(writer.setAsideDamage());
+    await engine.commit(family);
+    await restoreSalt(family);
+  }
 
   return {
-    refresh,
+    /** Reads the clock again, from which screens derive the rest, and has the spare looked over. */
+    refresh: () =>
+      engine.run('anyone', () => {
+        const { family } = state.getState();
+        if (family) engine.spare.follow(family);
+      }),
 
-    async load() {
-      await engine.run(async () => {
-        const reading = await read();
-        writer.startFrom(reading);
-        state.setState({ isLoaded: true, family: reading.family, fault: reading.fault });
-      });
-      await restoreSalt();
-      await refresh();
-    },
+    load: () =>
+      engine.run('anyone', async (now) => {
+        const opening = await open(now);
+        const { family, fault, spare } = opening;
+        writer.startFrom(opening);
+        state.setState({ isLoaded: true, family, fault, spare });
+        if (!family) return;
+        engine.spare.follow(family);
+        await restoreSalt(family);
+        // The family is open and can be saved either way, and the next launch goes on from here.
+        await writer.upgrade().catch(() => {});
+      }),
+
+    /** Needs no PIN, since it gives back the same family with the same PINs. */
+    takeSpareCopy: () =>
+      engine.run('nobody', async () => {
+        const { spare } = state.getState();
+        if (!spare) throw new Refusal('There is no spare copy to use');
+        await recoverAs(spare);
+      }),
 
     continueWithoutLostPages: (draft: CurrentPinDraft) =>
-      engine.run(async (now) => {
+      engine.run('nobody', async (now) => {
         const { fault } = state.getState();
         if (fault?.cause !== 'lostPages') throw new Refusal('No history is lost');
         await checkPin(engine, fault.rest, PARENT, parseInput(currentPinInput, draft).currentPin);
-        await saving(writer.setAside(fault.lost));
-        await engine.commit(fault.rest, cancelErase(continueWithout(fault.rest, fault.lost, now)));
-      }),
-
-    eraseBrokenData: (draft: EraseDraft) =>
-      engine.run(async () => {
-        if (!isBeyondRepair(state.getState().fault)) throw new Refusal('The data is not damaged');
-        parseInput(eraseInput, draft);
-        await engine.commit(null, null);
+        await recoverAs(cancelErase(continueWithout(fault, now)));
       }),
   };
 }

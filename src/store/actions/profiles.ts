@@ -1,4 +1,4 @@
-import { addChild, deleteChild, editChild } from '@/rules/children';
+import { addChild, deleteChild, editChild, findChild } from '@/rules/children';
 import { newFamily } from '@/rules/household';
 import {
   editedChildInput,
@@ -8,11 +8,11 @@ import {
   type ChildDraft,
   type NewPinDraft,
 } from '@/rules/inputs';
-import { findChild } from '@/rules/lookup';
 import { Refusal } from '@/rules/refusal';
-import type { Family, Moment } from '@/types/family';
-import { saving, type Engine } from '@/store/engine';
+import type { Engine } from '@/store/engine';
 import { hashPin } from '@/store/pinCheck';
+import { saving } from '@/store/saving';
+import type { Family, Moment } from '@/types/family';
 
 export function profileActions(engine: Engine) {
   const { crypto, secrets } = engine.services;
@@ -23,32 +23,18 @@ export function profileActions(engine: Engine) {
     return addChild(family, { ...fields, id, pinHash }, now);
   }
 
-  async function firstFamily(
-    parent: NewPinDraft,
-    child: ChildDraft,
-    verseEnabled: boolean,
-    now: Moment,
-  ) {
-    const { isLoaded, fault, family } = engine.state.getState();
-    if (!isLoaded || fault || family) throw new Refusal('This device is already set up');
-    const pinSalt = crypto.uuid();
-    const parentPinHash = await hashPin(crypto, pinSalt, parseInput(newPinInput, parent).pin);
-    const empty = newFamily({ parentPinHash, pinSalt, verseEnabled }, now);
-    return withNewChild(empty, crypto.uuid(), child, now);
-  }
-
   return {
-    checkNewPin: (draft: NewPinDraft) => engine.run(() => parseInput(newPinInput, draft)),
-
-    checkFirstChild: (parent: NewPinDraft, child: ChildDraft) =>
-      engine.run((now) => firstFamily(parent, child, false, now)),
-
     /** The only save of onboarding, so one that is cut short leaves nothing behind. */
     finishOnboarding: (parent: NewPinDraft, child: ChildDraft, verseEnabled: boolean) =>
-      engine.run(async (now) => {
-        const family = await firstFamily(parent, child, verseEnabled, now);
-        await saving(secrets.save(family.household.pinSalt));
-        await engine.commit(null, family);
+      engine.run('nobody', async (now) => {
+        const { isLoaded, fault, family: current } = engine.state.getState();
+        if (!isLoaded || fault || current) throw new Refusal('This device is already set up');
+        const pinSalt = crypto.uuid();
+        const parentPinHash = await hashPin(crypto, pinSalt, parseInput(newPinInput, parent).pin);
+        const empty = newFamily({ parentPinHash, pinSalt, verseEnabled }, now);
+        const family = await withNewChild(empty, crypto.uuid(), child, now);
+        await saving(secrets.save(pinSalt));
+        await engine.commit(family);
       }),
 
     /** An editor takes its id when it opens, so that saving twice cannot add two. */
@@ -60,7 +46,7 @@ export function profileActions(engine: Engine) {
         if (!child) return withNewChild(family, id, draft, now);
         const { pin, ...fields } = parseInput(editedChildInput, draft);
         const pinHash = pin ? await hashPin(crypto, family.household.pinSalt, pin) : child.pinHash;
-        return editChild(family, { ...fields, id, pinHash });
+        return editChild(family, { ...fields, id, pinHash }, now);
       }),
 
     deleteChild: (childId: string, typedName: string) =>

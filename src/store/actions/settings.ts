@@ -1,11 +1,5 @@
 import { changeParentPin, patchHousehold } from '@/rules/household';
-import {
-  eraseAllInput,
-  parseInput,
-  pinChangeInput,
-  type EraseAllDraft,
-  type PinChangeDraft,
-} from '@/rules/inputs';
+import { parseInput, pinChangeInput, type PinChangeDraft } from '@/rules/inputs';
 import { PARENT } from '@/rules/pins';
 import type { Engine } from '@/store/engine';
 import { checkPin, hashPin } from '@/store/pinCheck';
@@ -21,12 +15,6 @@ export function settingsActions(engine: Engine) {
         const { currentPin, pin } = parseInput(pinChangeInput, draft);
         await checkPin(engine, family, PARENT, currentPin);
         return changeParentPin(family, await hashPin(crypto, family.household.pinSalt, pin));
-      }),
-
-    eraseAll: (draft: EraseAllDraft) =>
-      engine.runAs('parent', async (family) => {
-        await checkPin(engine, family, PARENT, parseInput(eraseAllInput, draft).currentPin);
-        await engine.commit(family, null);
       }),
   };
 }

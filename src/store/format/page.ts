@@ -1,37 +1,45 @@
-import { str as crc32 } from 'crc-32';
-import * as v from 'valibot';
-import type { Month, MonthKey } from '@/types/family';
-import { packRows, unpackRows } from './rows';
-import { count, FORMAT, FormatError, parseStored } from './stored';
+import type { Month, MonthRef } from '@/types/family';
+import { FORMAT, FormatError, parseJson, parseStored, seal, unseal } from './envelope';
+import type { LabelFinder } from './fields';
+import { packRows, rowsSchema, STATES, unpackRows } from './rows';
+import { upgradesFrom } from './upgrades';
 
-const pageSchema = v.object({
-  format: v.literal(FORMAT),
-  marks: v.string(),
-  lastSerial: count,
-  rows: v.string(),
-  checksum: v.number(),
-});
+// A page's data is `[marks, lastSerial, rows]`. Each mark is a date's position in STATES, or a dot.
+const HEAD = /^\["([\d.]{31})",(\d+),/;
 
-type Contents = Pick<v.InferOutput<typeof pageSchema>, 'marks' | 'lastSerial' | 'rows'>;
+const nameOf = ({ childId, month }: MonthRef) => `${childId}/${month}`;
 
-// The checksum proves at launch that the rows are as they were written, without unpacking them.
-const checksumOf = (childId: string, month: MonthKey, page: Contents): number =>
-  crc32(page.rows, crc32(`${childId}/${month}/${page.marks}/${page.lastSerial}`));
+// The spare copy is written from the same text as the main one.
+const texts = new WeakMap<Month, string>();
 
-export function encodePage(childId: string, key: MonthKey, month: Month): string {
-  const page = { marks: month.marks, lastSerial: month.lastSerial, rows: packRows(month) };
-  return JSON.stringify({ format: FORMAT, ...page, checksum: checksumOf(childId, key, page) });
+export function encodePage(ref: MonthRef, month: Month): string {
+  const known = texts.get(month);
+  if (known) return known;
+  const marks = month.states.map((state) => (state ? STATES.indexOf(state) : '.')).join('');
+  const text = seal(nameOf(ref), JSON.stringify([marks, month.lastSerial, packRows(month)]));
+  texts.set(month, text);
+  return text;
 }
 
-export function decodePage(childId: string, key: MonthKey, text: string): Month {
-  const page = parseStored(pageSchema, text);
-  if (page.checksum !== checksumOf(childId, key, page)) throw new FormatError('damaged');
+/** Reads the summary, and leaves the rows until they are asked for. The checksum vouches for them. */
+export function decodePage(ref: MonthRef, text: string, labelOf: LabelFinder) {
+  const { format, data: stored } = unseal(nameOf(ref), text);
+  const data = upgradesFrom(format).reduce(
+    (older, upgrade) => upgrade.page(older, ref, labelOf),
+    stored,
+  );
+  const [head, marks, lastSerial] = HEAD.exec(data) ?? [];
+  if (!head || !marks) throw new FormatError('damaged');
+
   let records: ReturnType<typeof unpackRows> | undefined;
-  const unpacked = () => (records ??= unpackRows(page.rows, childId, key));
-  return {
-    marks: page.marks,
-    lastSerial: page.lastSerial,
+  const rows = () => parseStored(rowsSchema, parseJson(data.slice(head.length, -1)));
+  const unpacked = () => (records ??= unpackRows(rows(), ref.month));
+  const month: Month = {
+    states: Array.from(marks, (mark) => STATES[Number(mark)] ?? null),
+    lastSerial: Number(lastSerial),
     days: () => unpacked().days,
     entries: () => unpacked().entries,
   };
+  texts.set(month, format === FORMAT ? text.trimEnd() : seal(nameOf(ref), data));
+  return { month, isOutdated: format < FORMAT };
 }

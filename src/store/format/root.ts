@@ -1,118 +1,97 @@
 import * as v from 'valibot';
-import { historyOf } from '@/rules/history';
-import { ALL_WEEKDAYS } from '@/rules/schedule';
-import { SLOTS, CHILD_COLOURS, type Family, type MonthRef, type Task } from '@/types/family';
-import { count, FORMAT, parseStored } from './stored';
-
-const id = v.pipe(v.string(), v.nonEmpty());
-const date = v.pipe(v.string(), v.isoDate());
-const instant = v.pipe(v.string(), v.isoTimestamp());
-const weekdays = v.array(v.picklist(ALL_WEEKDAYS));
-
-const householdSchema = v.object({
-  parentPinHash: id,
-  pinSalt: id,
-  verseEnabled: v.boolean(),
-  requireVerification: v.boolean(),
-  eraseRequestedAt: v.nullable(instant),
-  createdAt: instant,
-});
+import { bestOf } from '@/rules/streak';
+import type { Child, Family, MonthKey, MonthRef } from '@/types/family';
+import { FORMAT, parseJson, parseStored, seal, unseal } from './envelope';
+import {
+  childFields,
+  count,
+  id,
+  instant,
+  labelOfRow,
+  labelRow,
+  packTasks,
+  settingsFields,
+  unpackTasks,
+} from './fields';
+import { ROOT_KEY } from './keys';
+import { packPlaces, unpackPlaces } from './places';
+import { upgradesFrom } from './upgrades';
 
 const childSchema = v.object({
-  id,
-  name: v.string(),
-  theme: v.picklist(CHILD_COLOURS),
+  ...childFields,
   pinHash: id,
-  coinsPerDay: count,
-  coinBalance: count,
-  bestStreak: count,
-  addedOn: date,
-  schedule: v.array(v.object({ from: date, weekdays })),
-  createdAt: instant,
+  /** Null until this and `lastFinishedOn`, which format 1 lacked, are counted from every page. */
+  coinsWaiting: v.nullable(count),
+  /** Read only if a month is lost, so that the loss cannot lower it. */
+  best: count,
   /** The pages that must exist. Without this list a lost page would read as missed days. */
-  months: v.array(v.pipe(v.string(), v.regex(/^\d{4}-\d{2}$/))),
+  places: v.record(v.string(), v.pipe(v.string(), v.regex(/^[a-z.]{12}$/))),
 });
-
-const taskRow = v.tuple([
-  id,
-  id,
-  v.string(),
-  v.string(),
-  v.picklist(SLOTS),
-  weekdays,
-  count,
-  v.boolean(),
-  instant,
-]);
-type TaskRow = v.InferOutput<typeof taskRow>;
-
-const packTask = (task: Task): TaskRow => [
-  task.id,
-  task.childId,
-  task.title,
-  task.icon,
-  task.slot,
-  task.weekdays,
-  task.order,
-  task.archived,
-  task.updatedAt,
-];
-
-function unpackTask(row: TaskRow): Task {
-  const [id, childId, title, icon, slot, weekdays, order, archived, updatedAt] = row;
-  return { id, childId, title, icon, slot, weekdays, order, archived, updatedAt };
-}
 
 const rootSchema = v.object({
-  format: v.literal(FORMAT),
   /** Null marks an erase that is committed but not yet finished. */
-  family: v.nullable(
+  household: v.nullable(
     v.object({
-      household: householdSchema,
-      children: v.array(childSchema),
-      tasks: v.array(taskRow),
+      ...settingsFields,
+      parentPinHash: id,
+      pinSalt: id,
+      eraseRequestedAt: v.nullable(instant),
+      lastBackupAt: v.nullable(instant),
     }),
   ),
-  /** Pages, by key, that are committed here and may not have reached their own keys yet. */
-  owed: v.record(v.string(), v.string()),
+  children: v.array(childSchema),
+  /** The keys of damaged values that the family went on without. */
+  setAside: v.array(v.string()),
+  /** What format 1's pages need besides the live tasks. Both are empty once all are upgraded. */
+  formerTasks: v.array(labelRow),
+  formerPages: v.record(v.string(), v.string()),
 });
 
-export function encodeRoot(family: Family | null, owed: Record<string, string>): string {
-  const root: v.InferOutput<typeof rootSchema> = {
-    format: FORMAT,
-    family: family && {
-      household: family.household,
-      children: family.children.map((child) => ({
-        ...child,
-        months: Object.keys(historyOf(family, child.id)),
-      })),
-      tasks: family.tasks.map(packTask),
-    },
-    owed,
-  };
-  return JSON.stringify(root);
+export type Root = v.InferOutput<typeof rootSchema>;
+
+export const EMPTY_ROOT: Root = {
+  household: null,
+  children: [],
+  setAside: [],
+  formerTasks: [],
+  formerPages: {},
+};
+
+/** Throws for a root that could not be read back, which would otherwise reach both copies. */
+export const encodeRoot = (root: Root): string =>
+  seal(ROOT_KEY, JSON.stringify(parseStored(rootSchema, root)));
+
+export function decodeRoot(text: string) {
+  const { format, data } = unseal(ROOT_KEY, text);
+  const json = upgradesFrom(format).reduce((older, { root }) => root(older), parseJson(data));
+  return { root: parseStored(rootSchema, json), isOutdated: format < FORMAT };
 }
 
-export interface Root {
-  /** Without its histories, which are in `pages`. */
-  family: Family | null;
-  pages: MonthRef[];
-  owed: Record<string, string>;
+export function packChild(child: Child, placeOf: (month: MonthKey) => string) {
+  const { history, tasks, ...fields } = child;
+  const places = packPlaces(Object.keys(history).map((month) => [month, placeOf(month)]));
+  return { ...fields, tasks: packTasks(tasks), best: bestOf(child), places };
 }
 
-export function decodeRoot(text: string): Root {
-  const { family, owed } = parseStored(rootSchema, text);
-  if (!family) return { family, pages: [], owed };
-  return {
-    family: {
-      household: family.household,
-      children: family.children.map(({ months: _months, ...child }) => child),
-      tasks: family.tasks.map(unpackTask),
-      histories: {},
-    },
-    pages: family.children.flatMap((child) =>
-      child.months.map((month) => ({ childId: child.id, month })),
-    ),
-    owed,
+/** The family without any history. */
+export const unpackFamily = ({ household, children }: Root): Family | null =>
+  household && {
+    household,
+    children: children.map(({ best: _best, places: _places, tasks, ...fields }) => ({
+      ...fields,
+      tasks: unpackTasks(tasks),
+      coinsWaiting: fields.coinsWaiting ?? 0,
+      history: {},
+    })),
   };
-}
+
+export const liveLabelsOf = (children: Root['children']) =>
+  children.flatMap(({ tasks }) => tasks.map(labelOfRow));
+
+export const pagesOf = ({ children }: Root): { ref: MonthRef; place: string }[] =>
+  children.flatMap((child) =>
+    unpackPlaces(child.places).map(([month, place]) => ({
+      ref: { childId: child.id, month },
+      place,
+    })),
+  );

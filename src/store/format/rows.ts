@@ -2,38 +2,45 @@ import * as v from 'valibot';
 import { DAY_COMPLETE_REASON } from '@/rules/coins';
 import { dateInMonth, dayOfMonth } from '@/rules/dates';
 import type { CoinEntry, DateKey, DayRecord, Instant, Month, MonthKey } from '@/types/family';
-import { count, FormatError, parseStored } from './stored';
+import { FormatError } from './envelope';
+import { amount, count, date, labelRow, type LabelRow } from './fields';
 
 // Positions in these lists are stored. Add to the end only.
-const STATES = ['open', 'completed', 'verified', 'rejected'] as const;
-const FLAGS = ['paid', 'outOfOrder', 'newBest', 'celebrated'] as const;
+export const STATES = ['open', 'completed', 'verified', 'rejected', 'empty', 'counted'] as const;
+const FLAGS = ['paid', 'celebrated', 'sentBack'] as const;
 const KINDS = ['day_complete', 'manual', 'reversal'] as const;
 
-const seconds = v.number();
+// Thousands of years either way, and well inside what a Date can hold.
+const seconds = v.pipe(v.number(), v.minValue(-1e12), v.maxValue(1e12));
+const time = v.nullable(seconds);
 
-// day of month, list, state, flags, reward, completed at, a tick time or null per task, note
+// day of month, list, state, flags, reward, completed at, a tick time or null per task,
+// and only where there are any: note, finished after
 const dayRow = v.tuple([
   count,
   count,
   count,
   count,
   count,
-  v.nullable(seconds),
-  v.array(v.nullable(seconds)),
-  v.string(),
+  time,
+  v.array(time),
+  v.nullish(v.string()),
+  v.nullish(date),
 ]);
 
-// serial, day of month, kind, amount, created at, reason
-const entryRow = v.tuple([count, count, count, v.number(), seconds, v.string()]);
+// serial, day of month, kind, amount, created at, and the reason unless it is the usual one
+const entryRow = v.tuple([count, count, count, amount, seconds, v.nullish(v.string())]);
 
-const rowsSchema = v.object({
-  taskIds: v.array(v.string()),
-  /** The month's distinct task lists, as positions in `taskIds`. */
+export const rowsFields = {
+  /** The month's distinct tasks. One that was renamed is here once under each title. */
+  tasks: v.array(labelRow),
+  /** The month's distinct task lists, as positions in `tasks`. */
   lists: v.array(v.array(count)),
   days: v.array(dayRow),
   entries: v.array(entryRow),
-});
-type Rows = v.InferOutput<typeof rowsSchema>;
+};
+export const rowsSchema = v.object(rowsFields);
+export type Rows = v.InferInput<typeof rowsSchema>;
 
 // Times are seconds from the UTC start of the row's date, which keeps them to about five digits.
 const toSeconds = (instant: Instant, date: DateKey) =>
@@ -41,75 +48,93 @@ const toSeconds = (instant: Instant, date: DateKey) =>
 const toInstant = (offset: number, date: DateKey): Instant =>
   new Date(Date.parse(date) + offset * 1000).toISOString();
 
-function itemAt<Item>(items: readonly Item[], index: number): Item {
+export function itemAt<Item>(items: readonly Item[], index: number): Item {
   const item = items[index];
   if (item === undefined) throw new FormatError('damaged');
   return item;
 }
 
-export function packRows(month: Month): string {
-  const taskIds = Array.from(new Set(month.days().flatMap((day) => day.scheduledTaskIds)));
-  const lists: number[][] = [];
-  const listIndexOf = (day: DayRecord) => {
-    const list = day.scheduledTaskIds.map((id) => taskIds.indexOf(id));
-    const index = lists.findIndex((other) => other.join() === list.join());
-    return index >= 0 ? index : lists.push(list) - 1;
-  };
-  const rows: Rows = {
-    taskIds,
-    lists,
-    days: month.days().map((day) => [
-      dayOfMonth(day.date),
-      listIndexOf(day),
-      STATES.indexOf(day.state),
-      FLAGS.reduce((bits, flag, bit) => bits + (day[flag] ? 1 << bit : 0), 0),
-      day.reward,
-      day.completedAt === null ? null : toSeconds(day.completedAt, day.date),
-      day.scheduledTaskIds.map((id) => {
-        const tick = day.ticks.find(({ taskId }) => taskId === id);
-        return tick ? toSeconds(tick.tickedAt, day.date) : null;
-      }),
-      day.rejectNote ?? '',
-    ]),
-    entries: month
-      .entries()
-      .map((entry) => [
-        entry.serial,
-        dayOfMonth(entry.date),
-        KINDS.indexOf(entry.kind),
-        entry.amount,
-        toSeconds(entry.createdAt, entry.date),
-        entry.reason === DAY_COMPLETE_REASON ? '' : entry.reason,
-      ]),
-  };
-  return JSON.stringify(rows);
+/** Gives each distinct item a position. */
+function createTable<Item>() {
+  const items: Item[] = [];
+  const positions = new Map<string, number>();
+  function positionOf(key: string, make: () => Item): number {
+    const position = positions.get(key) ?? items.push(make()) - 1;
+    positions.set(key, position);
+    return position;
+  }
+  return { items, positionOf };
 }
 
-export function unpackRows(text: string, childId: string, month: MonthKey) {
-  const rows = parseStored(rowsSchema, text);
-  const lists = rows.lists.map((list) => list.map((index) => itemAt(rows.taskIds, index)));
+function packDay(day: DayRecord) {
+  const timeOf = (instant: Instant | null) => (instant ? toSeconds(instant, day.date) : null);
+  const labels = day.tasks.map(({ id, title, icon, slot }): LabelRow => [id, title, icon, slot]);
+  const { note, finishedAfter } = day;
+  const rare = finishedAfter ? [note, finishedAfter] : note ? [note] : [];
+  const fields = [
+    STATES.indexOf(day.state),
+    FLAGS.reduce((bits, flag, bit) => bits + (day[flag] ? 1 << bit : 0), 0),
+    day.reward,
+    timeOf(day.completedAt),
+    day.tasks.map((task) => timeOf(task.tickedAt)),
+    ...rare,
+  ];
+  return { labels, listKey: JSON.stringify(labels), fields };
+}
 
-  const days = rows.days.map(([day, list, state, bits, reward, done, times, note]): DayRecord => {
+// A tick changes one day, and the month's others are not worked out again for it.
+const packedDays = new WeakMap<DayRecord, ReturnType<typeof packDay>>();
+
+/** What `rowsSchema` reads. */
+export function packRows(month: Month) {
+  const tasks = createTable<LabelRow>();
+  const lists = createTable<number[]>();
+  const days = month.days().map((day) => {
+    const packed = packedDays.get(day) ?? packDay(day);
+    packedDays.set(day, packed);
+    const list = lists.positionOf(packed.listKey, () =>
+      packed.labels.map((label) => tasks.positionOf(JSON.stringify(label), () => label)),
+    );
+    return [dayOfMonth(day.date), list, ...packed.fields];
+  });
+  const entries = month
+    .entries()
+    .map((entry) => [
+      entry.serial,
+      dayOfMonth(entry.date),
+      KINDS.indexOf(entry.kind),
+      entry.amount,
+      toSeconds(entry.createdAt, entry.date),
+      ...(entry.reason === DAY_COMPLETE_REASON ? [] : [entry.reason]),
+    ]);
+  return { tasks: tasks.items, lists: lists.items, days, entries };
+}
+
+export function unpackRows(rows: Rows, month: MonthKey) {
+  const lists = rows.lists.map((list) => list.map((index) => itemAt(rows.tasks, index)));
+
+  const days = rows.days.map((row): DayRecord => {
+    const [day, list, state, bits, reward, done, times, note, finishedAfter] = row;
     const date = dateInMonth(month, day);
-    const scheduledTaskIds = itemAt(lists, list);
+    const instantOf = (offset: number | null) => (offset === null ? null : toInstant(offset, date));
     const has = (flag: (typeof FLAGS)[number]) => (bits & (1 << FLAGS.indexOf(flag))) !== 0;
     return {
-      childId,
       date,
-      scheduledTaskIds,
-      ticks: times.flatMap((time, index) =>
-        time === null
-          ? []
-          : [{ taskId: itemAt(scheduledTaskIds, index), tickedAt: toInstant(time, date) }],
-      ),
       state: itemAt(STATES, state),
-      completedAt: done === null ? null : toInstant(done, date),
-      rejectNote: note || null,
+      tasks: itemAt(lists, list).map(([id, title, icon, slot], index) => ({
+        id,
+        title,
+        icon,
+        slot,
+        tickedAt: instantOf(itemAt(times, index)),
+      })),
+      completedAt: instantOf(done),
+      note: note || null,
       reward,
       paid: has('paid'),
-      outOfOrder: has('outOfOrder'),
-      newBest: has('newBest'),
       celebrated: has('celebrated'),
+      sentBack: has('sentBack'),
+      finishedAfter: finishedAfter ?? null,
     };
   });
 
@@ -117,7 +142,6 @@ export function unpackRows(text: string, childId: string, month: MonthKey) {
     const date = dateInMonth(month, day);
     return {
       serial,
-      childId,
       amount,
       kind: itemAt(KINDS, kind),
       reason: reason || DAY_COMPLETE_REASON,

@@ -1,0 +1,13 @@
+import type { Child, DateKey } from '@/types/family';
+import { coinsOwed, isForDay } from './coins';
+import { findRecord, monthAt } from './history';
+
+/** What finishing a day brought. After a send-back that can be less than its reward. */
+export function coinsFromFinishing(child: Child, date: DateKey) {
+  const record = findRecord(child, date);
+  if (!record?.paid) return { coins: coinsOwed(child, record), areWaiting: true };
+  const last = monthAt(child, date)
+    .entries()
+    .findLast((entry) => entry.date === date && isForDay(entry));
+  return { coins: last?.kind === 'day_complete' ? last.amount : 0, areWaiting: false };
+}

@@ -1,0 +1,36 @@
+import type { Child } from '@/types/family';
+import { MOST_CHILDREN } from './children';
+import { ledgerTotal } from './coins';
+import { isRealDate } from './dates';
+import { countCoinsWaiting } from './review';
+import { MOST_TASKS } from './tasks';
+import { isolate } from './text';
+
+const hasTwins = (items: { id: string }[]) =>
+  new Set(items.map(({ id }) => id)).size < items.length;
+
+const isAscending = (dates: string[]) =>
+  dates.every((date, index) => index === 0 || date > (dates[index - 1] ?? ''));
+
+function faultOf(child: Child): string | undefined {
+  const dateLists = Object.values(child.history).map((month) => month.days().map((d) => d.date));
+  const hasBadDates = dateLists.some((dates) => !isAscending(dates) || !dates.every(isRealDate));
+  if (hasBadDates) return 'days are repeated or impossible';
+  if (child.tasks.length > MOST_TASKS || hasTwins(child.tasks))
+    return 'tasks are repeated or too many';
+  if (!isAscending(child.schedule.map(({ from }) => from))) return 'schedule is out of order';
+  const addsUp =
+    ledgerTotal(child) === child.coinBalance && countCoinsWaiting(child) === child.coinsWaiting;
+  return addsUp ? undefined : 'coins do not add up';
+}
+
+/** Names something that the rules would never have produced, if there is anything. */
+export function findInconsistency(children: Child[]): string | undefined {
+  if (children.length > MOST_CHILDREN) return `it has more than ${MOST_CHILDREN} children`;
+  if (hasTwins(children)) return 'a child is in it twice';
+  for (const child of children) {
+    const fault = faultOf(child);
+    if (fault) return `${isolate(child.name)}'s ${fault}`;
+  }
+  return undefined;
+}

@@ -1,0 +1,100 @@
+import { str as crc32 } from 'crc-32';
+import * as v from 'valibot';
+import { buildMonth, monthsOf } from '@/rules/history';
+import { findInconsistency } from '@/rules/consistency';
+import { Refusal } from '@/rules/refusal';
+import type { Backup } from '@/rules/restore';
+import type { Family, Moment } from '@/types/family';
+import { FORMAT } from './envelope';
+import { childFields, date, instant, packTasks, settingsFields, unpackTasks } from './fields';
+import { packRows, rowsFields, unpackRows } from './rows';
+
+const APP = 'childrens-habit-tracker';
+export const MOST_BACKUP_BYTES = 50_000_000;
+
+export const BACKUP_PROBLEMS = {
+  tooLarge: 'That file is over 50 MB, which is too large to be a backup',
+  empty: 'That file is empty',
+  cut: 'That backup is cut short or broken. Try another copy of it',
+  foreign: "That file is not a backup from Children's Habit Tracker",
+  newer: 'That backup was saved by a newer version of the app. Update the app first',
+  inconsistent: (cause: string) => `That backup is inconsistent: ${cause}. Try another copy of it`,
+};
+
+const headSchema = v.object({ app: v.literal(APP), format: v.optional(v.unknown()) });
+
+const monthSchema = v.object({
+  month: v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/)),
+  ...rowsFields,
+});
+
+// Parsing keeps only these fields, so no PIN, hash or salt can reach a file. It also fixes their
+// order, so the checksum holds however another program lays the file out.
+const contentsSchema = v.object({
+  saved: v.object({ today: date, instant }),
+  household: v.object(settingsFields),
+  children: v.array(v.object({ ...childFields, months: v.array(monthSchema) })),
+});
+
+const fileSchema = v.object({ ...contentsSchema.entries, checksum: v.number() });
+
+const checksumOf = (contents: v.InferOutput<typeof contentsSchema>) =>
+  crc32(JSON.stringify(contents).normalize('NFC'));
+
+export function encodeBackup({ household, children }: Family, saved: Moment): string {
+  const contents = v.parse(contentsSchema, {
+    saved,
+    household,
+    children: children.map((child) => ({
+      ...child,
+      tasks: packTasks(child.tasks),
+      months: monthsOf(child.history).map(([month, page]) => ({ month, ...packRows(page) })),
+    })),
+  });
+  return JSON.stringify({ app: APP, format: FORMAT, checksum: checksumOf(contents), ...contents });
+}
+
+function parseText(text: string): unknown {
+  if (text.trim() === '') throw new Refusal(BACKUP_PROBLEMS.empty);
+  try {
+    return JSON.parse(text);
+  } catch {
+    const start = text.slice(0, 200).replace(/\s/g, '');
+    const isOurs = text.includes(`"${APP}"`) || `{"app":"${APP}"`.startsWith(start);
+    throw new Refusal(isOurs ? BACKUP_PROBLEMS.cut : BACKUP_PROBLEMS.foreign);
+  }
+}
+
+const inconsistent = (cause: string) => new Refusal(BACKUP_PROBLEMS.inconsistent(cause));
+
+function unpackMonth(rows: v.InferOutput<typeof monthSchema>) {
+  try {
+    const { days, entries } = unpackRows(rows, rows.month);
+    return [rows.month, buildMonth(days, entries)] as const;
+  } catch {
+    throw inconsistent(`${rows.month} has a broken day`);
+  }
+}
+
+/** Checks the whole file, and refuses it with the cause. */
+export function decodeBackup(bytes: Uint8Array): Backup {
+  const json = parseText(new TextDecoder().decode(bytes));
+  if (!v.is(headSchema, json)) throw new Refusal(BACKUP_PROBLEMS.foreign);
+  if (Number(json.format) > FORMAT) throw new Refusal(BACKUP_PROBLEMS.newer);
+  if (json.format !== FORMAT) throw inconsistent('its format is not one that the app has saved');
+
+  const parsed = v.safeParse(fileSchema, json, { abortEarly: true });
+  if (!parsed.success) throw inconsistent(`${v.getDotPath(parsed.issues[0])} is missing or wrong`);
+  const { checksum, ...contents } = parsed.output;
+  const children = contents.children.map(({ months, tasks, ...child }) => ({
+    ...child,
+    pinHash: '',
+    tasks: unpackTasks(tasks),
+    history: Object.fromEntries(months.map(unpackMonth)),
+  }));
+
+  const cause = findInconsistency(children);
+  if (cause) throw inconsistent(cause);
+  if (checksum !== checksumOf(contents)) throw inconsistent('it has changed since it was saved');
+  return { ...contents, children };
+}

@@ -1,0 +1,23 @@
+import { eraseAllInput, eraseInput, parseInput, type EraseAllDraft } from '@/rules/inputs';
+import { PARENT } from '@/rules/pins';
+import { Refusal } from '@/rules/refusal';
+import type { Family } from '@/types/family';
+import type { Engine } from './engine';
+import { checkPin } from './pinCheck';
+import { knownFamily } from './state';
+import { isBeyondRepair } from './storage/opening';
+
+export function requireKnownFamily({ state }: Engine): Family {
+  const family = knownFamily(state.getState());
+  if (!family) throw new Refusal('Finish setting up first');
+  return family;
+}
+
+/** What stands before anything that drops this device's data: erasing and restoring alike. */
+export async function checkEraseGuard(engine: Engine, draft: EraseAllDraft): Promise<void> {
+  const current = engine.state.getState();
+  const family = knownFamily(current);
+  if (family) return checkPin(engine, family, PARENT, parseInput(eraseAllInput, draft).currentPin);
+  if (isBeyondRepair(current.fault)) parseInput(eraseInput, draft);
+  else if (current.fault || !current.isLoaded) throw new Refusal('The data has not opened yet');
+}
