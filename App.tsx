@@ -8,9 +8,8 @@ import { Dimensions, useWindowDimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppStoreContext, useAppState } from '@/hooks/useAppStore';
 import { useLifecycle } from '@/hooks/useLifecycle';
-import { Navigation } from '@/navigation/Navigation';
+import { Stage } from '@/navigation/Stage';
 import { Crash } from '@/screens/launch/Crash';
-import { LoadFault } from '@/screens/launch/LoadFault';
 import { Splash } from '@/screens/launch/Splash';
 import { device } from '@/services/device';
 import { allowRotation } from '@/services/orientation';
@@ -29,12 +28,10 @@ function usePortraitOnPhones() {
   }, [isTablet]);
 }
 
-function Stage() {
+function Launch() {
   const [hasFonts, fontError] = useFonts(FONTS);
   const isLoaded = useAppState((state) => state.isLoaded);
-  const fault = useAppState((state) => state.fault);
-  if (!isLoaded || !(hasFonts || fontError)) return <Splash />;
-  return fault ? <LoadFault fault={fault} /> : <Navigation />;
+  return isLoaded && (hasFonts || fontError) ? <Stage /> : <Splash />;
 }
 
 function App({ store }: { store: AppStore }) {
@@ -45,7 +42,7 @@ function App({ store }: { store: AppStore }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
         <ErrorBoundary FallbackComponent={Crash} onReset={store.actions.signOut}>
-          <Stage />
+          <Launch />
         </ErrorBoundary>
       </SafeAreaProvider>
     </AppStoreContext>

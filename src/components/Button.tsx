@@ -1,6 +1,6 @@
-import type { LucideIcon } from './icons';
 import { StyleSheet } from 'react-native';
 import { colour, radius, raised, size, space, tones } from '@/theme/tokens';
+import type { LucideIcon } from './icons';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
 
@@ -10,20 +10,27 @@ const LOOKS = {
   confirming: { text: colour.white, ground: colour.good },
   destructive: { text: colour.white, ground: colour.danger },
   warning: tones.danger,
+  plain: { text: colour.ink, ground: colour.card },
 };
 
 export interface ButtonProps extends TappableProps {
   label: string;
   look?: keyof typeof LOOKS;
   icon?: LucideIcon;
+  /** For a row of buttons inside a card. */
+  isCompact?: boolean;
 }
 
-export function Button({ label, look = 'primary', icon: Icon, style, ...props }: ButtonProps) {
+export function Button(button: ButtonProps) {
+  const { label, look = 'primary', icon: Icon, isCompact, style, ...props } = button;
   const { text, ground } = LOOKS[look];
   return (
-    <Tappable {...props} style={[styles.button, { backgroundColor: ground }, style]}>
+    <Tappable
+      {...props}
+      style={[styles.button, isCompact && styles.compact, { backgroundColor: ground }, style]}
+    >
       {Icon && <Icon size={20} color={text} />}
-      <Txt kind="largeBold" color={text} centred>
+      <Txt kind={isCompact ? 'bold' : 'largeBold'} color={text} centred>
         {label}
       </Txt>
     </Tappable>
@@ -54,6 +61,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
+  compact: { flexGrow: 1, minHeight: size.control, paddingHorizontal: space.md },
   round: {
     ...raised,
     width: size.control,

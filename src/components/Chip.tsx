@@ -1,65 +1,33 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FieldBinding } from '@/hooks/useForm';
+import type { Palette } from '@/theme/palettes';
 import { colour, radius, space } from '@/theme/tokens';
-import { Field } from './Field';
 import { Check } from './icons';
-import { Row } from './Row';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
+
+const ACCENT = { deep: colour.accent, tint: colour.accentTint };
 
 interface ChipProps extends TappableProps {
   label: string;
   isOn: boolean;
+  /** A child's colour, in place of the accent. */
+  palette?: Palette;
 }
 
-export function Chip({ label, isOn, style, ...props }: ChipProps) {
+export function Chip({ label, isOn, palette, style, ...props }: ChipProps) {
+  const { deep, tint } = palette ?? ACCENT;
+  const look = isOn && { borderColor: deep, backgroundColor: tint };
   return (
-    <Tappable {...props} aria-checked={isOn} style={[styles.chip, isOn && styles.on, style]}>
-      {isOn && <Check size={16} strokeWidth={3} color={colour.accent} />}
-      <Txt kind="bold" color={isOn ? colour.accent : colour.softInk}>
+    <Tappable {...props} aria-checked={isOn} style={[styles.chip, look, style]}>
+      {isOn && <Check size={16} strokeWidth={3} color={deep} />}
+      <Txt
+        kind="bold"
+        color={isOn || palette ? deep : colour.softInk}
+        style={!isOn && styles.spaced}
+      >
         {label}
       </Txt>
     </Tappable>
-  );
-}
-
-interface OptionsProps extends Pick<FieldBinding<unknown>, 'error' | 'revealOn'> {
-  label: string;
-  role?: 'radiogroup' | 'group';
-  children: ReactNode;
-}
-
-/** A field whose options wrap onto as many lines as they need. */
-export function Options({ label, error, revealOn, role = 'radiogroup', children }: OptionsProps) {
-  return (
-    <Field label={label} error={error} revealOn={revealOn}>
-      <Row gap="sm" wraps role={role} aria-label={label}>
-        {children}
-      </Row>
-    </Field>
-  );
-}
-
-interface ChoiceProps<Value extends string> extends FieldBinding<Value> {
-  label: string;
-  options: { value: Value; label: string }[];
-}
-
-export function Choice<Value extends string>(props: ChoiceProps<Value>) {
-  return (
-    <Options {...props}>
-      {props.options.map(({ value, label }) => (
-        <Chip
-          key={value}
-          role="radio"
-          label={label}
-          isOn={value === props.value}
-          onPress={() => props.onChange(value)}
-          style={styles.share}
-        />
-      ))}
-    </Options>
   );
 }
 
@@ -69,14 +37,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    // Room for the tick, so that chips keep their places when one is tapped.
-    minWidth: 80,
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     borderWidth: 2,
     borderColor: colour.hairline,
     borderRadius: radius.sm,
     backgroundColor: colour.card,
   },
-  on: { borderColor: colour.accent, backgroundColor: colour.accentTint },
-  share: { flexGrow: 1, flexBasis: 130 },
+  // The tick's room, so that chips keep their places when one is tapped.
+  spaced: { paddingHorizontal: 10 },
 });

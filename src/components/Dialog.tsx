@@ -1,28 +1,39 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHasSettled } from '@/hooks/useHasSettled';
 import { colour, radius, space } from '@/theme/tokens';
 import { Button, type ButtonProps } from './Button';
+import { KeyboardRoomContext } from './keyboardRoom';
 import { Problem } from './Notice';
 import { Row } from './Row';
 import { ScrollArea } from './ScrollArea';
+import { TouchLayer } from './TouchLayer';
 import { Txt } from './Txt';
 
-interface DialogProps {
+/** The share of the window, from the top, that a keyboard leaves free. */
+const ABOVE_KEYBOARD = 0.52;
+
+export interface DialogProps {
   title: string;
   children: ReactNode;
   onClose: () => void;
   closeLabel?: string;
   confirm?: ButtonProps;
   problem?: string | undefined;
+  /** It stands at the top, and keeps above the keyboard's place once a field has had focus. */
+  hasFields?: boolean;
 }
 
 /** Open while it is rendered. `Alert.alert` does nothing on the web, and cannot hold fields. */
 export function Dialog(props: DialogProps) {
-  const { title, children, onClose, closeLabel = 'Cancel', confirm, problem } = props;
+  const { title, children, onClose, closeLabel = 'Cancel', confirm, problem, hasFields } = props;
   const insets = useSafeAreaInsets();
-  const hasSettled = useHasSettled();
+  const { height } = useWindowDimensions();
+  // It stays made, because growing back on blur would move the buttons from under a finger.
+  const [isMade, setIsMade] = useState(false);
+  const room = useMemo(() => ({ isMade, make: () => setIsMade(true) }), [isMade]);
+  const marginTop = insets.top + space.sm;
+  const maxHeight = isMade ? height * ABOVE_KEYBOARD - marginTop : undefined;
   return (
     <Modal
       transparent
@@ -32,34 +43,30 @@ export function Dialog(props: DialogProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View
-          style={[
-            styles.sheet,
-            { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg },
-          ]}
-        >
-          <ScrollArea contentStyle={styles.content}>
-            <Txt kind="heading" role="heading">
-              {title}
-            </Txt>
-            {children}
-          </ScrollArea>
-          <View style={styles.footer}>
-            <Problem message={problem} />
-            <Row gap="sm" wraps>
-              <Button label={closeLabel} look="secondary" onPress={onClose} style={styles.button} />
-              {confirm && (
-                <Button
-                  {...confirm}
-                  disabled={!hasSettled || confirm.disabled}
-                  style={styles.button}
-                />
-              )}
-            </Row>
+      <TouchLayer>
+        <View style={[styles.scrim, !hasFields && styles.centred]}>
+          <View
+            testID="dialog-sheet"
+            style={[styles.sheet, { marginTop, marginBottom: insets.bottom + space.sm, maxHeight }]}
+          >
+            <KeyboardRoomContext value={room}>
+              <ScrollArea contentStyle={styles.content}>
+                <Txt kind="heading" role="heading">
+                  {title}
+                </Txt>
+                {children}
+              </ScrollArea>
+            </KeyboardRoomContext>
+            <View style={styles.footer}>
+              <Problem message={problem} />
+              <Row gap="sm" wraps>
+                <Button label={closeLabel} look="secondary" onPress={onClose} isCompact />
+                {confirm && <Button {...confirm} isCompact />}
+              </Row>
+            </View>
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </TouchLayer>
     </Modal>
   );
 }
@@ -68,10 +75,10 @@ const styles = StyleSheet.create({
   scrim: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: space.lg,
     backgroundColor: colour.scrim,
   },
+  centred: { justifyContent: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -80,7 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colour.card,
   },
-  content: { gap: space.md, padding: space.lg, paddingTop: space.xl },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: 0 },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  content: { gap: space.md, padding: space.lg, paddingBottom: space.xs },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.md },
 });

@@ -1,9 +1,7 @@
-import { useForm } from '@/hooks/useForm';
-import { ERASE_WORD, type EraseAllDraft } from '@/rules/inputs';
-import type { Outcome } from '@/store/state';
-import { Dialog } from './Dialog';
-import { TextField } from './Field';
-import { ParentPinField } from './ParentPinField';
+import type { EraseAllDraft } from '@/rules/inputs';
+import type { Outcome } from '@/rules/refusal';
+import { ConfirmDialog } from './ConfirmDialog';
+import { BLANK_GUARD, EraseGuardFields } from './EraseGuardFields';
 import { Txt } from './Txt';
 
 interface EraseDialogProps {
@@ -13,22 +11,25 @@ interface EraseDialogProps {
   onClose: () => void;
 }
 
-export function EraseDialog({ asksForPin, onErase, onClose }: EraseDialogProps) {
-  const form = useForm({ currentPin: '', word: '' });
+export function EraseDialog({ asksForPin = false, onErase, onClose }: EraseDialogProps) {
   return (
-    <Dialog
+    <ConfirmDialog
       title="Erase all data?"
+      confirmLabel="Erase"
+      look="destructive"
+      fields={BLANK_GUARD}
+      onConfirm={onErase}
       onClose={onClose}
-      problem={form.problem}
-      confirm={{
-        label: 'Erase',
-        look: 'destructive',
-        onPress: () => form.submit(() => onErase(form.draft)),
-      }}
     >
-      <Txt>All data will be lost: every child, task, coin and streak. This cannot be undone.</Txt>
-      {asksForPin && <ParentPinField label="Parent PIN" {...form.field('currentPin')} />}
-      <TextField label={`Type ${ERASE_WORD} to confirm`} input="capitals" {...form.field('word')} />
-    </Dialog>
+      {({ field }) => (
+        <>
+          <Txt>
+            All data will be lost: every child, task, coin and streak, and the spare copy. This
+            cannot be undone.
+          </Txt>
+          <EraseGuardFields pin={asksForPin ? field('currentPin') : null} word={field('word')} />
+        </>
+      )}
+    </ConfirmDialog>
   );
 }

@@ -1,8 +1,10 @@
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { FieldBinding } from '@/hooks/useForm';
+import { MOST_TYPED_UNITS } from '@/rules/text';
 import { colour, radius, size, space, textStyles } from '@/theme/tokens';
-import { useAnnouncement } from './Notice';
+import { KeyboardRoomContext } from './keyboardRoom';
 import { RevealContext } from './ScrollArea';
 import { Txt } from './Txt';
 
@@ -17,7 +19,8 @@ interface FieldProps extends Pick<FieldBinding<unknown>, 'error' | 'revealOn'> {
 export function Field({ label, hint, error, revealOn, hasFocus, children }: FieldProps) {
   const frame = useRef<View>(null);
   const reveal = use(RevealContext);
-  useAnnouncement(revealOn?.message);
+  const room = use(KeyboardRoomContext);
+  useAnnouncement(revealOn?.message, revealOn);
 
   useEffect(() => {
     if (revealOn) reveal(frame.current);
@@ -25,10 +28,11 @@ export function Field({ label, hint, error, revealOn, hasFocus, children }: Fiel
 
   useEffect(() => {
     if (!hasFocus) return;
-    if (Keyboard.isVisible()) reveal(frame.current);
+    room?.make();
+    if (room?.isMade || Keyboard.isVisible()) reveal(frame.current);
     const subscription = Keyboard.addListener('keyboardDidShow', () => reveal(frame.current));
     return () => subscription.remove();
-  }, [reveal, hasFocus]);
+  }, [reveal, room, hasFocus]);
 
   return (
     <View ref={frame} collapsable={false} style={styles.field}>
@@ -50,7 +54,7 @@ export function Field({ label, hint, error, revealOn, hasFocus, children }: Fiel
 const INPUTS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
-  note: { multiline: true, numberOfLines: 3, textAlignVertical: 'top' },
+  note: { multiline: true, numberOfLines: 2, textAlignVertical: 'top' },
   number: { inputMode: 'numeric' },
   pin: { inputMode: 'numeric', secureTextEntry: true },
   capitals: { autoCapitalize: 'characters', autoCorrect: false },
@@ -70,6 +74,7 @@ export function TextField({ value, onChange, input = 'text', ...field }: TextFie
         {...INPUTS[input]}
         aria-label={field.label}
         autoComplete="off"
+        maxLength={MOST_TYPED_UNITS}
         value={value}
         onChangeText={onChange}
         onFocus={() => setHasFocus(true)}

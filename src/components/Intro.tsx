@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colour, space } from '@/theme/tokens';
-import { Emblem } from './Avatar';
+import { Emblem } from './Emblem';
 import type { LucideIcon } from './icons';
 import { Txt } from './Txt';
 

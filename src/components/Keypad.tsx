@@ -2,30 +2,33 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colour, radius, raised, size, space } from '@/theme/tokens';
 import { Delete } from './icons';
-import { Tappable, type TappableProps } from './Tappable';
+import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
 const LINES = ['123', '456', '789'];
 
 interface KeypadProps {
   isLocked: boolean;
+  /** The keys are off for a moment, and look the same so that nothing flickers. */
+  isResting: boolean;
+  /** The next digit ends the entry, so a second tap on it would land on something else. */
+  isLastDigit: boolean;
   onDigit: (digit: string) => void;
   onDelete: () => void;
   /** Fills the empty place beside the 0. */
   corner?: ReactNode;
 }
 
-function Key(props: TappableProps) {
-  return (
-    <Tappable {...props} style={[styles.place, styles.key, props.disabled && styles.locked]} />
-  );
-}
-
-export function Keypad({ isLocked, onDigit, onDelete, corner }: KeypadProps) {
+export function Keypad(props: KeypadProps) {
+  const { isLocked, isResting, isLastDigit, onDigit, onDelete, corner } = props;
+  const key = {
+    disabled: isLocked || isResting,
+    style: [styles.place, styles.key, isLocked && styles.locked],
+  };
   const digitKey = (digit: string) => (
-    <Key key={digit} disabled={isLocked} onPress={() => onDigit(digit)}>
+    <Tappable key={digit} {...key} repeats={!isLastDigit} onPress={() => onDigit(digit)}>
       <Txt kind="title">{digit}</Txt>
-    </Key>
+    </Tappable>
   );
   return (
     <View style={styles.keypad}>
@@ -37,9 +40,9 @@ export function Keypad({ isLocked, onDigit, onDelete, corner }: KeypadProps) {
       <View style={styles.line}>
         <View style={styles.place}>{corner}</View>
         {digitKey('0')}
-        <Key aria-label="Delete" disabled={isLocked} onPress={onDelete}>
+        <Tappable aria-label="Delete" {...key} repeats onPress={onDelete}>
           <Delete size={28} color={colour.ink} />
-        </Key>
+        </Tappable>
       </View>
     </View>
   );

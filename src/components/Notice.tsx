@@ -1,18 +1,12 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, space, tones } from '@/theme/tokens';
 import { TriangleAlert } from './icons';
-import { Row } from './Row';
+import { Fill, Row } from './Row';
 import { Txt } from './Txt';
 
-/** iOS has no live regions, so a message that appears has to be spoken by hand. */
-export function useAnnouncement(message: string | undefined): void {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-}
-
 interface NoticeProps {
+  /** Any further lines are details, in smaller type. */
   text: string;
   tone?: 'caution' | 'danger';
 }
@@ -22,9 +16,13 @@ export function Notice({ text, tone = 'caution' }: NoticeProps) {
   return (
     <Row style={[styles.notice, { backgroundColor: ground }]}>
       <TriangleAlert size={24} color={color} style={styles.icon} />
-      <Txt kind="large" color={color} role={tone === 'danger' ? 'alert' : undefined}>
-        {text}
-      </Txt>
+      <Fill role={tone === 'danger' ? 'alert' : undefined}>
+        {text.split('\n').map((line, index) => (
+          <Txt key={line} kind={index === 0 ? 'large' : 'body'} color={color}>
+            {line}
+          </Txt>
+        ))}
+      </Fill>
     </Row>
   );
 }

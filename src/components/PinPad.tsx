@@ -1,20 +1,16 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { PIN_LENGTH } from '@/rules/inputs';
-import type { Outcome } from '@/store/state';
+import type { Failure, Outcome } from '@/rules/refusal';
 import { colour, radius, space } from '@/theme/tokens';
 import { Keypad } from './Keypad';
-import { useAnnouncement } from './Notice';
+import { Motion } from './Motion';
 import { Txt } from './Txt';
 
-const SHAKE = [12, -12, 8, -8, 0];
 const ROOM_FOR_EMBLEM = 720;
+// Digits that were still on their way would otherwise shift the next try by one.
+const REST_MS = 1000;
 
 interface PinPadProps {
   onEnter: (pin: string) => Promise<Outcome>;
@@ -33,55 +29,71 @@ export function PinPad(props: PinPadProps) {
   // A ref, because quick fingers can land two digits between renders.
   const digits = useRef('');
   const [filled, setFilled] = useState(0);
-  const [error, setError] = useState<string>();
-  const offset = useSharedValue(0);
-  const shaking = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  useAnnouncement(error);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [isWrong, setIsWrong] = useState(false);
+  useAnnouncement(failure?.message, failure);
 
   // The wrong try that started a lock is old news by the time that it ends.
-  if (lockMessage && error) setError(undefined);
+  if (lockMessage && failure) setFailure(null);
+
+  function show(next: string) {
+    digits.current = next;
+    setFilled(next.length);
+  }
+
+  useEffect(() => {
+    if (!isWrong) return;
+    const timer = setTimeout(() => {
+      setIsWrong(false);
+      show('');
+    }, REST_MS);
+    return () => clearTimeout(timer);
+  }, [isWrong]);
 
   async function type(next: string) {
-    const isWhole = next.length === PIN_LENGTH;
-    digits.current = isWhole ? '' : next;
-    setFilled(next.length);
-    setError(undefined);
-    if (!isWhole) return;
+    if (digits.current.length === PIN_LENGTH) return;
+    show(next);
+    if (next.length < PIN_LENGTH) return;
     const outcome = await onEnter(next);
-    setFilled(digits.current.length);
-    if (outcome.ok) return;
-    setError(outcome.message);
-    offset.set(withSequence(...SHAKE.map((x) => withTiming(x, { duration: 60 }))));
+    setFailure(outcome.ok ? null : outcome);
+    if (outcome.ok) show('');
+    else setIsWrong(true);
   }
+
+  const fill = isWrong ? colour.danger : color;
+  const dots = Array.from({ length: PIN_LENGTH }, (_, index) => (
+    <View
+      key={index}
+      style={[styles.dot, index < filled && { backgroundColor: fill, borderColor: fill }]}
+    />
+  ));
 
   return (
     <View style={styles.pad}>
       {height >= ROOM_FOR_EMBLEM && emblem}
       {children}
-      <Animated.View
-        accessible
-        role="img"
-        aria-label={`${filled} of ${PIN_LENGTH} digits entered`}
-        style={[styles.dots, shaking]}
-      >
-        {Array.from({ length: PIN_LENGTH }, (_, index) => (
-          <View
-            key={index}
-            style={[styles.dot, index < filled && { backgroundColor: color, borderColor: color }]}
-          />
-        ))}
-      </Animated.View>
+      <View accessible role="img" aria-label={`${filled} of ${PIN_LENGTH} digits entered`}>
+        {isWrong ? (
+          <Motion kind="shake" style={styles.dots}>
+            {dots}
+          </Motion>
+        ) : (
+          <View style={styles.dots}>{dots}</View>
+        )}
+      </View>
       <Txt
         kind="largeBold"
         color={colour.danger}
         centred
-        role={error ? 'alert' : undefined}
+        role={failure ? 'alert' : undefined}
         style={styles.message}
       >
-        {lockMessage ?? error}
+        {lockMessage ?? failure?.message}
       </Txt>
       <Keypad
         isLocked={lockMessage !== undefined}
+        isResting={isWrong}
+        isLastDigit={filled === PIN_LENGTH - 1}
         onDigit={(digit) => type(digits.current + digit)}
         onDelete={() => type(digits.current.slice(0, -1))}
         corner={corner}

@@ -4,14 +4,14 @@ import { DEFAULT_COINS_PER_DAY, type ChildDraft } from '@/rules/inputs';
 import { palettes } from '@/theme/palettes';
 import { colour, radius } from '@/theme/tokens';
 import { CHILD_COLOURS } from '@/types/family';
-import { Options } from './Chip';
+import { Options } from './Options';
 import { TextField } from './Field';
 import { Check } from './icons';
 import { Tappable } from './Tappable';
 
 export const BLANK_PROFILE: ChildDraft = {
   name: '',
-  theme: '',
+  colour: '',
   pin: '',
   coinsPerDay: String(DEFAULT_COINS_PER_DAY),
 };
@@ -23,21 +23,21 @@ interface ProfileFieldsProps {
 
 /** Name, colour and PIN, as both Onboarding and the Child Editor ask for them. */
 export function ProfileFields({ form, hasPin }: ProfileFieldsProps) {
-  const theme = form.field('theme');
+  const chosen = form.field('colour');
   return (
     <>
       <TextField label="Name" input="name" {...form.field('name')} />
-      <Options label="Colour" {...theme}>
+      <Options label="Colour" {...chosen}>
         {CHILD_COLOURS.map((name) => {
           const { label, solid, onSolid } = palettes[name];
-          const isOn = name === theme.value;
+          const isOn = name === chosen.value;
           return (
             <Tappable
               key={name}
               role="radio"
               aria-label={label}
               aria-checked={isOn}
-              onPress={() => theme.onChange(name)}
+              onPress={() => chosen.onChange(name)}
               style={[styles.swatch, { backgroundColor: solid }, isOn && styles.chosen]}
             >
               {isOn && <Check size={24} strokeWidth={3} color={onSolid} />}

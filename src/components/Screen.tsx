@@ -2,12 +2,8 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colour, size, space } from '@/theme/tokens';
-import { RoundButton } from './Button';
-import { ArrowLeft } from './icons';
 import { Problem } from './Notice';
-import { Fill, Row } from './Row';
 import { ScrollArea } from './ScrollArea';
-import { Txt } from './Txt';
 
 interface ScreenProps {
   children: ReactNode;
@@ -44,27 +40,6 @@ export function Screen(props: ScreenProps) {
         )}
       </SafeAreaView>
     </KeyboardAvoidingView>
-  );
-}
-
-interface HeaderProps {
-  title: string;
-  onBack?: () => void;
-  /** Buttons at the far end. */
-  children?: ReactNode;
-}
-
-export function Header({ title, onBack, children }: HeaderProps) {
-  return (
-    <Row>
-      {onBack && <RoundButton label="Back" icon={ArrowLeft} onPress={onBack} />}
-      <Fill>
-        <Txt kind={onBack ? 'heading' : 'title'} role="heading">
-          {title}
-        </Txt>
-      </Fill>
-      {children}
-    </Row>
   );
 }
 

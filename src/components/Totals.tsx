@@ -1,12 +1,13 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isFlameLit, type Streak } from '@/rules/streak';
-import { counted } from '@/rules/text';
 import { colour } from '@/theme/tokens';
-import { Flame, Star } from './icons';
+import { Coin } from './Coin';
+import { Flame } from './icons';
+import { coinsText } from './labels';
 import { Row } from './Row';
 import { Txt } from './Txt';
 
-export const coinsText = (coins: number): string => counted(coins, 'coin');
 export const streakText = (streak: Streak): string => `Streak ${streak.current}`;
 export const flameText = (streak: Streak): string =>
   isFlameLit(streak) ? 'Flame lit' : 'Flame not lit';
@@ -16,27 +17,23 @@ interface TotalProps {
   kind?: 'title' | 'largeBold' | 'body';
 }
 
-export function CoinTotal({ coins, color, kind = 'largeBold' }: TotalProps & { coins: number }) {
+export const CoinTotal = memo(function CoinTotal(props: TotalProps & { coins: number }) {
+  const { coins, color, kind = 'largeBold' } = props;
   return (
     <Row gap="xs">
       <View style={styles.icon}>
-        <View style={styles.coin}>
-          <Star size={12} color={colour.deepGold} fill={colour.deepGold} />
-        </View>
+        <Coin />
       </View>
       <Txt kind={kind} color={color}>
         {coinsText(coins)}
       </Txt>
     </Row>
   );
-}
+});
 
 /** Lit, the flame is filled and stands on a white disc. Unlit, it is an outline. */
-export function StreakTotal({
-  streak,
-  color,
-  kind = 'largeBold',
-}: TotalProps & { streak: Streak }) {
+export function StreakTotal(props: TotalProps & { streak: Streak }) {
+  const { streak, color, kind = 'largeBold' } = props;
   const isLit = isFlameLit(streak);
   return (
     <Row gap="xs">
@@ -57,15 +54,5 @@ export function StreakTotal({
 
 const styles = StyleSheet.create({
   icon: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center' },
-  coin: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colour.deepGold,
-    borderRadius: 12,
-    backgroundColor: colour.gold,
-  },
   glow: { borderRadius: 15, backgroundColor: colour.card },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Verdict } from '@/rules/verdict';
 import { colour, radius } from '@/theme/tokens';
-import { Check, Minus, Moon, X } from './icons';
+import { Check, CheckCheck, Minus, Moon, TreePalm, X } from './icons';
 
 interface VerdictMarkProps {
   verdict: Verdict;
@@ -13,12 +13,25 @@ export function VerdictMark({ verdict, color }: VerdictMarkProps) {
   const outline = { borderWidth: 2, borderColor: color };
   switch (verdict) {
     case 'completed':
-    case 'verified':
       return (
         <View style={[styles.mark, styles.done]}>
           <Check size={20} strokeWidth={3.5} color={colour.good} />
         </View>
       );
+    case 'verified':
+      return (
+        <View style={[styles.mark, styles.verified]}>
+          <CheckCheck size={20} strokeWidth={3} color={colour.white} />
+        </View>
+      );
+    case 'off':
+      return (
+        <View style={styles.mark}>
+          <TreePalm size={24} color={color} />
+        </View>
+      );
+    case 'ahead':
+      return <View style={styles.mark} />;
     case 'rejected':
       return (
         <View style={[styles.mark, outline, styles.square]}>
@@ -57,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   done: { backgroundColor: colour.goodTint },
+  verified: { backgroundColor: colour.good },
   square: { borderRadius: 6 },
   dashed: { borderStyle: 'dashed' },
   dot: { width: 6, height: 6, borderRadius: radius.full },

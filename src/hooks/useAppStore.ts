@@ -1,13 +1,14 @@
 import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { childOf } from '@/rules/children';
 import { streakOf, type Streak } from '@/rules/streak';
 import type { AppStore } from '@/store/createAppStore';
 import type { AppState } from '@/store/state';
-import type { DateKey, Family } from '@/types/family';
+import type { Child, DateKey, Family } from '@/types/family';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
 
-function useAppStore(): AppStore {
+export function useAppStore(): AppStore {
   const store = use(AppStoreContext);
   if (!store) throw new Error('AppStoreContext is missing');
   return store;
@@ -27,8 +28,9 @@ export function useFamily(): Family {
   return family;
 }
 
-export function useStreak(childId: string): Streak {
-  const family = useFamily();
+export const useChild = (childId: string): Child => childOf(useFamily(), childId);
+
+export function useStreak(child: Child): Streak {
   const today = useToday();
-  return useMemo(() => streakOf(family, childId, today), [family, childId, today]);
+  return useMemo(() => streakOf(child, today), [child, today]);
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import type { Failure } from '@/store/state';
+import type { Failure } from '@/rules/refusal';
+import { useActions } from './useAppStore';
 import { useSubmit } from './useSubmit';
 
 export interface FieldBinding<Value> {
@@ -10,18 +11,27 @@ export interface FieldBinding<Value> {
   revealOn?: Failure | undefined;
 }
 
-/** Holds what was typed. The store validates it, and its refusals land beside the fields. */
+/** Holds what was typed. The rules validate it, and their refusals land beside the fields. */
 export function useForm<Draft extends object>(initial: Draft) {
-  const [start] = useState(initial);
+  const { noteTouch } = useActions();
+  const [start, setStart] = useState(initial);
   const [draft, setDraft] = useState(initial);
   const [submitted, setSubmitted] = useState(initial);
-  const { submit, isBusy, failure } = useSubmit();
-  const [firstFault] = Object.keys(failure?.fields ?? {});
+  const { submit, isBusy, failure, forgetFailure } = useSubmit();
+  const [firstFault, secondFault] = Object.keys(failure?.fields ?? {});
+
+  function edit(name: string, value: unknown) {
+    // The keyboard's touches never reach the app.
+    noteTouch();
+    // A lone fault may be mended in another field. Of several, each stays until its own is edited.
+    if (!secondFault) forgetFailure();
+    setDraft((current) => ({ ...current, [name]: value }));
+  }
 
   function field<Name extends keyof Draft & string>(name: Name): FieldBinding<Draft[Name]> {
     return {
       value: draft[name],
-      onChange: (value) => setDraft((current) => ({ ...current, [name]: value })),
+      onChange: (value) => edit(name, value),
       error: draft[name] === submitted[name] ? failure?.fields[name] : undefined,
       revealOn: failure && name === firstFault ? failure : undefined,
     };
@@ -36,7 +46,10 @@ export function useForm<Draft extends object>(initial: Draft) {
     draft,
     field,
     submit: submitDraft,
-    reset: () => setDraft(start),
+    startAgain(next: Draft) {
+      setStart(next);
+      setDraft(next);
+    },
     isBusy,
     isEdited: JSON.stringify(draft) !== JSON.stringify(start),
     /** A failure that belongs to no field, such as a failed save. */

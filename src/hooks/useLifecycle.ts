@@ -1,38 +1,60 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { AppStore } from '@/store/createAppStore';
 
 const MINUTE_MS = 60_000;
+const IDLE_CHECK_MS = 1000;
 
-/** Keeps the store told of the date and of trips to the background. */
-export function useLifecycle({ actions }: AppStore): void {
+/** Keeps the store told of the date, of time with no touch and of trips to the background. */
+export function useLifecycle({ actions, state }: AppStore): void {
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
+    let minute: ReturnType<typeof setTimeout> | undefined;
+    let idle: ReturnType<typeof setInterval> | undefined;
+
     // Midnight falls on a whole minute in every zone, and this also notices a changed clock.
     function refreshAtNextMinute() {
-      clearTimeout(timer);
-      timer = setTimeout(refresh, MINUTE_MS - (Date.now() % MINUTE_MS));
-    }
-    function refresh() {
-      void actions.refresh();
-      refreshAtNextMinute();
+      minute = setTimeout(
+        () => {
+          // First, or a list that was left open hours ago would open the next day by itself.
+          actions.lockIfIdle();
+          void actions.refresh();
+          refreshAtNextMinute();
+        },
+        MINUTE_MS - (Date.now() % MINUTE_MS),
+      );
     }
 
-    refreshAtNextMinute();
-    const subscription = AppState.addEventListener('change', (status) => {
+    function stopTimers() {
+      clearTimeout(minute);
+      clearInterval(idle);
+    }
+
+    function startTimers() {
+      stopTimers();
+      refreshAtNextMinute();
+      idle = setInterval(actions.lockIfIdle, IDLE_CHECK_MS);
+    }
+
+    function follow(status: AppStateStatus) {
       if (status === 'background') {
         // A hidden checklist must not open tomorrow's list by itself.
-        clearTimeout(timer);
+        stopTimers();
         actions.enterBackground();
       }
       if (status === 'active') {
         actions.enterForeground();
-        refresh();
+        void actions.refresh();
+        startTimers();
       }
-    });
+    }
+
+    startTimers();
+    // When Android recreates the activity, the store lives on and `active` can fire unheard.
+    if (state.getState().isInBackground && AppState.currentState !== 'background') follow('active');
+    const subscription = AppState.addEventListener('change', follow);
     return () => {
-      clearTimeout(timer);
+      stopTimers();
       subscription.remove();
     };
-  }, [actions]);
+  }, [actions, state]);
 }

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { counted } from '@/rules/text';
+import { useAnnouncement } from './useAnnouncement';
 import { useActions, useAppState } from './useAppStore';
 
 function everyQuarterSecond(onChange: () => void) {
@@ -13,5 +14,7 @@ export function useLockMessage(owner: string): string | undefined {
   // Renders at once when a try is counted, without waiting for the timer.
   useAppState((state) => state.attempts[owner]);
   const seconds = useSyncExternalStore(everyQuarterSecond, () => lockSecondsLeft(owner));
+  // Once, and not at every second of the countdown.
+  useAnnouncement(seconds > 0 ? 'Too many tries. Wait half a minute' : undefined);
   return seconds > 0 ? `Too many tries. Wait ${counted(seconds, 'second')}` : undefined;
 }

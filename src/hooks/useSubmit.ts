@@ -1,10 +1,10 @@
 import { useCallback, useRef, useState } from 'react';
-import type { Failure, Outcome } from '@/store/state';
-import { DOUBLE_TAP_MS } from './useHasSettled';
+import type { Outcome } from '@/rules/refusal';
+import { useFailure } from './useFailure';
 
-/** Runs one action at a time and keeps its failure. A double tap runs it once. */
+/** Runs one action at a time and keeps its failure. */
 export function useSubmit() {
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const { failure, report } = useFailure();
   const [isBusy, setIsBusy] = useState(false);
   const isRunning = useRef(false);
 
@@ -14,16 +14,13 @@ export function useSubmit() {
       isRunning.current = true;
       setIsBusy(true);
       const outcome = await action();
-      setFailure(outcome.ok ? null : outcome);
-      if (outcome.ok) {
-        onDone?.(outcome.value);
-        await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-      }
       isRunning.current = false;
       setIsBusy(false);
+      report(outcome);
+      if (outcome.ok) onDone?.(outcome.value);
     },
-    [],
+    [report],
   );
 
-  return { submit, isBusy, failure };
+  return { submit, isBusy, failure, forgetFailure: () => report(null) };
 }

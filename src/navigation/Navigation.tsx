@@ -11,9 +11,13 @@ import { Onboarding } from '@/screens/onboarding/Onboarding';
 import { ChildDetail } from '@/screens/parent/profile/ChildDetail';
 import { ChildEditor } from '@/screens/parent/profile/ChildEditor';
 import { CoinAdjust } from '@/screens/parent/coins/CoinAdjust';
+import { DayDetail } from '@/screens/parent/days/DayDetail';
+import { DaysOff } from '@/screens/parent/daysOff/DaysOff';
+import { History } from '@/screens/parent/history/History';
 import { ParentPanel } from '@/screens/parent/panel/ParentPanel';
 import { Review } from '@/screens/parent/review/Review';
 import { Settings } from '@/screens/parent/settings/Settings';
+import { AddTasks } from '@/screens/parent/tasks/AddTasks';
 import { TaskEditor } from '@/screens/parent/tasks/TaskEditor';
 import { colour } from '@/theme/tokens';
 import type { Routes } from './routes';
@@ -59,6 +63,10 @@ function screensFor(session: Session) {
           <Stack.Screen name="ChildEditor" getComponent={() => ChildEditor} />
           <Stack.Screen name="TaskEditor" getComponent={() => TaskEditor} />
           <Stack.Screen name="CoinAdjust" getComponent={() => CoinAdjust} />
+          <Stack.Screen name="AddTasks" getComponent={() => AddTasks} />
+          <Stack.Screen name="Day" getComponent={() => DayDetail} />
+          <Stack.Screen name="History" getComponent={() => History} />
+          <Stack.Screen name="DaysOff" getComponent={() => DaysOff} />
           <Stack.Screen name="Review" getComponent={() => Review} />
           <Stack.Screen name="Settings" getComponent={() => Settings} />
         </>

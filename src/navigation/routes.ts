@@ -12,6 +12,10 @@ export type Routes = {
   ChildEditor: { childId: string };
   TaskEditor: { childId: string; taskId: string };
   CoinAdjust: { childId: string };
+  AddTasks: { childId: string; source: 'common' | 'sibling' };
+  Day: { childId: string; date: string };
+  History: { childId: string };
+  DaysOff: { childId?: string };
   Review: undefined;
   Settings: undefined;
 };

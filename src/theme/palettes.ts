@@ -11,18 +11,36 @@ export interface Palette {
   tint: string;
   /** Text and outlines on white or on `tint`. */
   deep: string;
+  /** Behind a task's emoji, dark enough for a white one. */
+  picture: string;
 }
 
-const dark = { onSolid: colour.white, badge: 'rgba(0, 0, 0, 0.2)' };
-const light = { onSolid: colour.ink, badge: 'rgba(255, 255, 255, 0.45)' };
+type Lettering = Pick<Palette, 'onSolid' | 'badge'>;
+const dark: Lettering = { onSolid: colour.white, badge: 'rgba(0, 0, 0, 0.2)' };
+const light: Lettering = { onSolid: colour.ink, badge: 'rgba(255, 255, 255, 0.45)' };
+
+const palette = (
+  label: string,
+  solid: string,
+  tint: string,
+  deep: string,
+  text = dark,
+): Palette => ({
+  label,
+  solid,
+  tint,
+  deep,
+  picture: text === dark ? solid : deep,
+  ...text,
+});
 
 export const palettes: Record<ChildColour, Palette> = {
-  red: { label: 'Red', solid: '#DC2626', tint: '#FEE2E2', deep: '#991B1B', ...dark },
-  orange: { label: 'Orange', solid: '#FB923C', tint: '#FFEDD5', deep: '#9A3412', ...light },
-  yellow: { label: 'Yellow', solid: '#FACC15', tint: '#FEF9C3', deep: '#854D0E', ...light },
-  green: { label: 'Green', solid: '#15803D', tint: '#DCFCE7', deep: '#166534', ...dark },
-  teal: { label: 'Teal', solid: '#0B7F82', tint: '#CCFBF1', deep: '#115E59', ...dark },
-  blue: { label: 'Blue', solid: '#2563EB', tint: '#DBEAFE', deep: '#1E40AF', ...dark },
-  purple: { label: 'Purple', solid: '#7C3AED', tint: '#EDE9FE', deep: '#5B21B6', ...dark },
-  pink: { label: 'Pink', solid: '#DB2777', tint: '#FCE7F3', deep: '#9D174D', ...dark },
+  red: palette('Red', '#DC2626', '#FEE2E2', '#991B1B'),
+  orange: palette('Orange', '#FB923C', '#FFEDD5', '#9A3412', light),
+  yellow: palette('Yellow', '#FACC15', '#FEF9C3', '#854D0E', light),
+  green: palette('Green', '#15803D', '#DCFCE7', '#166534'),
+  teal: palette('Teal', '#0B7F82', '#CCFBF1', '#115E59'),
+  blue: palette('Blue', '#2563EB', '#DBEAFE', '#1E40AF'),
+  purple: palette('Purple', '#7C3AED', '#EDE9FE', '#5B21B6'),
+  pink: palette('Pink', '#DB2777', '#FCE7F3', '#9D174D'),
 };

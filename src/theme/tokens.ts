@@ -18,6 +18,9 @@ export const colour = {
   flame: '#EA580C',
   gold: '#FBBF24',
   deepGold: '#B45309',
+  /** Behind an emoji, dark enough for a white one and light enough for a black one. */
+  slate: '#7C8AA5',
+  edge: 'rgba(28, 25, 23, 0.1)',
   scrim: 'rgba(28, 25, 23, 0.5)',
 } as const;
 
@@ -38,7 +41,7 @@ export const radius = { sm: 12, md: 16, lg: 24, full: 999 } as const;
 export const size = {
   control: 48,
   childControl: 72,
-  column: 640,
+  column: 720,
   wideColumn: 1040,
   /** A device whose shorter side is at least this is a tablet. */
   tablet: 600,
@@ -46,6 +49,9 @@ export const size = {
 
 export const raised = {
   backgroundColor: colour.card,
+  // Android 7 and 8 draw no shadow.
+  borderWidth: 1,
+  borderColor: colour.edge,
   boxShadow: '0 4px 12px rgba(99, 102, 241, 0.12)',
 } as const;
 
@@ -60,6 +66,7 @@ export const textStyles = {
   bold: { fontFamily: font.bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: font.medium, fontSize: 16, lineHeight: 22 },
   small: { fontFamily: font.medium, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: font.medium, fontSize: 12, lineHeight: 16 },
   emoji: { fontSize: 32, lineHeight: 42 },
   giantEmoji: { fontSize: 72, lineHeight: 92 },
 } as const;

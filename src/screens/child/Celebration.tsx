@@ -1,67 +1,64 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { COINS_WAIT } from '@/components/labels';
-import { coinsText, StreakTotal } from '@/components/Totals';
+import { Tappable } from '@/components/Tappable';
+import { StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
-import { useActions, useFamily, useStreak } from '@/hooks/useAppStore';
-import { useHasSettled } from '@/hooks/useHasSettled';
+import { useActions, useChild, useStreak } from '@/hooks/useAppStore';
+import { useHasPainted } from '@/hooks/useHasPainted';
+import { useHasWaited } from '@/hooks/useHasWaited';
 import type { RouteProps } from '@/navigation/routes';
-import { coinsOf, currentDay } from '@/rules/days';
-import { childOf } from '@/rules/lookup';
-import { isMilestone } from '@/rules/streak';
+import { isMilestone, isNewBest } from '@/rules/streak';
+import { isolate } from '@/rules/text';
 import { palettes } from '@/theme/palettes';
 import { colour, radius, raised, space } from '@/theme/tokens';
 import { Confetti } from './components/Confetti';
+import { Reward } from './components/Reward';
 
 const SHOWN_MS = 4000;
-// Longer than an adult's double tap, because a child's is slower.
+// A child who is still tapping down the list must not tap the celebration away.
 const IGNORE_TAPS_MS = 800;
 
 export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
   const { childId, date } = route.params;
   const { markCelebrated } = useActions();
-  const family = useFamily();
-  const streak = useStreak(childId);
-  const hasSettled = useHasSettled({ ms: IGNORE_TAPS_MS });
-  const child = childOf(family, childId);
-  const day = currentDay(family, childId, date);
-  const { solid, onSolid, deep } = palettes[child.theme];
+  const child = useChild(childId);
+  const streak = useStreak(child);
+  const canLeave = useHasWaited(IGNORE_TAPS_MS);
+  const hasPainted = useHasPainted();
+  const { solid, onSolid, deep } = palettes[child.colour];
   const hasMilestone = isMilestone(streak.current);
 
   useEffect(() => {
-    void markCelebrated(date);
     const timer = setTimeout(navigation.goBack, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [markCelebrated, date, navigation]);
+  }, [navigation]);
+
+  useEffect(() => {
+    if (hasPainted) void markCelebrated(date);
+  }, [hasPainted, markCelebrated, date]);
 
   return (
     <SafeAreaView style={[styles.stage, { backgroundColor: solid }]}>
       <StatusBar style={onSolid === colour.ink ? 'dark' : 'light'} />
       <ScrollView contentContainerStyle={styles.grow}>
-        <Pressable
-          role="button"
-          disabled={!hasSettled}
+        <Tappable
+          disabled={!canLeave}
           onPress={navigation.goBack}
           style={[styles.grow, styles.content]}
         >
           <Txt kind="giantEmoji" aria-hidden>
             {hasMilestone ? '🏆' : '🎉'}
           </Txt>
-          <Txt kind="title" color={onSolid} centred>{`Well done, ${child.name}!`}</Txt>
+          <Txt kind="title" color={onSolid} centred>{`Well done, ${isolate(child.name)}!`}</Txt>
           <View style={styles.card}>
-            <Txt kind="giant" color={deep} centred>{`+${coinsText(day.reward)}`}</Txt>
-            {coinsOf(day).waiting > 0 && (
-              <Txt kind="large" centred>
-                {COINS_WAIT}
-              </Txt>
-            )}
+            <Reward child={child} date={date} color={deep} />
             <StreakTotal streak={streak} color={colour.ink} kind="title" />
             {hasMilestone && (
               <Txt kind="heading" color={deep} centred>{`${streak.current} days in a row!`}</Txt>
             )}
-            {day.newBest && streak.current === streak.best && (
+            {isNewBest(child, date) && (
               <Txt kind="heading" color={deep} centred>
                 New best!
               </Txt>
@@ -70,9 +67,9 @@ export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
           <Txt kind="large" color={onSolid} centred>
             Tap to go on
           </Txt>
-        </Pressable>
+        </Tappable>
       </ScrollView>
-      <Confetti />
+      {hasPainted && <Confetti />}
     </SafeAreaView>
   );
 }
@@ -85,7 +82,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.lg,
     padding: space.lg,
-    userSelect: 'none',
   },
   card: {
     ...raised,

@@ -1,83 +1,89 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useWindowDimensions, type ScrollView } from 'react-native';
-import { Card, EmptyCard } from '@/components/Card';
-import { COINS_WAIT } from '@/components/labels';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { EmptyCard } from '@/components/EmptyCard';
 import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
-import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
+import { useActions, useChild, useToday } from '@/hooks/useAppStore';
+import { useFailure } from '@/hooks/useFailure';
+import { useLayout } from '@/hooks/useLayout';
 import type { RouteProps } from '@/navigation/routes';
-import { awaitsCelebration, coinsOf, currentDay, listedTasks } from '@/rules/days';
-import { childOf } from '@/rules/lookup';
-import { problemOf } from '@/store/state';
+import { awaitsCelebration, dayOf, isBetweenRoutines, progressOf, tasksOf } from '@/rules/day';
+import { allows } from '@/rules/dayEvents';
 import { palettes } from '@/theme/palettes';
-import { colour, size } from '@/theme/tokens';
 import { ChecklistHeader } from './components/ChecklistHeader';
+import { MorningPraise } from './components/MorningPraise';
+import { NewsCard } from './components/NewsCard';
 import { Progress } from './components/Progress';
+import { SentBackCard } from './components/SentBackCard';
+import { StreakPanel } from './components/StreakPanel';
 import { TaskSections } from './components/TaskSections';
 
 export function Checklist({ navigation, route }: RouteProps<'Checklist'>) {
   const { childId } = route.params;
   const { openToday, toggleTask } = useActions();
-  const family = useFamily();
+  const child = useChild(childId);
   const today = useToday();
-  const { width, height } = useWindowDimensions();
-  const [problem, setProblem] = useState<string>();
+  const { hasTwoColumns } = useLayout();
+  const { failure, report } = useFailure();
   const scroller = useRef<ScrollView>(null);
 
-  const child = childOf(family, childId);
-  const theme = palettes[child.theme];
-  const day = currentDay(family, childId, today);
-  const listed = listedTasks(family, day);
-  const isSideBySide = width > height && width >= size.tablet;
+  const day = useMemo(() => dayOf(child, today, today), [child, today]);
+  const tasks = tasksOf(day);
+  const palette = palettes[child.colour];
+  const isRejected = day.record?.state === 'rejected';
   const shouldCelebrate = awaitsCelebration(day);
 
   const toggle = useCallback(
-    (taskId: string) => void toggleTask(taskId, today).then(problemOf).then(setProblem),
-    [toggleTask, today],
+    (taskId: string) => void toggleTask(taskId, today).then(report),
+    [toggleTask, today, report],
   );
 
   useEffect(() => {
-    void openToday().then(problemOf).then(setProblem);
-  }, [openToday, today]);
+    void openToday().then(report);
+  }, [openToday, today, report]);
 
   useEffect(() => {
     if (!shouldCelebrate) return;
-    // Afterwards the child comes back to the coins, the lit flame and Exit.
+    // Afterwards the child comes back to the lit flame and the week.
     scroller.current?.scrollTo({ y: 0, animated: false });
     navigation.navigate('Celebration', { childId, date: today });
   }, [shouldCelebrate, navigation, childId, today]);
 
+  const progress = tasks.length > 0 && (
+    <>
+      <MorningPraise key={today} isDue={isBetweenRoutines(tasks)} palette={palette} />
+      <Progress {...progressOf(tasks)} color={palette.solid} />
+    </>
+  );
+
   return (
     <Screen
-      wide={isSideBySide}
-      problem={problem}
+      wide={hasTwoColumns}
+      problem={failure?.message}
       scrollRef={scroller}
+      header={<ChecklistHeader name={child.name} colour={child.colour} coins={child.coinBalance} />}
       footer={
-        listed.length > 0 && (
-          <Progress done={day.ticks.length} total={listed.length} color={theme.solid} />
+        isRejected ? (
+          <Txt kind="largeBold" centred>
+            Today was not counted.
+          </Txt>
+        ) : (
+          progress
         )
       }
     >
-      <ChecklistHeader child={child} isWide={isSideBySide} />
-      {day.state === 'rejected' && (
-        <Card>
-          <Txt kind="largeBold">Today was not counted.</Txt>
-          {day.rejectNote && <Txt kind="large">{`Your parent says: ${day.rejectNote}`}</Txt>}
-        </Card>
-      )}
-      {coinsOf(day).waiting > 0 && (
-        <Txt kind="large" color={colour.softInk} centred>
-          {COINS_WAIT}
-        </Txt>
-      )}
-      {listed.length === 0 ? (
+      <NewsCard news={child.news} />
+      {day.record?.sentBack && allows(day, 'tick') && <SentBackCard note={day.record.note} />}
+      <StreakPanel child={child} />
+      {tasks.length === 0 ? (
         <EmptyCard emoji="🎈" text="Nothing to do today — enjoy!" />
       ) : (
         <TaskSections
-          listed={listed}
-          isLocked={day.state !== 'open'}
-          isSideBySide={isSideBySide}
-          theme={theme}
+          key={today}
+          tasks={tasks}
+          isLocked={!allows(day, 'tick')}
+          isRejected={isRejected}
+          palette={palette}
           onToggle={toggle}
         />
       )}

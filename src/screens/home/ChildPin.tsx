@@ -1,27 +1,32 @@
 import { Avatar } from '@/components/Avatar';
+import { Header } from '@/components/Header';
 import { PinPad } from '@/components/PinPad';
-import { Header, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
-import { useActions, useFamily } from '@/hooks/useAppStore';
+import { useActions, useChild } from '@/hooks/useAppStore';
 import { useLockMessage } from '@/hooks/useLockMessage';
 import type { RouteProps } from '@/navigation/routes';
-import { childOf } from '@/rules/lookup';
+import { isolate } from '@/rules/text';
 import { palettes } from '@/theme/palettes';
+import { colour } from '@/theme/tokens';
 
 export function ChildPin({ navigation, route }: RouteProps<'ChildPin'>) {
   const { signInChild } = useActions();
-  const child = childOf(useFamily(), route.params.childId);
+  const child = useChild(route.params.childId);
   const lockMessage = useLockMessage(child.id);
   return (
-    <Screen header={<Header title={`Hi, ${child.name}!`} onBack={navigation.goBack} />}>
+    <Screen header={<Header title={`Hi, ${isolate(child.name)}!`} onBack={navigation.goBack} />}>
       <PinPad
         emblem={<Avatar child={child} diameter={96} />}
-        color={palettes[child.theme].deep}
+        color={palettes[child.colour].deep}
         lockMessage={lockMessage}
         onEnter={(pin) => signInChild(child.id, pin)}
       >
         <Txt kind="title" centred>
           Enter your PIN
+        </Txt>
+        <Txt kind="large" color={colour.softInk} centred>
+          Forgot it? Ask a parent.
         </Txt>
       </PinPad>
     </Screen>

@@ -1,24 +1,23 @@
 import { RoundButton } from '@/components/Button';
-import { EmptyCard } from '@/components/Card';
+import { EmptyCard } from '@/components/EmptyCard';
 import { Lock } from '@/components/icons';
 import { DATE } from '@/components/labels';
-import { Notice } from '@/components/Notice';
 import { Fill, Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
-import { useAppState, useFamily } from '@/hooks/useAppStore';
+import { useFamily, useToday } from '@/hooks/useAppStore';
 import type { RouteProps } from '@/navigation/routes';
 import { formatDate } from '@/rules/dates';
-import { eraseWaitOf } from '@/rules/household';
+import { EraseWaitNotice } from '@/screens/recovery/EraseWaitNotice';
+import { useEraseWait } from '@/screens/recovery/useEraseWait';
 import { colour } from '@/theme/tokens';
-import { eraseWaitText } from './components/eraseWaitText';
 import { TileGrid } from './components/TileGrid';
 import { VerseCard } from './components/VerseCard';
 
 export function Home({ navigation }: RouteProps<'Home'>) {
-  const { household, children, tasks } = useFamily();
-  const now = useAppState((state) => state.now);
-  const wait = eraseWaitOf(household, now);
+  const { household, children } = useFamily();
+  const today = useToday();
+  const wait = useEraseWait();
   return (
     <Screen
       wide
@@ -26,7 +25,7 @@ export function Home({ navigation }: RouteProps<'Home'>) {
         <Row>
           <Fill>
             <Txt kind="large" color={colour.softInk}>
-              {formatDate(now.today, DATE.long)}
+              {formatDate(today, DATE.long)}
             </Txt>
             <Txt kind="title" role="heading">
               Who are you?
@@ -40,7 +39,7 @@ export function Home({ navigation }: RouteProps<'Home'>) {
         </Row>
       }
     >
-      {wait && <Notice text={eraseWaitText(wait)} />}
+      {wait && <EraseWaitNotice wait={wait} />}
       {children.length === 0 ? (
         <EmptyCard emoji="👋" text="No children yet — ask a parent to add one" />
       ) : (
@@ -49,12 +48,12 @@ export function Home({ navigation }: RouteProps<'Home'>) {
           onPick={(childId) => navigation.navigate('ChildPin', { childId })}
         />
       )}
-      {children.length > 0 && tasks.length === 0 && (
+      {children.length > 0 && children.every(({ tasks }) => tasks.length === 0) && (
         <Txt kind="large" color={colour.softInk} centred>
           Parents: tap the lock to add tasks.
         </Txt>
       )}
-      {household.verseEnabled && <VerseCard today={now.today} />}
+      {household.verseEnabled && <VerseCard today={today} />}
     </Screen>
   );
 }

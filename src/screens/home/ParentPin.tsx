@@ -1,22 +1,29 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Emblem } from '@/components/Avatar';
+import { Emblem } from '@/components/Emblem';
+import { Header } from '@/components/Header';
 import { Lock } from '@/components/icons';
 import { PinPad } from '@/components/PinPad';
-import { Header, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Tappable } from '@/components/Tappable';
 import { Txt } from '@/components/Txt';
 import { useActions } from '@/hooks/useAppStore';
 import { useLockMessage } from '@/hooks/useLockMessage';
 import type { RouteProps } from '@/navigation/routes';
 import { PARENT } from '@/rules/pins';
+import { ForgotPinDialog } from '@/screens/recovery/ForgotPinDialog';
+import { useEraseWait } from '@/screens/recovery/useEraseWait';
+import { WaitIsOver } from '@/screens/recovery/WaitIsOver';
 import { colour } from '@/theme/tokens';
-import { ForgotPinDialog } from './components/ForgotPinDialog';
 
 export function ParentPin({ navigation }: RouteProps<'ParentPin'>) {
   const { signInParent } = useActions();
   const lockMessage = useLockMessage(PARENT);
   const [hasForgotten, setHasForgotten] = useState(false);
+  const wait = useEraseWait();
+  const close = () => setHasForgotten(false);
+
+  if (hasForgotten && wait?.isOver) return <WaitIsOver onBack={close} />;
   return (
     <Screen header={<Header title="Parents only" onBack={navigation.goBack} />}>
       <PinPad
@@ -35,7 +42,7 @@ export function ParentPin({ navigation }: RouteProps<'ParentPin'>) {
           Enter the parent PIN
         </Txt>
       </PinPad>
-      {hasForgotten && <ForgotPinDialog onClose={() => setHasForgotten(false)} />}
+      {hasForgotten && <ForgotPinDialog onClose={close} />}
     </Screen>
   );
 }

@@ -6,22 +6,22 @@ import { BLANK_PROFILE, ProfileFields } from '@/components/ProfileFields';
 import { Screen } from '@/components/Screen';
 import { useActions } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
-import { useHasSettled } from '@/hooks/useHasSettled';
 import { useSubmit } from '@/hooks/useSubmit';
+import { checkFirstChild } from '@/rules/inputs';
+import { attempt } from '@/rules/refusal';
 import { ParentPinStep } from './components/ParentPinStep';
 import { StepBar } from './components/StepBar';
 
 export function Onboarding() {
-  const { checkFirstChild, finishOnboarding } = useActions();
+  const { finishOnboarding, openBackup } = useActions();
   const [step, setStep] = useState<'welcome' | 'pin' | 'child' | 'verse'>('welcome');
   const [parent, setParent] = useState({ pin: '', repeatedPin: '' });
   const child = useForm(BLANK_PROFILE);
   const finishing = useSubmit();
-  const canChoose = useHasSettled({ isCovered: step !== 'verse' });
 
   const checkChild = () =>
     child.submit(
-      () => checkFirstChild(parent, child.draft),
+      async () => attempt(() => checkFirstChild(parent, child.draft)),
       () => setStep('verse'),
     );
   const finish = (verseEnabled: boolean) =>
@@ -32,7 +32,12 @@ export function Onboarding() {
       return (
         <Screen
           header={<StepBar step={1} />}
-          footer={<Button label="Get started" onPress={() => setStep('pin')} />}
+          footer={
+            <>
+              <Button label="Restore from a backup" look="secondary" onPress={openBackup} />
+              <Button label="Get started" onPress={() => setStep('pin')} />
+            </>
+          }
         >
           <Intro
             icon={ListChecks}
@@ -57,7 +62,7 @@ export function Onboarding() {
         <Screen
           header={<StepBar step={3} onBack={() => setStep('pin')} />}
           problem={child.problem}
-          footer={<Button label="Next" disabled={child.isBusy} onPress={checkChild} />}
+          footer={<Button label="Next" onPress={checkChild} />}
         >
           <Intro title="Add your first child" text="You can add more later." />
           <ProfileFields form={child} />
@@ -70,17 +75,8 @@ export function Onboarding() {
           problem={finishing.failure?.message}
           footer={
             <>
-              <Button
-                label="Show a daily verse"
-                disabled={!canChoose}
-                onPress={() => finish(true)}
-              />
-              <Button
-                label="No verse"
-                look="secondary"
-                disabled={!canChoose}
-                onPress={() => finish(false)}
-              />
+              <Button label="Show a daily verse" onPress={() => finish(true)} />
+              <Button label="No verse" look="secondary" onPress={() => finish(false)} />
             </>
           }
         >

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { progressText } from '@/components/labels';
 import { Row } from '@/components/Row';
 import { Txt } from '@/components/Txt';
 import { colour, radius } from '@/theme/tokens';
@@ -11,7 +12,7 @@ interface ProgressProps {
 }
 
 export function Progress({ done, total, color }: ProgressProps) {
-  const text = `${done} of ${total} done`;
+  const text = progressText({ done, total });
   const isStill = useReducedMotion();
   return (
     <Row

@@ -1,89 +1,132 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Trophy } from '@/components/icons';
+import { Hourglass, Trophy } from '@/components/icons';
+import { waitingText } from '@/components/labels';
 import { Row } from '@/components/Row';
 import { StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
 import { VerdictMark } from '@/components/VerdictMark';
-import { useFamily, useStreak, useToday } from '@/hooks/useAppStore';
+import { useStreak, useToday } from '@/hooks/useAppStore';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/rules/dates';
 import type { Streak } from '@/rules/streak';
 import { isDone, recentVerdicts, type JudgedDate, type Verdict } from '@/rules/verdict';
-import { space } from '@/theme/tokens';
+import { palettes, type Palette } from '@/theme/palettes';
+import { radius, space } from '@/theme/tokens';
+import type { Child } from '@/types/family';
 
 const SPOKEN: Record<Verdict, string> = {
   completed: 'done',
   verified: 'done',
+  off: 'day off',
   rejected: 'not counted',
   missed: 'missed',
   pending: 'to do',
   rest: 'rest day',
   beforeStart: 'before you started',
+  ahead: 'to come',
 };
 
 function encouragement({ today, current, previousEnd }: Streak): string {
   if (today === 'rejected') return 'Tomorrow is a fresh start.';
   if (isDone(today)) return 'All done for today!';
-  if (today !== 'pending')
+  if (today === 'off') return 'Day off. Your streak is safe.';
+  if (today !== 'pending') {
     return current > 0 ? 'Rest day. Your streak is safe.' : 'Today is a rest day.';
-  const goal = `Finish today to reach ${current + 1}!`;
-  return current === 0 && previousEnd ? `A fresh start! ${goal}` : goal;
+  }
+  if (current > 0) return `Finish today for ${current + 1} days in a row!`;
+  return previousEnd ? 'Finish today for a fresh start!' : 'Finish today to start a streak!';
 }
 
-interface StripDayProps extends JudgedDate {
-  isToday: boolean;
-  color: string;
-}
-
-const StripDay = memo(function StripDay({ date, verdict, isToday, color }: StripDayProps) {
-  const name = isToday ? 'Today' : formatDate(date, 'EEEE');
+function StripDay({
+  date,
+  verdict,
+  isToday,
+  color,
+}: JudgedDate & { isToday: boolean; color: string }) {
+  const name = formatDate(date, 'EEEE');
+  const spoken = `${isToday ? 'Today' : name}: ${SPOKEN[verdict]}`;
   return (
-    <View accessible role="img" aria-label={`${name}: ${SPOKEN[verdict]}`} style={styles.day}>
-      <VerdictMark verdict={verdict} color={color} />
+    <View accessible role="img" aria-label={spoken} style={styles.day}>
+      <VerdictMark verdict={isDone(verdict) ? 'completed' : verdict} color={color} />
       <Txt
         kind={isToday ? 'largeBold' : 'large'}
         color={color}
         maxFontSizeMultiplier={1.5}
         style={isToday && styles.today}
       >
-        {formatDate(date, 'EEEEE')}
+        {name.charAt(0)}
       </Txt>
     </View>
   );
-});
-
-interface StreakPanelProps {
-  childId: string;
-  color: string;
 }
 
-export function StreakPanel({ childId, color }: StreakPanelProps) {
-  const today = useToday();
-  const streak = useStreak(childId);
-  const week = recentVerdicts(useFamily(), childId, today, 7);
+interface PanelProps {
+  streak: Streak;
+  week: JudgedDate[];
+  coinsWaiting: number;
+  palette: Palette;
+}
+
+function Panel({ streak, week, coinsWaiting, palette }: PanelProps) {
+  const { hasTwoColumns } = useLayout();
+  const color = palette.deep;
   return (
-    <>
-      <Row gap="xs" wraps style={styles.spread}>
+    <View style={[styles.panel, { backgroundColor: palette.tint }, hasTwoColumns && styles.across]}>
+      <Row wraps style={styles.spread}>
         <StreakTotal streak={streak} color={color} />
         <Row gap="xs">
           <Trophy size={20} color={color} />
           <Txt kind="large" color={color}>{`Best ${streak.best}`}</Txt>
         </Row>
       </Row>
-      <Row gap="xs" style={styles.spread}>
+      <Row gap={hasTwoColumns ? 'lg' : 'xs'} style={styles.spread}>
         {week.map((day) => (
-          <StripDay key={day.date} {...day} isToday={day.date === today} color={color} />
+          <StripDay key={day.date} {...day} isToday={day === week.at(-1)} color={color} />
         ))}
       </Row>
       <Txt kind="large" color={color}>
         {encouragement(streak)}
       </Txt>
-    </>
+      {coinsWaiting > 0 && (
+        <Row gap="xs">
+          <Hourglass size={20} color={color} />
+          <Txt kind="largeBold" color={color}>{`${waitingText(coinsWaiting)} for a parent`}</Txt>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+// A tick makes all of these anew and changes none of them.
+const SteadyPanel = memo(Panel, (a, b) => JSON.stringify(a) === JSON.stringify(b));
+
+export function StreakPanel({ child }: { child: Child }) {
+  return (
+    <SteadyPanel
+      streak={useStreak(child)}
+      week={recentVerdicts(child, useToday(), 7)}
+      coinsWaiting={child.coinsWaiting}
+      palette={palettes[child.colour]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  panel: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+  },
+  across: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.xl,
+  },
   spread: { justifyContent: 'space-between' },
-  day: { alignItems: 'center', gap: space.xs / 2 },
+  day: { alignItems: 'center' },
   today: { textDecorationLine: 'underline' },
 });

@@ -1,69 +1,94 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Check } from '@/components/icons';
+import { Check, Minus } from '@/components/icons';
+import { Motion } from '@/components/Motion';
 import { Tappable } from '@/components/Tappable';
+import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import type { Palette } from '@/theme/palettes';
 import { colour, radius, raised, size, space } from '@/theme/tokens';
-import type { Task } from '@/types/family';
 
-interface TaskRowProps {
-  task: Task;
-  isTicked: boolean;
+export interface RowLook {
   isLocked: boolean;
-  theme: Palette;
+  isRejected: boolean;
+  isLarge: boolean;
+  palette: Palette;
   onToggle: (taskId: string) => void;
 }
 
+interface TaskRowProps extends RowLook {
+  id: string;
+  title: string;
+  icon: string;
+  isTicked: boolean;
+}
+
 export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
-  const { task, isTicked, isLocked, theme, onToggle } = props;
+  const { id, title, icon, isTicked, isLocked, isRejected, isLarge, palette, onToggle } = props;
+  // Only a tick made on this visit moves.
+  const [wasTapped, setWasTapped] = useState(false);
+  const isLit = isTicked && !isRejected;
+  const side = isLarge ? 64 : 44;
+  const box = [styles.box, { width: side, height: side }];
+  const filled = [box, { backgroundColor: palette.solid, borderColor: palette.solid }];
+  const tick = isLit && <Check size={side * 0.7} strokeWidth={3.5} color={palette.onSolid} />;
+
   return (
     <Tappable
       role="checkbox"
-      aria-label={task.title}
+      aria-label={title}
       aria-checked={isTicked}
       disabled={isLocked}
-      onPress={() => onToggle(task.id)}
-      style={[styles.row, isTicked && { backgroundColor: theme.tint }]}
+      onPress={() => {
+        setWasTapped(true);
+        onToggle(id);
+      }}
+      style={[
+        rowStyles.row,
+        isLarge && rowStyles.large,
+        isLit && { backgroundColor: palette.tint },
+        isRejected && styles.rejected,
+      ]}
     >
-      <View style={[styles.picture, { backgroundColor: theme.tint }]}>
-        <Txt kind="emoji" allowFontScaling={false}>
-          {task.icon}
-        </Txt>
-      </View>
-      <Txt kind="heading" color={isTicked ? theme.deep : colour.ink} style={styles.title}>
-        {task.title}
-      </Txt>
-      <View
-        style={[styles.box, isTicked && { backgroundColor: theme.solid, borderColor: theme.solid }]}
+      <TaskIcon icon={icon} side={side + 8} ground={isRejected ? colour.slate : palette.picture} />
+      <Txt
+        kind={isLarge ? 'title' : 'heading'}
+        color={isRejected ? colour.softInk : isLit ? palette.deep : colour.ink}
+        style={rowStyles.title}
       >
-        {isTicked && <Check size={30} strokeWidth={3.5} color={theme.onSolid} />}
-      </View>
+        {title}
+      </Txt>
+      {isLit && wasTapped ? (
+        <Motion kind="pop" testID="tick-motion" style={filled}>
+          {tick}
+        </Motion>
+      ) : (
+        <View style={isLit ? filled : box}>
+          {isRejected ? <Minus size={side * 0.6} color={colour.outline} /> : tick}
+        </View>
+      )}
     </Tappable>
   );
 });
 
-const styles = StyleSheet.create({
+export const rowStyles = StyleSheet.create({
   row: {
     ...raised,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     minHeight: size.childControl,
-    padding: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.lg,
   },
-  picture: {
-    width: 52,
-    height: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.md,
-  },
+  large: { gap: space.lg, minHeight: 104, paddingHorizontal: space.lg },
   title: { flex: 1 },
+});
+
+const styles = StyleSheet.create({
+  rejected: { backgroundColor: colour.quietTint, boxShadow: 'none' },
   box: {
-    width: 44,
-    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,

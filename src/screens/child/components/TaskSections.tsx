@@ -1,43 +1,70 @@
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Moon, Sun } from '@/components/icons';
+import { ChevronDown } from '@/components/icons';
 import { SLOT_LABELS } from '@/components/labels';
 import { Row } from '@/components/Row';
+import { SLOT_ICONS } from '@/components/SlotBar';
+import { Tappable } from '@/components/Tappable';
+import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
-import type { ListedTask } from '@/rules/days';
-import type { Palette } from '@/theme/palettes';
+import { useLayout } from '@/hooks/useLayout';
+import { inSlot, isBetweenRoutines } from '@/rules/day';
 import { colour, space } from '@/theme/tokens';
-import { SLOTS } from '@/types/family';
-import { TaskRow } from './TaskRow';
+import { SLOTS, type ListedTask, type Slot } from '@/types/family';
+import { rowStyles, TaskRow, type RowLook } from './TaskRow';
 
-const ICONS = { morning: Sun, evening: Moon };
+const SlotHeading = memo(function SlotHeading({ slot, color }: { slot: Slot; color: string }) {
+  const Icon = SLOT_ICONS[slot];
+  return (
+    <Row gap="sm">
+      <Icon size={24} color={color} />
+      <Txt kind="heading" role="heading">
+        {SLOT_LABELS[slot]}
+      </Txt>
+    </Row>
+  );
+});
 
-interface TaskSectionsProps {
-  listed: ListedTask[];
-  isLocked: boolean;
-  isSideBySide: boolean;
-  theme: Palette;
-  onToggle: (taskId: string) => void;
+function FoldedMorning({ palette, isLarge, onPress }: RowLook & { onPress: () => void }) {
+  return (
+    <Tappable
+      aria-label="Morning done!"
+      aria-expanded={false}
+      onPress={onPress}
+      style={[rowStyles.row, isLarge && rowStyles.large, { backgroundColor: palette.tint }]}
+    >
+      <TaskIcon icon="🌞" side={isLarge ? 72 : 52} ground={palette.picture} />
+      <Txt kind={isLarge ? 'title' : 'heading'} color={palette.deep} style={rowStyles.title}>
+        Morning done!
+      </Txt>
+      <ChevronDown size={32} color={palette.deep} />
+    </Tappable>
+  );
 }
 
-export function TaskSections({ listed, isSideBySide, ...row }: TaskSectionsProps) {
+export function TaskSections({
+  tasks,
+  ...rest
+}: Omit<RowLook, 'isLarge'> & { tasks: ListedTask[] }) {
+  const { hasTwoColumns, isTablet } = useLayout();
+  // Decided once, as the list opens, so that rows never move under a finger.
+  const [isFolded, setIsFolded] = useState(() => isBetweenRoutines(tasks));
+  const look = { ...rest, isLarge: isTablet };
   return (
-    <View style={[styles.sections, isSideBySide && styles.columns]}>
+    <View style={[styles.sections, hasTwoColumns && styles.columns]}>
       {SLOTS.map((slot) => {
-        const Icon = ICONS[slot];
-        const tasks = listed.filter(({ task }) => task.slot === slot);
-        if (tasks.length === 0 && !isSideBySide) return null;
+        const rows = inSlot(tasks, slot);
+        if (rows.length === 0 && !hasTwoColumns) return null;
+        if (slot === 'morning' && isFolded && !hasTwoColumns) {
+          return <FoldedMorning key={slot} {...look} onPress={() => setIsFolded(false)} />;
+        }
         return (
-          <View key={slot} style={[styles.section, isSideBySide && styles.column]}>
-            <Row gap="sm">
-              <Icon size={24} color={row.theme.deep} />
-              <Txt kind="heading" role="heading">
-                {SLOT_LABELS[slot]}
-              </Txt>
-            </Row>
-            {tasks.map(({ task, tickedAt }) => (
-              <TaskRow key={task.id} task={task} isTicked={tickedAt !== null} {...row} />
+          <View key={slot} style={[styles.section, hasTwoColumns && styles.column]}>
+            <SlotHeading slot={slot} color={look.palette.deep} />
+            {rows.map(({ id, title, icon, tickedAt }) => (
+              <TaskRow key={id} {...{ id, title, icon }} isTicked={tickedAt !== null} {...look} />
             ))}
-            {tasks.length === 0 && (
+            {rows.length === 0 && (
               <Txt kind="large" color={colour.softInk}>
                 No tasks
               </Txt>
@@ -50,8 +77,8 @@ export function TaskSections({ listed, isSideBySide, ...row }: TaskSectionsProps
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: space.xl },
-  columns: { flexDirection: 'row' },
+  sections: { gap: space.lg },
+  columns: { flexDirection: 'row', gap: space.xl },
   section: { gap: space.sm },
   column: { flex: 1 },
 });

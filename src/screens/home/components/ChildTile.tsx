@@ -1,35 +1,58 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
+import { FittedName } from '@/components/FittedName';
+import { coinsText } from '@/components/labels';
 import { Tappable } from '@/components/Tappable';
-import { coinsText, CoinTotal, flameText, streakText, StreakTotal } from '@/components/Totals';
-import { Txt } from '@/components/Txt';
-import { useStreak } from '@/hooks/useAppStore';
+import { CoinTotal, flameText, streakText, StreakTotal } from '@/components/Totals';
+import { useStreak, useToday } from '@/hooks/useAppStore';
+import { dayOf } from '@/rules/day';
 import { palettes } from '@/theme/palettes';
 import { radius, raised, space } from '@/theme/tokens';
 import type { Child } from '@/types/family';
+import { TILE_PADDING, type TileShape } from './tileLayout';
+import { glanceText, TodayGlance } from './TodayGlance';
 
 interface ChildTileProps {
   child: Child;
+  shape: TileShape;
   onPress: () => void;
 }
 
-export function ChildTile({ child, onPress }: ChildTileProps) {
-  const streak = useStreak(child.id);
-  const { solid, onSolid, badge } = palettes[child.theme];
-  const spoken = [child.name, coinsText(child.coinBalance), streakText(streak), flameText(streak)];
+export function ChildTile({ child, shape, onPress }: ChildTileProps) {
+  const streak = useStreak(child);
+  const today = useToday();
+  const day = dayOf(child, today, today);
+  const palette = palettes[child.colour];
+  const { isWide, isLarge } = shape;
+  const padding = isLarge ? space.xl : TILE_PADDING;
+  const diameter = Math.max(48, Math.min(160, shape.width / 4, shape.height / (isWide ? 2 : 4)));
+  const room = shape.width - 2 * padding - (isWide ? diameter + padding : 0);
+  const total = { color: palette.onSolid, kind: isLarge ? 'title' : 'largeBold' } as const;
+  const totals = [coinsText(child.coinBalance), streakText(streak), flameText(streak)];
   return (
     <Tappable
-      aria-label={spoken.join(', ')}
+      aria-label={[child.name, ...totals, glanceText(day)].join(', ')}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: solid }]}
+      style={[
+        styles.tile,
+        { backgroundColor: palette.solid, minHeight: shape.height, padding },
+        isWide && { flexDirection: 'row', gap: padding },
+      ]}
     >
-      <Avatar child={child} diameter={72} onTheme />
-      <Txt kind="title" color={onSolid} centred>
-        {child.name}
-      </Txt>
-      <View style={[styles.badge, { backgroundColor: badge }]}>
-        <CoinTotal coins={child.coinBalance} color={onSolid} />
-        <StreakTotal streak={streak} color={onSolid} />
+      <Avatar child={child} diameter={diameter} isOnSolid />
+      <View style={[isWide ? styles.beside : styles.below, { gap: padding / 2 }]}>
+        <FittedName
+          name={child.name}
+          room={room}
+          largest={isLarge ? 44 : 26}
+          color={palette.onSolid}
+          centred={!isWide}
+        />
+        <TodayGlance day={day} palette={palette} isLarge={isLarge} />
+        <View style={[styles.totals, !isWide && styles.centred]}>
+          <CoinTotal coins={child.coinBalance} {...total} />
+          <StreakTotal streak={streak} {...total} />
+        </View>
       </View>
     </Tappable>
   );
@@ -38,21 +61,14 @@ export function ChildTile({ child, onPress }: ChildTileProps) {
 const styles = StyleSheet.create({
   tile: {
     ...raised,
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.sm,
-    padding: space.sm,
-    paddingTop: space.lg,
     borderRadius: radius.lg,
   },
-  badge: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: space.lg,
-    marginTop: 'auto',
-    padding: space.sm,
-    borderRadius: radius.md,
-  },
+  beside: { flex: 1 },
+  below: { alignSelf: 'stretch' },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  centred: { justifyContent: 'center' },
 });

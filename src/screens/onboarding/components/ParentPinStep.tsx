@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { Emblem } from '@/components/Avatar';
+import { Emblem } from '@/components/Emblem';
 import { KeyRound } from '@/components/icons';
 import { Intro } from '@/components/Intro';
 import { PinPad } from '@/components/PinPad';
-import { useActions } from '@/hooks/useAppStore';
-import type { NewPinDraft } from '@/rules/inputs';
-import type { Outcome } from '@/store/state';
+import { newPinInput, parseInput, type NewPinDraft } from '@/rules/inputs';
+import { attempt, type Outcome } from '@/rules/refusal';
 
 export function ParentPinStep({ onDone }: { onDone: (draft: NewPinDraft) => void }) {
-  const { checkNewPin } = useActions();
   const [first, setFirst] = useState<string | null>(null);
 
   async function enter(pin: string): Promise<Outcome> {
@@ -18,7 +16,7 @@ export function ParentPinStep({ onDone }: { onDone: (draft: NewPinDraft) => void
     }
     // After a mismatch, either entry may be the wrong one, so both are asked for again.
     setFirst(null);
-    const outcome = await checkNewPin({ pin: first, repeatedPin: pin });
+    const outcome = attempt(() => parseInput(newPinInput, { pin: first, repeatedPin: pin }));
     if (outcome.ok) onDone(outcome.value);
     return outcome;
   }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/Button';
 import { ArrowLeft } from '@/components/icons';
 import { Row } from '@/components/Row';
+import { useBackButton } from '@/hooks/useBackButton';
 import { colour, radius, size, space } from '@/theme/tokens';
 
 const STEPS = [1, 2, 3, 4];
@@ -12,6 +13,7 @@ interface StepBarProps {
 }
 
 export function StepBar({ step, onBack }: StepBarProps) {
+  useBackButton(onBack);
   return (
     <Row style={styles.row}>
       {onBack && <RoundButton label="Back" icon={ArrowLeft} onPress={onBack} />}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Section } from '@/components/Card';
+import { Section } from '@/components/Section';
 import { DATE } from '@/components/labels';
 import { Fill } from '@/components/Row';
 import { Txt } from '@/components/Txt';

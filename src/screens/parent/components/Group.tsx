@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChevronRight, type LucideIcon } from '@/components/icons';
 import { Fill, Row } from '@/components/Row';
@@ -8,10 +8,13 @@ import { colour, radius, raised, space } from '@/theme/tokens';
 
 /** One card of rows with a line between them. */
 export function Group({ children }: { children: ReactNode }) {
+  if (Children.count(children) === 0) return null;
   return (
     <View style={styles.group}>
-      {Children.map(children, (row, index) => (
-        <View style={index > 0 && styles.divided}>{row}</View>
+      {Children.toArray(children).map((row, index) => (
+        <View key={isValidElement(row) ? row.key : index} style={index > 0 && styles.divided}>
+          {row}
+        </View>
       ))}
     </View>
   );
@@ -30,7 +33,8 @@ interface ActionRowProps {
   children?: ReactNode;
 }
 
-export function ActionRow({ label, icon: Icon, onPress, color, children }: ActionRowProps) {
+export function ActionRow(props: ActionRowProps) {
+  const { label, icon: Icon, onPress, color, children } = props;
   return (
     <Tappable onPress={onPress}>
       <GroupRow>

@@ -7,13 +7,6 @@ export interface TagProps {
   tone: Tone;
 }
 
-/** A finished day reads the same in today's status and in the history. */
-export const FINISHED_TAGS = {
-  completed: { label: 'Completed', tone: 'good' },
-  verified: { label: 'Verified', tone: 'good' },
-  rejected: { label: 'Rejected', tone: 'danger' },
-} satisfies Record<string, TagProps>;
-
 export function Tag({ label, tone }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: tones[tone].ground }]}>

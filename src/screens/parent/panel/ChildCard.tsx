@@ -1,45 +1,96 @@
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
-import { CardButton } from '@/components/Card';
-import { ChevronRight } from '@/components/icons';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ChevronRight, TreePalm } from '@/components/icons';
+import { coinsText, slotProgressText, waitingText } from '@/components/labels';
 import { Fill, Row } from '@/components/Row';
-import { coinsText, CoinTotal, streakText, StreakTotal } from '@/components/Totals';
+import { SlotBar } from '@/components/SlotBar';
+import { Tappable } from '@/components/Tappable';
+import { CoinTotal, streakText, StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
-import { useFamily, useStreak, useToday } from '@/hooks/useAppStore';
-import { currentDay, statusOf, type DayStatus } from '@/rules/days';
-import { colour } from '@/theme/tokens';
+import { useStreak, useToday } from '@/hooks/useAppStore';
+import { dayOf, progressBySlot, tasksOf } from '@/rules/day';
+import { allows } from '@/rules/dayEvents';
+import { recentBreakOf } from '@/rules/streak';
+import { Tag } from '@/screens/parent/components/Tag';
+import { tagOf } from '@/screens/parent/days/dayWords';
+import type { AskedDecision } from '@/screens/parent/days/DecisionDialog';
+import { palettes } from '@/theme/palettes';
+import { colour, space } from '@/theme/tokens';
 import type { Child } from '@/types/family';
-import { FINISHED_TAGS, Tag, type TagProps } from '@/screens/parent/components/Tag';
-
-const STATUSES: Record<DayStatus, TagProps> = {
-  nothingScheduled: { label: 'Nothing scheduled', tone: 'quiet' },
-  notStarted: { label: 'Not started', tone: 'quiet' },
-  inProgress: { label: 'In progress', tone: 'accent' },
-  ...FINISHED_TAGS,
-};
+import { BrokenRun } from './BrokenRun';
 
 interface ChildCardProps {
   child: Child;
-  onPress: () => void;
+  onOpen: () => void;
+  onAsk: (asked: AskedDecision) => void;
 }
 
-export function ChildCard({ child, onPress }: ChildCardProps) {
-  const streak = useStreak(child.id);
-  const status = STATUSES[statusOf(currentDay(useFamily(), child.id, useToday()))];
-  const spoken = [child.name, status.label, coinsText(child.coinBalance), streakText(streak)];
+export function ChildCard({ child, onOpen, onAsk }: ChildCardProps) {
+  const today = useToday();
+  const streak = useStreak(child);
+  const day = dayOf(child, today, today);
+  const status = tagOf(day);
+  const slots = progressBySlot(tasksOf(day));
+  const waiting = child.coinsWaiting > 0 ? [waitingText(child.coinsWaiting)] : [];
+  const brokenOn = recentBreakOf(streak, today);
+  const totals = [coinsText(child.coinBalance), streakText(streak), ...waiting];
   return (
-    <CardButton aria-label={spoken.join(', ')} onPress={onPress}>
-      <Avatar child={child} />
-      <Fill>
-        <Row gap="sm" wraps>
-          <Txt kind="largeBold">{child.name}</Txt>
-          <Tag {...status} />
+    <Card>
+      <Tappable
+        aria-label={[child.name, status.label, ...totals, ...slots.map(slotProgressText)].join(
+          ', ',
+        )}
+        onPress={onOpen}
+        style={styles.summary}
+      >
+        <Row>
+          <Avatar child={child} diameter={48} />
+          <Fill>
+            <Row gap="sm" wraps>
+              <Txt kind="largeBold">{child.name}</Txt>
+              <Tag {...status} />
+            </Row>
+            <Row gap="sm" wraps>
+              <CoinTotal coins={child.coinBalance} color={colour.softInk} kind="body" />
+              <StreakTotal streak={streak} color={colour.softInk} kind="body" />
+              {waiting.map((label) => (
+                <Tag key={label} label={label} tone="caution" />
+              ))}
+            </Row>
+          </Fill>
+          <ChevronRight size={20} color={colour.outline} />
         </Row>
-        <Row gap="sm" wraps>
-          <CoinTotal coins={child.coinBalance} color={colour.softInk} kind="body" />
-          <StreakTotal streak={streak} color={colour.softInk} kind="body" />
-        </Row>
-      </Fill>
-      <ChevronRight size={20} color={colour.outline} />
-    </CardButton>
+        {slots.length > 0 && (
+          <Row>
+            {slots.map((progress) => (
+              <View key={progress.slot} style={styles.slot}>
+                <Txt kind="small" color={colour.softInk}>
+                  {slotProgressText(progress)}
+                </Txt>
+                <SlotBar {...progress} color={palettes[child.colour].deep} iconSize={18} />
+              </View>
+            ))}
+          </Row>
+        )}
+      </Tappable>
+      {brokenOn && <BrokenRun child={child} date={brokenOn} onAsk={onAsk} />}
+      {allows(day, 'dayOff') && (
+        <Button
+          isCompact
+          label="Give today off"
+          aria-label={`Give today off to ${child.name}`}
+          look="secondary"
+          icon={TreePalm}
+          onPress={() => onAsk({ childId: child.id, date: today, type: 'dayOff' })}
+        />
+      )}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: space.sm },
+  slot: { flex: 1, gap: space.xs / 2 },
+});

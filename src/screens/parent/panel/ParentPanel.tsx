@@ -1,21 +1,25 @@
-import { Button, RoundButton } from '@/components/Button';
-import { EmptyCard } from '@/components/Card';
-import { ClipboardCheck, Lock, Settings, UserPlus } from '@/components/icons';
-import { Header, Screen } from '@/components/Screen';
-import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
+import { RoundButton } from '@/components/Button';
+import { EmptyCard } from '@/components/EmptyCard';
+import { Header } from '@/components/Header';
+import { ClipboardCheck, Lock, Settings, TreePalm, UserPlus } from '@/components/icons';
+import { Screen } from '@/components/Screen';
+import { useActions, useFamily } from '@/hooks/useAppStore';
 import type { RouteProps } from '@/navigation/routes';
-import { waitingDays } from '@/rules/review';
-import { SAVE_ERROR } from '@/store/state';
-import { ChildCard } from './ChildCard';
+import { childLimitProblem } from '@/rules/children';
+import { waitingCount } from '@/rules/review';
 import { ActionRow, Group } from '@/screens/parent/components/Group';
 import { Tag } from '@/screens/parent/components/Tag';
+import { useLimit } from '@/screens/parent/components/useLimit';
+import { useDecisions } from '@/screens/parent/days/useDecisions';
+import { SAVE_ERROR } from '@/store/saving';
+import { ChildCard } from './ChildCard';
 
 export function ParentPanel({ navigation }: RouteProps<'ParentPanel'>) {
   const { signOut, newId } = useActions();
   const family = useFamily();
-  const today = useToday();
-  const { requireVerification, eraseRequestedAt } = family.household;
-  const waiting = requireVerification ? waitingDays(family, today).length : 0;
+  const { ask, dialog, undoBar } = useDecisions();
+  const { unlessFull, limitDialog } = useLimit(childLimitProblem(family));
+  const waiting = waitingCount(family.children);
   return (
     <Screen
       header={
@@ -23,40 +27,53 @@ export function ParentPanel({ navigation }: RouteProps<'ParentPanel'>) {
           <RoundButton label="Lock" icon={Lock} onPress={signOut} />
         </Header>
       }
+      footer={undoBar}
       // Signing in cancels the wait, so one that is still here could not be saved.
       problem={
-        eraseRequestedAt
-          ? `${SAVE_ERROR}. The erase wait is not cancelled yet: lock and enter the PIN once more.`
+        family.household.eraseRequestedAt
+          ? `${SAVE_ERROR}\nThe erase wait is not cancelled yet: lock and enter the PIN once more.`
           : undefined
       }
     >
-      {family.children.length === 0 && <EmptyCard emoji="👋" text="Add a child to get started." />}
-      {family.children.map((child) => (
-        <ChildCard
-          key={child.id}
-          child={child}
-          onPress={() => navigation.navigate('ChildDetail', { childId: child.id })}
-        />
-      ))}
-      <Button
-        label="Add child"
-        icon={UserPlus}
-        onPress={() => navigation.navigate('ChildEditor', { childId: newId() })}
-      />
       <Group>
         <ActionRow
           label="Review"
           icon={ClipboardCheck}
           onPress={() => navigation.navigate('Review')}
         >
-          {waiting > 0 && <Tag label={`${waiting} waiting`} tone="caution" />}
+          <Tag label={`${waiting} waiting`} tone={waiting > 0 ? 'caution' : 'quiet'} />
         </ActionRow>
+      </Group>
+      {family.children.length === 0 && <EmptyCard emoji="👋" text="Add a child to get started." />}
+      {family.children.map((child) => (
+        <ChildCard
+          key={child.id}
+          child={child}
+          onOpen={() => navigation.navigate('ChildDetail', { childId: child.id })}
+          onAsk={ask}
+        />
+      ))}
+      <Group>
+        {family.children.length > 0 && (
+          <ActionRow
+            label="Days off"
+            icon={TreePalm}
+            onPress={() => navigation.navigate('DaysOff', {})}
+          />
+        )}
+        <ActionRow
+          label="Add child"
+          icon={UserPlus}
+          onPress={unlessFull(() => navigation.navigate('ChildEditor', { childId: newId() }))}
+        />
         <ActionRow
           label="Settings"
           icon={Settings}
           onPress={() => navigation.navigate('Settings')}
         />
       </Group>
+      {dialog}
+      {limitDialog}
     </Screen>
   );
 }

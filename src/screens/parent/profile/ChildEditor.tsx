@@ -5,7 +5,7 @@ import { useActions, useFamily } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
 import type { RouteProps } from '@/navigation/routes';
 import type { ChildDraft } from '@/rules/inputs';
-import { findChild } from '@/rules/lookup';
+import { findChild } from '@/rules/children';
 import { CHILD_COLOURS } from '@/types/family';
 import { Editor } from '@/screens/parent/components/Editor';
 
@@ -15,13 +15,13 @@ export function ChildEditor({ navigation, route }: RouteProps<'ChildEditor'>) {
   const family = useFamily();
   const [child] = useState(() => findChild(family, childId));
   const [isSaved, setIsSaved] = useState(false);
-  const unusedTheme = CHILD_COLOURS.find((theme) =>
-    family.children.every((one) => one.theme !== theme),
+  const unusedColour = CHILD_COLOURS.find((colour) =>
+    family.children.every((one) => one.colour !== colour),
   );
   const form = useForm<ChildDraft>(
     child
-      ? { name: child.name, theme: child.theme, pin: '', coinsPerDay: String(child.coinsPerDay) }
-      : { ...BLANK_PROFILE, theme: unusedTheme ?? CHILD_COLOURS[0] },
+      ? { name: child.name, colour: child.colour, pin: '', coinsPerDay: String(child.coinsPerDay) }
+      : { ...BLANK_PROFILE, colour: unusedColour ?? CHILD_COLOURS[0] },
   );
 
   useEffect(() => {

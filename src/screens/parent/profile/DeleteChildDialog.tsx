@@ -1,8 +1,8 @@
-import { Dialog } from '@/components/Dialog';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { TextField } from '@/components/Field';
 import { Txt } from '@/components/Txt';
 import { useActions } from '@/hooks/useAppStore';
-import { useForm } from '@/hooks/useForm';
+import { isolate } from '@/rules/text';
 import type { Child } from '@/types/family';
 
 interface DeleteChildDialogProps {
@@ -13,20 +13,22 @@ interface DeleteChildDialogProps {
 
 export function DeleteChildDialog({ child, onDeleted, onClose }: DeleteChildDialogProps) {
   const { deleteChild } = useActions();
-  const form = useForm({ name: '' });
   return (
-    <Dialog
-      title={`Delete ${child.name}?`}
+    <ConfirmDialog
+      title={`Delete ${isolate(child.name)}?`}
+      confirmLabel="Delete"
+      look="destructive"
+      fields={{ name: '' }}
+      onConfirm={({ name }) => deleteChild(child.id, name)}
+      onDone={onDeleted}
       onClose={onClose}
-      problem={form.problem}
-      confirm={{
-        label: 'Delete',
-        look: 'destructive',
-        onPress: () => form.submit(() => deleteChild(child.id, form.draft.name), onDeleted),
-      }}
     >
-      <Txt>Their tasks, history, coins and streak are removed. This cannot be undone.</Txt>
-      <TextField label="Type the child's name" input="name" {...form.field('name')} />
-    </Dialog>
+      {({ field }) => (
+        <>
+          <Txt>Their tasks, history, coins and streak are removed. This cannot be undone.</Txt>
+          <TextField label="Type the child's name" input="name" {...field('name')} />
+        </>
+      )}
+    </ConfirmDialog>
   );
 }

@@ -1,36 +1,52 @@
 import { useCallback, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
-import { EmptyCard } from '@/components/Card';
-import { Header, Screen, screenStyles } from '@/components/Screen';
-import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
-import { useHasSettled } from '@/hooks/useHasSettled';
+import { EmptyCard } from '@/components/EmptyCard';
+import { Header } from '@/components/Header';
+import { Screen, screenStyles } from '@/components/Screen';
+import { useActions, useFamily } from '@/hooks/useAppStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { RouteProps } from '@/navigation/routes';
-import { waitingDays, type DayRef } from '@/rules/review';
-import { RejectDialog } from '@/screens/parent/days/RejectDialog';
+import { waitingDays } from '@/rules/review';
+import { ChildChips } from '@/screens/parent/components/ChildChips';
+import type { AskedDecision } from '@/screens/parent/days/DecisionDialog';
+import { useDecisions } from '@/screens/parent/days/useDecisions';
+import type { DayRef } from '@/types/family';
 import { ReviewCard } from './ReviewCard';
 import { VerifyAllDialog } from './VerifyAllDialog';
 
 const keyOf = ({ childId, date }: DayRef) => `${childId}:${date}`;
 
 export function Review({ navigation }: RouteProps<'Review'>) {
-  const { verifyDay } = useActions();
-  const family = useFamily();
-  const today = useToday();
-  const waiting = useMemo(() => waitingDays(family, today), [family, today]);
-  const { submit, isBusy, failure } = useSubmit();
-  const [chosen, setChosen] = useState<DayRef | null>(null);
+  const { apply } = useActions();
+  const { children } = useFamily();
+  const [chosenIds, setChosenIds] = useState(() => children.map(({ id }) => id));
   const [isVerifyingAll, setIsVerifyingAll] = useState(false);
-  const rejecting = chosen && waiting.find((day) => keyOf(day) === keyOf(chosen));
-  // Verify is final and takes one tap, so it is off whenever a card has just come under a finger.
-  const hasSettled = useHasSettled({ isCovered: Boolean(rejecting) || isVerifyingAll });
-  const verify = useCallback((ref: DayRef) => submit(() => verifyDay(ref)), [submit, verifyDay]);
+  const { submit, failure } = useSubmit();
+  const { ask, remember, dialog, undoBar } = useDecisions();
+  const chosen = useMemo(
+    () => children.filter(({ id }) => chosenIds.includes(id)),
+    [children, chosenIds],
+  );
+  const waiting = useMemo(() => waitingDays(chosen), [chosen]);
+
+  // Verify takes one tap, since its card shows the result and the bar can undo it.
+  const decide = useCallback(
+    (asked: AskedDecision) => {
+      const { childId, date, type } = asked;
+      if (type !== 'verify') return ask(asked);
+      const verify = () => apply([childId], { kind: 'decide', date, decision: { type } });
+      return submit(verify, () => remember(asked));
+    },
+    [apply, ask, remember, submit],
+  );
+  const open = useCallback((day: DayRef) => navigation.navigate('Day', day), [navigation]);
 
   return (
     <Screen
       hasOwnScroll
       problem={failure?.message}
+      footer={undoBar}
       header={
         <Header title="Review" onBack={navigation.goBack}>
           {waiting.length > 0 && (
@@ -42,26 +58,28 @@ export function Review({ navigation }: RouteProps<'Review'>) {
       <FlatList
         data={waiting}
         keyExtractor={keyOf}
-        initialNumToRender={4}
-        maxToRenderPerBatch={3}
-        windowSize={7}
+        initialNumToRender={2}
+        maxToRenderPerBatch={2}
+        windowSize={5}
         contentContainerStyle={[screenStyles.column, screenStyles.content]}
+        ListHeaderComponent={
+          children.length > 1 ? (
+            <ChildChips
+              picks="oneOrAll"
+              profiles={children}
+              chosenIds={chosenIds}
+              onChange={setChosenIds}
+            />
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyCard emoji="✅" text="Nothing to review. Completed days appear here." />
         }
-        renderItem={({ item }) => (
-          <ReviewCard
-            family={family}
-            waiting={item}
-            canVerify={hasSettled && !isBusy}
-            onVerify={verify}
-            onReject={setChosen}
-          />
-        )}
+        renderItem={({ item }) => <ReviewCard {...item} onDecide={decide} onOpen={open} />}
       />
-      {rejecting && <RejectDialog day={rejecting} onClose={() => setChosen(null)} />}
+      {dialog}
       {isVerifyingAll && (
-        <VerifyAllDialog waiting={waiting} onClose={() => setIsVerifyingAll(false)} />
+        <VerifyAllDialog profiles={chosen} onClose={() => setIsVerifyingAll(false)} />
       )}
     </Screen>
   );

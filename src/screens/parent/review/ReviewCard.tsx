@@ -1,85 +1,74 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ChevronRight } from '@/components/icons';
 import { DATE } from '@/components/labels';
 import { Notice } from '@/components/Notice';
 import { Fill, Row } from '@/components/Row';
-import { coinsText } from '@/components/Totals';
+import { Tappable } from '@/components/Tappable';
 import { Txt } from '@/components/Txt';
+import { useChild, useToday } from '@/hooks/useAppStore';
+import { usePreview } from '@/hooks/usePreview';
+import { coinsOwed } from '@/rules/coins';
 import { formatDate } from '@/rules/dates';
-import { listedTasks } from '@/rules/days';
-import { findDay } from '@/rules/history';
-import { childOf } from '@/rules/lookup';
-import type { DayRef, Suspicion, WaitingDay } from '@/rules/review';
-import { colour, space } from '@/theme/tokens';
-import type { Family } from '@/types/family';
+import { dayOf, tasksOf } from '@/rules/day';
+import { allows } from '@/rules/dayEvents';
+import { suspicionOf } from '@/rules/review';
+import { DayTasks } from '@/screens/parent/days/DayTasks';
+import { dayCoinsText, SUSPICIONS } from '@/screens/parent/days/dayWords';
+import { DecisionButtons } from '@/screens/parent/days/DecisionButtons';
+import type { AskedDecision } from '@/screens/parent/days/DecisionDialog';
+import { colour } from '@/theme/tokens';
+import type { DayRef } from '@/types/family';
 
-const SUSPICIONS: Record<Suspicion, string> = {
-  future: "Dated after today. Check the device's clock.",
-  outOfOrder: "Completed after a later date. Check the device's clock.",
-};
+const OFFERED = ['reject', 'sendBack', 'verify'] as const;
 
-interface ReviewCardProps {
-  family: Family;
-  waiting: WaitingDay;
-  canVerify: boolean;
-  onVerify: (ref: DayRef) => void;
-  onReject: (ref: DayRef) => void;
+interface ReviewCardProps extends DayRef {
+  onDecide: (asked: AskedDecision) => void;
+  onOpen: (day: DayRef) => void;
 }
 
 export const ReviewCard = memo(function ReviewCard(props: ReviewCardProps) {
-  const { family, waiting, canVerify, onVerify, onReject } = props;
-  const child = childOf(family, waiting.childId);
-  const day = findDay(family, waiting.childId, waiting.date);
-  if (!day) return null;
-  const date = formatDate(day.date, DATE.withYear);
+  const { childId, date, onDecide, onOpen } = props;
+  const child = useChild(childId);
+  const today = useToday();
+  const day = dayOf(child, date, today);
+  const suspicion = suspicionOf(day, today);
+  const dateText = formatDate(date, DATE.withYear);
+  const pays = coinsOwed(child, day.record) > 0;
+  const [payment] = usePreview(
+    [childId],
+    pays ? { kind: 'decide', date, decision: { type: 'verify' } } : null,
+  );
   return (
     <Card>
-      <Row>
-        <Avatar child={child} diameter={44} />
-        <Fill>
-          <Txt kind="largeBold">{child.name}</Txt>
-          <Txt kind="small" color={colour.softInk}>
-            {`${date} · ${coinsText(day.reward)} ${day.paid ? 'paid' : 'to pay'}`}
-          </Txt>
-        </Fill>
-      </Row>
-      {waiting.suspicion && <Notice text={SUSPICIONS[waiting.suspicion]} />}
-      <View style={styles.ticks}>
-        {listedTasks(family, day).map(({ task, tickedAt }) => (
-          <Row key={task.id}>
-            <Txt style={styles.task}>{`${task.icon} ${task.title}`}</Txt>
+      <Tappable
+        aria-label={`Open ${child.name}, ${dateText}`}
+        onPress={() => onOpen({ childId, date })}
+      >
+        <Row>
+          <Avatar child={child} diameter={44} />
+          <Fill>
+            <Txt kind="largeBold">{child.name}</Txt>
             <Txt kind="small" color={colour.softInk}>
-              {tickedAt && formatDate(tickedAt, DATE.time)}
+              {`${dateText} · ${dayCoinsText(child, day)}${pays ? '' : ' paid'}`}
             </Txt>
-          </Row>
-        ))}
-      </View>
-      <Row gap="sm" wraps>
-        <Button
-          label="Reject"
-          aria-label={`Reject ${child.name}, ${date}`}
-          look="warning"
-          onPress={() => onReject(waiting)}
-          style={styles.button}
-        />
-        <Button
-          label="Verify"
-          aria-label={`Verify ${child.name}, ${date}`}
-          look="confirming"
-          disabled={!canVerify}
-          onPress={() => onVerify(waiting)}
-          style={styles.button}
-        />
-      </Row>
+          </Fill>
+          <ChevronRight size={20} color={colour.outline} />
+        </Row>
+      </Tappable>
+      {suspicion && <Notice text={SUSPICIONS[suspicion]} />}
+      <DayTasks tasks={tasksOf(day)} />
+      {payment && (
+        <Txt kind="bold">
+          {`Verify pays: coins ${payment.before.coinBalance} → ${payment.after.coinBalance}`}
+        </Txt>
+      )}
+      <DecisionButtons
+        types={OFFERED.filter((type) => allows(day, type))}
+        subject={`${child.name}, ${dateText}`}
+        onPress={(type) => onDecide({ childId, date, type })}
+      />
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  ticks: { gap: space.xs },
-  task: { flex: 1 },
-  button: { flexGrow: 1 },
 });

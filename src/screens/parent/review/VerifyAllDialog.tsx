@@ -1,36 +1,40 @@
-import { Dialog } from '@/components/Dialog';
+import { useState } from 'react';
 import { Notice } from '@/components/Notice';
 import { Txt } from '@/components/Txt';
-import { useActions } from '@/hooks/useAppStore';
-import { useSubmit } from '@/hooks/useSubmit';
-import type { WaitingDay } from '@/rules/review';
+import { useToday } from '@/hooks/useAppStore';
+import { dayOf } from '@/rules/day';
+import { suspicionOf, verifiableDates, waitingCount } from '@/rules/review';
 import { counted } from '@/rules/text';
+import { ChangeDialog } from '@/screens/parent/components/ChangeDialog';
+import type { Child, DateKey } from '@/types/family';
 
-interface VerifyAllDialogProps {
-  waiting: WaitingDay[];
-  onClose: () => void;
+function tally(profiles: Child[], today: DateKey) {
+  const suspicions = profiles.flatMap((child) =>
+    verifiableDates(child, today).map((date) => suspicionOf(dayOf(child, date, today), today)),
+  );
+  const taken = suspicions.length;
+  return { taken, marked: suspicions.filter(Boolean).length, left: waitingCount(profiles) - taken };
 }
 
-export function VerifyAllDialog({ waiting, onClose }: VerifyAllDialogProps) {
-  const { verifyAll } = useActions();
-  const { submit, isBusy, failure } = useSubmit();
-  const marked = waiting.filter((day) => day.suspicion).length;
+export function VerifyAllDialog({ profiles, onClose }: { profiles: Child[]; onClose: () => void }) {
+  const today = useToday();
+  const [{ taken, marked, left }] = useState(() => tally(profiles, today));
   return (
-    <Dialog
-      title={`Verify ${counted(waiting.length, 'day')}?`}
+    <ChangeDialog
+      title={`Verify ${counted(taken, 'day')}?`}
+      confirmLabel="Verify"
+      look="confirming"
+      childIds={profiles.map(({ id }) => id)}
+      change={{ kind: 'verifyAll' }}
       onClose={onClose}
-      closeLabel={isBusy ? 'Hide' : 'Cancel'}
-      problem={failure?.message}
-      confirm={{
-        label: isBusy ? 'Verifying…' : 'Verify',
-        look: 'confirming',
-        onPress: () => submit(verifyAll, onClose),
-      }}
     >
-      <Txt>Any coins not yet paid are paid. A verified day cannot be rejected later.</Txt>
+      <Txt>
+        Any coins not yet paid are paid. Each day can be undone from the child&apos;s history.
+      </Txt>
       {marked > 0 && (
         <Notice text={`This includes ${counted(marked, 'day')} with a suspicious date.`} />
       )}
-    </Dialog>
+      {left > 0 && <Notice text={`This leaves ${counted(left, 'day')} dated after today.`} />}
+    </ChangeDialog>
   );
 }

@@ -1,30 +1,30 @@
-import { Dialog } from '@/components/Dialog';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { TextField } from '@/components/Field';
 import { ParentPinField } from '@/components/ParentPinField';
 import { useActions } from '@/hooks/useAppStore';
-import { useForm } from '@/hooks/useForm';
 
 interface ChangePinDialogProps {
-  onChanged: () => void;
+  onDone: () => void;
   onClose: () => void;
 }
 
-export function ChangePinDialog({ onChanged, onClose }: ChangePinDialogProps) {
+export function ChangePinDialog(props: ChangePinDialogProps) {
   const { changeParentPin } = useActions();
-  const form = useForm({ currentPin: '', pin: '', repeatedPin: '' });
   return (
-    <Dialog
+    <ConfirmDialog
+      {...props}
       title="Change parent PIN"
-      onClose={onClose}
-      problem={form.problem}
-      confirm={{
-        label: 'Save',
-        onPress: () => form.submit(() => changeParentPin(form.draft), onChanged),
-      }}
+      confirmLabel="Save"
+      fields={{ currentPin: '', pin: '', repeatedPin: '' }}
+      onConfirm={changeParentPin}
     >
-      <ParentPinField label="Current PIN" {...form.field('currentPin')} />
-      <TextField label="New PIN" input="pin" {...form.field('pin')} />
-      <TextField label="Repeat new PIN" input="pin" {...form.field('repeatedPin')} />
-    </Dialog>
+      {({ field }) => (
+        <>
+          <ParentPinField label="Current PIN" {...field('currentPin')} />
+          <TextField label="New PIN" input="pin" {...field('pin')} />
+          <TextField label="Repeat new PIN" input="pin" {...field('repeatedPin')} />
+        </>
+      )}
+    </ConfirmDialog>
   );
 }

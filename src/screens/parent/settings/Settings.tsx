@@ -1,33 +1,41 @@
 import Constants from 'expo-constants';
 import { useState } from 'react';
-import { Section } from '@/components/Card';
 import { EraseDialog } from '@/components/EraseDialog';
-import { BookOpen, ClipboardCheck, KeyRound, Trash } from '@/components/icons';
-import { Header, Screen } from '@/components/Screen';
+import { Header } from '@/components/Header';
+import { BookOpen, ClipboardCheck, Download, KeyRound, Trash, Upload } from '@/components/icons';
+import { DATE } from '@/components/labels';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { Txt } from '@/components/Txt';
 import { useActions, useFamily } from '@/hooks/useAppStore';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useTimeText } from '@/hooks/useTimeText';
 import type { RouteProps } from '@/navigation/routes';
-import { problemOf } from '@/store/state';
 import { colour } from '@/theme/tokens';
 import { ChangePinDialog } from './ChangePinDialog';
 import { ActionRow, Group, SwitchRow } from '@/screens/parent/components/Group';
 import { Tag } from '@/screens/parent/components/Tag';
 
 export function Settings({ navigation }: RouteProps<'Settings'>) {
-  const { setSwitch, eraseAll } = useActions();
+  const { setSwitch, eraseAll, saveBackup, openBackup } = useActions();
   const { household } = useFamily();
-  const [problem, setProblem] = useState<string>();
+  const { submit, failure } = useSubmit();
+  const { momentText } = useTimeText();
+  const { lastBackupAt } = household;
   const [dialog, setDialog] = useState<'pin' | 'erase' | null>(null);
   const [isPinChanged, setIsPinChanged] = useState(false);
   const close = () => setDialog(null);
 
   const switchFor = (name: Parameters<typeof setSwitch>[0]) => ({
     isOn: household[name],
-    onChange: async (isOn: boolean) => setProblem(problemOf(await setSwitch(name, isOn))),
+    onChange: (isOn: boolean) => submit(() => setSwitch(name, isOn)),
   });
 
   return (
-    <Screen header={<Header title="Settings" onBack={navigation.goBack} />} problem={problem}>
+    <Screen
+      header={<Header title="Settings" onBack={navigation.goBack} />}
+      problem={failure?.message}
+    >
       <Section title="Every day">
         <Group>
           <SwitchRow label="Daily verse" icon={BookOpen} {...switchFor('verseEnabled')} />
@@ -37,6 +45,17 @@ export function Settings({ navigation }: RouteProps<'Settings'>) {
             {...switchFor('requireVerification')}
           />
         </Group>
+      </Section>
+      <Section title="Backup">
+        <Group>
+          <ActionRow label="Save a backup" icon={Download} onPress={() => submit(saveBackup)} />
+          <ActionRow label="Restore from a backup" icon={Upload} onPress={openBackup} />
+        </Group>
+        <Txt kind="small" color={colour.softInk}>
+          {lastBackupAt
+            ? `Last saved on ${momentText(lastBackupAt, DATE.withYear)}.`
+            : 'No backup has been saved yet.'}
+        </Txt>
       </Section>
       <Section title="This device">
         <Group>
@@ -57,7 +76,7 @@ export function Settings({ navigation }: RouteProps<'Settings'>) {
       {dialog === 'pin' && (
         <ChangePinDialog
           onClose={close}
-          onChanged={() => {
+          onDone={() => {
             setIsPinChanged(true);
             close();
           }}

@@ -1,37 +1,31 @@
-import { Dialog } from '@/components/Dialog';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Notice } from '@/components/Notice';
 import { Txt } from '@/components/Txt';
-import { useActions, useAppState, useFamily } from '@/hooks/useAppStore';
-import { useSubmit } from '@/hooks/useSubmit';
-import { deleteTask, effectsOfEdit } from '@/rules/tasks';
+import { useActions } from '@/hooks/useAppStore';
+import { isolate } from '@/rules/text';
 import type { Task } from '@/types/family';
-import { EditEffects } from './EditEffects';
+import { useEditEffect } from './useEditEffect';
 
 interface DeleteTaskDialogProps {
+  childId: string;
   task: Task;
   onClose: () => void;
 }
 
-export function DeleteTaskDialog({ task, onClose }: DeleteTaskDialogProps) {
-  const actions = useActions();
-  const family = useFamily();
-  const now = useAppState((state) => state.now);
-  const { submit, failure } = useSubmit();
-  const ref = { childId: task.childId, taskId: task.id };
+export function DeleteTaskDialog({ childId, task, onClose }: DeleteTaskDialogProps) {
+  const { apply } = useActions();
+  const change = { kind: 'deleteTask', taskId: task.id } as const;
+  const effect = useEditEffect(childId, change);
   return (
-    <Dialog
-      title={`Delete "${task.title}"?`}
+    <ConfirmDialog
+      title={`Delete "${isolate(task.title)}"?`}
+      confirmLabel="Delete"
+      look="destructive"
+      onConfirm={() => apply([childId], change)}
       onClose={onClose}
-      problem={failure?.message}
-      confirm={{
-        label: 'Delete',
-        look: 'destructive',
-        onPress: () => submit(() => actions.deleteTask(ref), onClose),
-      }}
     >
       <Txt>It leaves the checklist. Past days keep it in their history.</Txt>
-      <EditEffects
-        effects={effectsOfEdit(family, deleteTask(family, ref, now), ref.childId, now)}
-      />
-    </Dialog>
+      {effect && <Notice text={effect.text} />}
+    </ConfirmDialog>
   );
 }

@@ -1,20 +1,26 @@
 import { StyleSheet } from 'react-native';
-import { Options } from '@/components/Chip';
+import { TextField } from '@/components/Field';
+import { Options } from '@/components/Options';
 import { Tappable } from '@/components/Tappable';
+import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import type { FieldBinding } from '@/hooks/useForm';
-import { colour, radius } from '@/theme/tokens';
+import { colour, radius, space } from '@/theme/tokens';
 
 export const DEFAULT_ICON = '⭐';
 
-// Nothing newer than Unicode 11, which Android 9 can draw.
+// Android 9 can draw them all but the toothbrush, which needs Android 11.
 const ICONS = {
   Star: DEFAULT_ICON,
+  Toothbrush: '🪥',
   Teeth: '🦷',
   Bed: '🛏️',
   Clothes: '👕',
+  Pyjamas: '👘',
+  Socks: '🧦',
   Shoes: '👟',
   Breakfast: '🥣',
+  Lunch: '🥪',
   Dishes: '🍽️',
   Fruit: '🍎',
   'School bag': '🎒',
@@ -41,36 +47,44 @@ const ICONS = {
   Kindness: '💛',
 };
 
-export function IconPicker(field: FieldBinding<string>) {
+export function IconPicker({ value, onChange, ...faults }: FieldBinding<string>) {
   return (
-    <Options label="Icon" {...field}>
-      {Object.entries(ICONS).map(([name, icon]) => (
-        <Tappable
-          key={name}
-          role="radio"
-          aria-label={name}
-          aria-checked={icon === field.value}
-          onPress={() => field.onChange(icon)}
-          style={[styles.option, icon === field.value && styles.chosen]}
-        >
-          <Txt kind="emoji" allowFontScaling={false} style={styles.emoji}>
-            {icon}
-          </Txt>
-        </Tappable>
-      ))}
-    </Options>
+    <>
+      <Options label="Icon">
+        {Object.entries(ICONS).map(([name, icon]) => (
+          <Tappable
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={icon === value}
+            onPress={() => onChange(icon)}
+            style={[styles.option, icon === value && styles.chosen]}
+          >
+            <TaskIcon icon={icon} side={44} />
+            <Txt kind="caption" centred>
+              {name}
+            </Txt>
+          </Tappable>
+        ))}
+      </Options>
+      <TextField
+        label="Or any one emoji"
+        value={Object.values(ICONS).includes(value) ? '' : value}
+        onChange={(typed) => onChange(typed || DEFAULT_ICON)}
+        {...faults}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   option: {
-    width: 51,
-    height: 51,
+    minWidth: 80,
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderWidth: 3,
+    borderColor: colour.canvas,
     borderRadius: radius.sm,
-    backgroundColor: colour.card,
   },
-  chosen: { borderWidth: 3, borderColor: colour.accent, backgroundColor: colour.accentTint },
-  emoji: { fontSize: 28 },
+  chosen: { borderColor: colour.accent, backgroundColor: colour.accentTint },
 });

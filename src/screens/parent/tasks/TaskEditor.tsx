@@ -1,92 +1,107 @@
 import { useEffect, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
-import { Choice } from '@/components/Chip';
+import { Choice } from '@/components/Choice';
 import { Dialog } from '@/components/Dialog';
 import { TextField } from '@/components/Field';
 import { SLOT_LABELS } from '@/components/labels';
-import { useActions, useFamily } from '@/hooks/useAppStore';
+import { Txt } from '@/components/Txt';
+import { useActions, useChild } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import type { RouteProps } from '@/navigation/routes';
+import type { Change } from '@/rules/changes';
+import { ALL_WEEKDAYS } from '@/rules/dates';
+import { inSlot } from '@/rules/day';
 import type { TaskDraft } from '@/rules/inputs';
-import { liveTasks } from '@/rules/lookup';
-import { ALL_WEEKDAYS } from '@/rules/schedule';
-import { placeTask, type EditEffect } from '@/rules/tasks';
-import type { Outcome } from '@/store/state';
-import { SLOTS } from '@/types/family';
-import { EditEffects } from './EditEffects';
+import { placeTasks } from '@/rules/tasks';
 import { Editor } from '@/screens/parent/components/Editor';
+import { SLOTS, type TaskLabel } from '@/types/family';
 import { DEFAULT_ICON, IconPicker } from './IconPicker';
 import { OrderList } from './OrderList';
+import { useEditEffect } from './useEditEffect';
 import { WeekdayChips } from './WeekdayChips';
 
 const SLOT_OPTIONS = SLOTS.map((value) => ({ value, label: SLOT_LABELS[value] }));
+const UNTITLED = 'This task';
 
 export function TaskEditor({ navigation, route }: RouteProps<'TaskEditor'>) {
   // A second tap while the screen slides in changes the params, but not the form.
-  const [ref] = useState(route.params);
-  const { previewTask, saveTask } = useActions();
-  const live = liveTasks(useFamily(), ref.childId);
-  const [task] = useState(() => live.find(({ id }) => id === ref.taskId));
-  const [effects, setEffects] = useState<EditEffect[]>([]);
+  const [{ childId, taskId: id }] = useState(route.params);
+  const { apply } = useActions();
+  const { tasks } = useChild(childId);
+  const [task] = useState(() => tasks.find((one) => one.id === id));
+  const [isAsking, setIsAsking] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const hasPainted = useHasPainted();
   const scrollRef = useAnimatedRef<ScrollView>();
-  const form = useForm<TaskDraft>({
+  const form = useForm<TaskDraft & { order: string[] }>({
     title: task?.title ?? '',
     icon: task?.icon ?? DEFAULT_ICON,
     slot: task?.slot ?? 'morning',
     weekdays: task?.weekdays ?? ALL_WEEKDAYS,
     order: [],
   });
-  const { title, icon, slot, order } = form.draft;
-  const shown = { id: ref.taskId, title: title.trim() || 'This task', icon, slot };
-  const neighbours = placeTask(live, shown, order).filter((item) => item.slot === slot);
+  const { order, ...draft } = form.draft;
+  const changeOf = (fields: TaskDraft): Change => ({
+    kind: 'saveTasks',
+    tasks: [{ ...fields, id }],
+    order,
+  });
+  // The title and the icon make no difference to what is due, and may not be valid yet.
+  const sketch = changeOf({ ...draft, title: UNTITLED, icon: DEFAULT_ICON });
+  const effect = useEditEffect(childId, isSaved ? null : sketch);
+  const finishesToday = effect?.kind === 'finishesToday';
+
+  const shown = { ...draft, id, title: draft.title.trim() || UNTITLED };
+  const placed = placeTasks<TaskLabel>(tasks, [shown], order);
+  const neighbours = inSlot(placed, draft.slot);
+  // The other slot keeps its order, which may have been changed a moment ago.
+  const reorder = (ids: string[]) =>
+    form.field('order').onChange(Array.from(new Set([...ids, ...placed.map((one) => one.id)])));
 
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
-  async function save(): Promise<Outcome> {
-    setEffects([]);
-    const outcome = await saveTask(ref, form.draft);
-    setIsSaved(outcome.ok);
-    return outcome;
-  }
-
-  async function saveOrAsk(): Promise<Outcome> {
-    const preview = await previewTask(ref, form.draft);
-    if (preview.ok && preview.value.length === 0) return save();
-    if (preview.ok) setEffects(preview.value);
-    return preview;
+  function save() {
+    setIsAsking(false);
+    return form.submit(
+      () => apply([childId], changeOf(draft)),
+      () => setIsSaved(true),
+    );
   }
 
   return (
     <Editor
       title={task ? 'Edit task' : 'Add task'}
       form={form}
-      onSave={() => form.submit(saveOrAsk)}
+      onSave={finishesToday ? () => setIsAsking(true) : save}
+      outlook={
+        effect &&
+        !finishesToday && (
+          <Txt kind="small" centred>
+            {effect.text}
+          </Txt>
+        )
+      }
       isSaved={isSaved}
       scrollRef={scrollRef}
     >
       <TextField label="Title" {...form.field('title')} />
       <Choice label="Time of day" options={SLOT_OPTIONS} {...form.field('slot')} />
       <WeekdayChips {...form.field('weekdays')} />
-      <IconPicker {...form.field('icon')} />
-      {neighbours.length > 1 && (
-        <OrderList
-          items={neighbours}
-          editedId={ref.taskId}
-          onChange={form.field('order').onChange}
-          scrollRef={scrollRef}
-        />
+      {hasPainted && neighbours.length > 1 && (
+        <OrderList items={neighbours} editedId={id} onChange={reorder} scrollRef={scrollRef} />
       )}
-      {effects.length > 0 && (
+      {hasPainted && <IconPicker {...form.field('icon')} />}
+      {isAsking && (
         <Dialog
           title="This changes today"
-          onClose={() => setEffects([])}
-          confirm={{ label: 'Save task', disabled: form.isBusy, onPress: () => form.submit(save) }}
+          onClose={() => setIsAsking(false)}
+          confirm={{ label: 'Save task', onPress: save }}
         >
-          <EditEffects effects={effects} />
+          <Txt>{effect?.text}</Txt>
         </Dialog>
       )}
     </Editor>

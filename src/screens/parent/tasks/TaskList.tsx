@@ -1,66 +1,98 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, RoundButton } from '@/components/Button';
-import { Card, EmptyCard, Section } from '@/components/Card';
-import { Plus, Trash } from '@/components/icons';
-import { SLOT_LABELS } from '@/components/labels';
-import { Fill } from '@/components/Row';
+import { Copy, ListChecks, Pencil, Plus, Trash } from '@/components/icons';
+import { Fill, Row } from '@/components/Row';
+import { Section } from '@/components/Section';
 import { Tappable } from '@/components/Tappable';
+import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import { useActions, useFamily } from '@/hooks/useAppStore';
-import { liveTasks } from '@/rules/lookup';
+import type { Routes } from '@/navigation/routes';
+import { taskLimitProblem } from '@/rules/tasks';
+import { Group } from '@/screens/parent/components/Group';
+import { useLimit } from '@/screens/parent/components/useLimit';
+import { whenText } from '@/screens/parent/components/weekdays';
 import { colour, space } from '@/theme/tokens';
+import type { Child } from '@/types/family';
 import { DeleteTaskDialog } from './DeleteTaskDialog';
-import { weekdaysText } from './weekdays';
+import { siblingsWithTasks } from './taskSources';
 
 interface TaskListProps {
-  childId: string;
-  onOpen: (taskId: string) => void;
+  child: Child;
+  onEdit: (taskId: string) => void;
+  onAddFrom: (source: Routes['AddTasks']['source']) => void;
 }
 
-export function TaskList({ childId, onOpen }: TaskListProps) {
+export function TaskList({ child, onEdit, onAddFrom }: TaskListProps) {
   const { newId } = useActions();
-  const tasks = liveTasks(useFamily(), childId);
+  const canCopy = siblingsWithTasks(useFamily(), child.id).length > 0;
+  const { unlessFull, limitDialog } = useLimit(taskLimitProblem(child));
   const [deletingId, setDeletingId] = useState<string | null>(null);
-  const deleting = tasks.find((task) => task.id === deletingId);
+  const deleting = child.tasks.find((task) => task.id === deletingId);
+  const isEmpty = child.tasks.length === 0;
   return (
     <Section title="Tasks">
-      {tasks.length === 0 && (
-        <EmptyCard emoji="📝" text="No tasks yet. Add one, such as brushing teeth." />
+      {isEmpty && (
+        <Txt color={colour.softInk}>No tasks yet. The common ones are the quickest start.</Txt>
       )}
-      {tasks.map((task) => {
-        const when = `${SLOT_LABELS[task.slot]} · ${weekdaysText(task.weekdays)}`;
-        return (
-          <Card key={task.id} style={[styles.row, styles.card]}>
+      <Group>
+        {child.tasks.map((task) => (
+          <Row key={task.id} style={styles.row}>
             <Tappable
-              aria-label={`Edit ${task.title}, ${when}`}
-              onPress={() => onOpen(task.id)}
-              style={[styles.row, styles.edit]}
+              aria-label={`Edit ${task.title}, ${whenText(task)}`}
+              onPress={() => onEdit(task.id)}
+              style={styles.edit}
             >
-              <Txt kind="emoji">{task.icon}</Txt>
+              <TaskIcon icon={task.icon} />
               <Fill>
                 <Txt kind="bold">{task.title}</Txt>
                 <Txt kind="small" color={colour.softInk}>
-                  {when}
+                  {whenText(task)}
                 </Txt>
               </Fill>
+              <Pencil size={20} color={colour.accent} />
             </Tappable>
             <RoundButton
               label={`Delete ${task.title}`}
               icon={Trash}
               onPress={() => setDeletingId(task.id)}
             />
-          </Card>
-        );
-      })}
-      <Button label="Add task" icon={Plus} onPress={() => onOpen(newId())} />
-      {deleting && <DeleteTaskDialog task={deleting} onClose={() => setDeletingId(null)} />}
+          </Row>
+        ))}
+      </Group>
+      <View style={styles.buttons}>
+        <Button
+          label="Add common tasks"
+          look={isEmpty ? 'primary' : 'secondary'}
+          icon={ListChecks}
+          onPress={unlessFull(() => onAddFrom('common'))}
+        />
+        {canCopy && (
+          <Button
+            label="Copy from a sibling"
+            look="secondary"
+            icon={Copy}
+            onPress={unlessFull(() => onAddFrom('sibling'))}
+          />
+        )}
+        <Button
+          label="Add task"
+          look="secondary"
+          icon={Plus}
+          onPress={unlessFull(() => onEdit(newId()))}
+        />
+      </View>
+      {deleting && (
+        <DeleteTaskDialog childId={child.id} task={deleting} onClose={() => setDeletingId(null)} />
+      )}
+      {limitDialog}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  card: { padding: space.md },
-  edit: { flex: 1 },
+  row: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  edit: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  buttons: { gap: space.sm },
 });

@@ -1,24 +1,35 @@
-import { Chip, Options } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
+import { Field } from '@/components/Field';
+import { Row } from '@/components/Row';
 import type { FieldBinding } from '@/hooks/useForm';
-import { WEEKDAYS } from './weekdays';
+import { toggled } from '@/screens/parent/components/toggled';
+import { shortcutOf, SHORTCUTS, WEEKDAYS } from '@/screens/parent/components/weekdays';
 
 export function WeekdayChips({ value, onChange, ...field }: FieldBinding<number[]>) {
   return (
-    <Options label="Days" role="group" {...field}>
-      {WEEKDAYS.map(({ day, label }) => {
-        const isOn = value.includes(day);
-        return (
+    <Field label="Days" {...field}>
+      <Row gap="xs" wraps role="radiogroup" aria-label="Shortcuts">
+        {SHORTCUTS.map((shortcut) => (
+          <Chip
+            key={shortcut.label}
+            role="radio"
+            label={shortcut.label}
+            isOn={shortcut === shortcutOf(value)}
+            onPress={() => onChange(shortcut.days)}
+          />
+        ))}
+      </Row>
+      <Row gap="sm" wraps role="group" aria-label="Days">
+        {WEEKDAYS.map(({ day, label }) => (
           <Chip
             key={day}
             role="checkbox"
             label={label}
-            isOn={isOn}
-            onPress={() =>
-              onChange(isOn ? value.filter((other) => other !== day) : [...value, day])
-            }
+            isOn={value.includes(day)}
+            onPress={() => onChange(toggled(value, day))}
           />
-        );
-      })}
-    </Options>
+        ))}
+      </Row>
+    </Field>
   );
 }

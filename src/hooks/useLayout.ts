@@ -1,0 +1,13 @@
+import { useWindowDimensions } from 'react-native';
+import { size } from '@/theme/tokens';
+
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    fontScale,
+    isTablet: Math.min(width, height) >= size.tablet,
+    hasTwoColumns: width > height && width >= size.tablet,
+  };
+}

@@ -1,0 +1,60 @@
+import { Card } from '@/components/Card';
+import { Header } from '@/components/Header';
+import { DATE } from '@/components/labels';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Txt } from '@/components/Txt';
+import { useChild, useToday } from '@/hooks/useAppStore';
+import type { RouteProps } from '@/navigation/routes';
+import { formatDate } from '@/rules/dates';
+import { dayOf, tasksOf } from '@/rules/day';
+import { decisionsFor } from '@/rules/dayEvents';
+import { suspicionOf } from '@/rules/review';
+import { colour } from '@/theme/tokens';
+import { DayHeading } from './DayHeading';
+import { DayTasks } from './DayTasks';
+import { SUSPICIONS } from './dayWords';
+import { DecisionButtons } from './DecisionButtons';
+import { useDecisions } from './useDecisions';
+
+export function DayDetail({ navigation, route }: RouteProps<'Day'>) {
+  const { childId, date } = route.params;
+  const child = useChild(childId);
+  const today = useToday();
+  const { ask, dialog } = useDecisions();
+  const day = dayOf(child, date, today);
+  const tasks = tasksOf(day);
+  const types = decisionsFor(day);
+  const suspicion = suspicionOf(day, today);
+  return (
+    <Screen
+      header={
+        <Header
+          overline={child.name}
+          title={formatDate(date, DATE.withYear)}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        types.length > 0 && (
+          <DecisionButtons types={types} onPress={(type) => ask({ childId, date, type })} />
+        )
+      }
+    >
+      {suspicion && <Notice text={SUSPICIONS[suspicion]} />}
+      <Card>
+        <Row accessible>
+          <DayHeading child={child} day={day} title={formatDate(date, 'EEEE')} />
+        </Row>
+        {tasks.length > 0 && <DayTasks tasks={tasks} />}
+      </Card>
+      {types.length === 0 && (
+        <Txt color={colour.softInk}>
+          Nothing was asked on this day, so there is nothing to change.
+        </Txt>
+      )}
+      {dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Row';
+import type { DecisionType } from '@/rules/dayEvents';
+import { DECISION_WORDS } from './decisionWords';
+
+interface DecisionButtonsProps {
+  types: DecisionType[];
+  /** Ends each button's spoken name, where a screen has several of these rows. */
+  subject?: string;
+  onPress: (type: DecisionType) => void;
+}
+
+export function DecisionButtons({ types, subject, onPress }: DecisionButtonsProps) {
+  return (
+    <Row gap="sm" wraps>
+      {types.map((type) => {
+        const { label, look } = DECISION_WORDS[type];
+        return (
+          <Button
+            key={type}
+            isCompact
+            label={label}
+            aria-label={subject && `${label} ${subject}`}
+            look={look}
+            onPress={() => onPress(type)}
+          />
+        );
+      })}
+    </Row>
+  );
+}

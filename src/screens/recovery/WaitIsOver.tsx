@@ -1,0 +1,42 @@
+import { Button } from '@/components/Button';
+import { EraseGuardFields } from '@/components/EraseGuardFields';
+import { Header } from '@/components/Header';
+import { Download } from '@/components/icons';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Txt } from '@/components/Txt';
+import { useActions } from '@/hooks/useAppStore';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useForm } from '@/hooks/useForm';
+
+/** A screen and not a dialog, because iOS cannot close a dialog that has opened a picker. */
+export function WaitIsOver({ onBack }: { onBack: () => void }) {
+  const { saveBackupAfterWait, eraseAfterWait } = useActions();
+  const form = useForm({ word: '' });
+  useBackButton(onBack);
+  return (
+    <Screen
+      header={<Header title="Erase all data?" onBack={onBack} />}
+      problem={form.problem}
+      footer={
+        <Button
+          label="Erase"
+          look="destructive"
+          onPress={() => form.submit(() => eraseAfterWait(form.draft))}
+        />
+      }
+    >
+      <Txt>
+        Save a backup first. After erasing, restore it from the welcome page with new PINs, and the
+        coins, streaks and history come back.
+      </Txt>
+      <Button
+        label="Save a backup"
+        icon={Download}
+        onPress={() => form.submit(saveBackupAfterWait)}
+      />
+      <Notice text="Without a backup, all data will be lost. This cannot be undone." />
+      <EraseGuardFields pin={null} word={form.field('word')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { DATE } from '@/components/labels';
+import { childOf } from '@/rules/children';
+import { formatDate } from '@/rules/dates';
+import { isolate } from '@/rules/text';
+import type { Fault, Harm } from '@/store/storage/reading';
+
+const UNCHANGED = 'Nothing has been changed.';
+const ASK = `${UNCHANGED} Please ask a parent.`;
+const MOST_NAMED = 3;
+
+const EXPLANATIONS = {
+  openElsewhere: {
+    title: 'The app is already open',
+    text: 'It is open in another tab or window.',
+    advice: 'Use that one, or close it and tap Retry.',
+  },
+  unreadable: {
+    title: "Couldn't read your data",
+    text: "The device's storage did not answer.",
+    advice: `${UNCHANGED} If Retry does not help, close the app fully or restart the device.`,
+  },
+  newer: {
+    title: 'This app needs an update',
+    text: 'Your data says that it was saved by a newer version of the app.',
+    advice: `${UNCHANGED} Install the latest version to open it.`,
+  },
+  damaged: {
+    title: 'Your data is damaged',
+    text: 'The saved list of children and tasks cannot be understood.',
+    advice: ASK,
+  },
+  missing: {
+    title: 'Some of your data is missing',
+    text: 'The saved list of children and tasks has gone from this device.',
+    advice: ASK,
+  },
+};
+
+const HARMS: Record<Harm, string> = {
+  damaged: 'is damaged',
+  missing: 'is missing',
+  unreadable: 'cannot be read',
+  newer: 'was saved by a newer version of the app',
+};
+
+function explainLostPages({ lost, rest }: Extract<Fault, { cause: 'lostPages' }>) {
+  const named = lost.slice(0, MOST_NAMED).map(({ childId, month, harm }) => {
+    const whose = `${isolate(childOf(rest, childId).name)}'s history`;
+    return `${whose} for ${formatDate(month, DATE.month)} ${HARMS[harm]}.`;
+  });
+  const others = lost.length - named.length;
+  return {
+    title: "Some history can't be read",
+    text: [...named, ...(others > 0 ? [`The same goes for ${others} more.`] : [])].join(' '),
+    advice: ASK,
+  };
+}
+
+export function explainFault(fault: Fault, hasSpare: boolean): { title: string; text: string } {
+  const { title, text, advice } =
+    fault.cause === 'lostPages' ? explainLostPages(fault) : EXPLANATIONS[fault.cause];
+  const offer = hasSpare ? ' The app has kept a spare copy, which you can use.' : '';
+  return { title, text: `${text} ${advice}${offer}` };
+}
