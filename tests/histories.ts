@@ -1,3 +1,4 @@
+import { monthsOf } from '@/rules/history';
 import { SetClock } from '@tools/fakes/clock';
 import { Player } from '@tools/replay/player';
 
@@ -27,15 +28,15 @@ export async function playerAfter(steps) {
 /** A family with its months unpacked, so that two can be compared. */
 export function unpacked(family) {
   if (!family) return family;
-  const histories = Object.entries(family.histories).map(([childId, history]) => [
-    childId,
-    Object.entries(history).map(([key, { marks, lastSerial, days, entries }]) => ({
+  const children = family.children.map((child) => ({
+    ...child,
+    history: monthsOf(child.history).map(([key, { states, lastSerial, days, entries }]) => ({
       key,
-      marks,
+      states,
       lastSerial,
       days: days(),
       entries: entries(),
     })),
-  ]);
-  return { ...family, histories: Object.fromEntries(histories) };
+  }));
+  return { ...family, children };
 }

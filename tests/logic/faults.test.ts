@@ -1,19 +1,29 @@
-import { pageKey, ROOT_KEY } from '@/store/format/stored';
-import { SAVE_ERROR } from '@/store/state';
-import { SetClock } from '@tools/fakes/clock';
-import { nodeCrypto } from '@tools/fakes/crypto';
-import { generateFamily } from '@tools/fakes/generateFamily';
-import { launch } from '@tools/fakes/launch';
+import { isDeepStrictEqual } from 'node:util';
+import { ROOT_KEY } from '@/store/format/keys';
+import { SAVE_ERROR } from '@/store/saving';
+import { launch, restoreDraftFor } from '@tools/fakes/launch';
 import { MemoryDevice } from '@tools/fakes/storage';
-import { waitingDays } from '@/rules/review';
 import { CHILD, CHILD_ID } from '@tools/replay/player';
-import { addAva, DAILY, finishOn, march, playerAfter, unpacked, ZONE } from '../histories';
+import { addAva, DAILY, finishOn, march, playerAfter, unpacked } from '../histories';
+import {
+  asNewer,
+  clockAt,
+  DAY_MS,
+  ERASE,
+  failWhen,
+  familyInSpare,
+  faultOf,
+  faultRuns,
+  keyOfMonth,
+  rewrite,
+  stateOf,
+} from './devices';
 
 const TODAY = '2027-04-02';
-const TASK = { title: 'Read', icon: '📖', slot: 'evening', weekdays: DAILY, order: [] };
-const OLD_DAY = { childId: CHILD_ID, date: march(2) };
+const TASK = { title: 'Read', icon: '📖', slot: 'evening', weekdays: DAILY };
 const NEW_PIN = { pin: '4321', repeatedPin: '4321' };
-const ERASE = { currentPin: '1234', word: 'ERASE' };
+const BEN = { ...CHILD, name: 'Ben', pin: '2222' };
+const BREAK = { from: march(3), to: march(9) };
 
 const HISTORY = [
   ...addAva(),
@@ -23,115 +33,165 @@ const HISTORY = [
   { do: 'set', requireVerification: false },
   { at: `${TODAY}T07:00`, do: 'look' },
 ];
-const OPENED = [{ do: 'open' }];
-const HALF_DONE = [{ do: 'toggle', task: 'Teeth' }];
+const OPENED = { do: 'open' };
+const HALF_DONE = { do: 'toggle', task: 'Teeth' };
+const DONE = { do: 'finish' };
+const ON_BREAK = { do: 'dayOff', ...BREAK };
 
 const asChild = (actions) => actions.signInChild(CHILD_ID, '1111');
 const asParent = (actions) => actions.signInParent('1234');
 const asNobody = () => {};
-const bed = (player) => ({ childId: CHILD_ID, taskId: player.taskIdOf('Bed') });
+const withFile = (signIn) => async (actions) => {
+  await signIn(actions);
+  await actions.openBackup();
+};
 
+const apply =
+  (change, childIds = [CHILD_ID]) =>
+  (actions) =>
+    actions.apply(childIds, change);
+const decide = (date, type, more) => apply({ kind: 'decide', date, decision: { type, ...more } });
+const tick = (title) => (actions, player) => actions.toggleTask(player.taskIdOf(title), TODAY);
+const ofBed = (act) => (actions, player) => act(player.taskIdOf('Bed'))(actions);
+const restore = (actions) => actions.restoreBackup(restoreDraftFor([{ id: CHILD_ID }]));
+const takeSpare = (actions) => actions.takeSpareCopy();
+
+const addBen = async (player) => (await player.asParent()).saveChild('ben', BEN);
+const backUp = async (player) => (await player.asParent()).saveBackup();
+const catchUp = ({ store }) => store.settle();
+const loseDatabase = ({ device }) => device.values.clear();
+const loseSpare = ({ device }) => device.spare.values.clear();
+const damageRoot = ({ device }) => device.values.set(ROOT_KEY, '{');
+const damageMarch = ({ device }) => device.values.set(keyOfMonth(device, '2027-03'), '{');
 const requested = (days) => async (player) => {
   player.store.actions.signOut();
   await player.store.actions.requestErase();
-  player.clock.ms += days * 86_400_000;
+  player.clock.ms += days * DAY_MS;
 };
+const SINCE_BACKUP = [OPENED, backUp, DONE, { do: 'verify', date: march(2) }, addBen];
 
-// name: [steps or a function that prepares, who signs in, the action]
+// name: [replay steps and functions that prepare, who signs in, the action]
 const WRITES = {
-  onboarding: [
-    (player) => player.device.values.clear(),
-    asNobody,
-    (a) => a.finishOnboarding(NEW_PIN, CHILD, true),
-  ],
+  onboarding: [[loseDatabase], asNobody, (a) => a.finishOnboarding(NEW_PIN, CHILD, true)],
   'opening a new month': [[], asChild, (a) => a.openToday()],
-  'a tick': [OPENED, asChild, (a, p) => a.toggleTask(p.taskIdOf('Bed'), TODAY)],
-  'an untick': [HALF_DONE, asChild, (a, p) => a.toggleTask(p.taskIdOf('Teeth'), TODAY)],
-  'the last tick': [HALF_DONE, asChild, (a, p) => a.toggleTask(p.taskIdOf('Bed'), TODAY)],
-  'seeing the celebration': [[{ do: 'finish' }], asChild, (a) => a.markCelebrated(TODAY)],
-  'adding a child': [[], asParent, (a) => a.saveChild('ben', { ...CHILD, pin: '2222' })],
+  'a tick': [[OPENED], asChild, tick('Bed')],
+  'an untick': [[HALF_DONE], asChild, tick('Teeth')],
+  'the last tick': [[HALF_DONE], asChild, tick('Bed')],
+  'seeing the celebration': [[DONE], asChild, (a) => a.markCelebrated(TODAY)],
+  'reading news': [[ON_BREAK], asChild, (a) => a.markNewsRead()],
+  'adding a child': [[], asParent, (a) => a.saveChild('ben', BEN)],
   'editing a child': [[], asParent, (a) => a.saveChild(CHILD_ID, { ...CHILD, name: 'Eva' })],
-  'deleting a child': [OPENED, asParent, (a) => a.deleteChild(CHILD_ID, 'Ava')],
-  'saving a task': [HALF_DONE, asParent, (a, p) => a.saveTask(bed(p), TASK)],
-  'a deletion that finishes today': [HALF_DONE, asParent, (a, p) => a.deleteTask(bed(p))],
-  'verifying a paid day': [[], asParent, (a) => a.verifyDay({ ...OLD_DAY, date: march(1) })],
-  'verifying an unpaid day': [[], asParent, (a) => a.verifyDay(OLD_DAY)],
-  'verifying all': [[{ do: 'finish' }], asParent, (a) => a.verifyAll()],
-  rejecting: [[], asParent, (a) => a.rejectDay({ ...OLD_DAY, date: march(1) }, { note: 'No' })],
+  'deleting a child': [[OPENED], asParent, (a) => a.deleteChild(CHILD_ID, 'Ava')],
+  'editing a task': [
+    [HALF_DONE],
+    asParent,
+    ofBed((id) => apply({ kind: 'saveTasks', tasks: [{ ...TASK, id }] })),
+  ],
+  'adding several tasks': [
+    [HALF_DONE],
+    asParent,
+    apply({ kind: 'saveTasks', tasks: ['one', 'two'].map((id) => ({ ...TASK, id, title: id })) }),
+  ],
+  'a deletion that finishes today': [
+    [HALF_DONE],
+    asParent,
+    ofBed((taskId) => apply({ kind: 'deleteTask', taskId })),
+  ],
+  'verifying a paid day': [[], asParent, decide(march(1), 'verify')],
+  'verifying an unpaid day': [[], asParent, decide(march(2), 'verify')],
+  'verifying all': [[DONE, addBen], asParent, apply({ kind: 'verifyAll' }, [CHILD_ID, 'ben'])],
+  rejecting: [[], asParent, decide(march(1), 'reject', { note: 'No' })],
+  'sending back': [[DONE], asParent, ofBed((id) => decide(TODAY, 'sendBack', { taskIds: [id] }))],
+  counting: [[], asParent, decide(march(3), 'count')],
+  'undoing a verification': [
+    [{ do: 'verify', date: march(2) }],
+    asParent,
+    decide(march(2), 'undo'),
+  ],
+  'undoing a rejection': [[{ do: 'reject', date: march(1) }], asParent, decide(march(1), 'undo')],
+  'undoing a count': [[{ do: 'credit', date: march(3) }], asParent, decide(march(3), 'undo')],
+  'a day off': [[], asParent, decide(march(3), 'dayOff')],
+  'cancelling a day off': [[ON_BREAK], asParent, decide(march(4), 'cancelDayOff')],
+  'days off for two children': [
+    [addBen],
+    asParent,
+    apply({ kind: 'giveDaysOff', range: { from: TODAY, to: '2027-04-09' } }, [CHILD_ID, 'ben']),
+  ],
+  'cancelling days off': [[ON_BREAK], asParent, apply({ kind: 'cancelDaysOff', range: BREAK })],
   'adjusting coins': [
     [],
     asParent,
-    (a) => a.adjustCoins(CHILD_ID, { direction: 'deduct', amount: '2', reason: 'Sweets' }),
+    apply({ kind: 'adjustCoins', draft: { direction: 'deduct', amount: '2', reason: 'Sweets' } }),
   ],
   'a setting': [[], asParent, (a) => a.setSwitch('verseEnabled', true)],
   'changing the PIN': [[], asParent, (a) => a.changeParentPin({ ...ERASE, ...NEW_PIN })],
-  erasing: [OPENED, asParent, (a) => a.eraseAll(ERASE)],
+  erasing: [[OPENED, catchUp], asParent, (a) => a.eraseAll(ERASE)],
   'starting the erase wait': [[], asNobody, (a) => a.requestErase()],
-  'cancelling the erase wait': [requested(1), asNobody, asParent],
-  'erasing after the wait': [requested(4), asNobody, (a) => a.eraseAfterWait(ERASE)],
-  'going on without a damaged page': [
-    (player) => player.device.values.set(pageKey(CHILD_ID, '2027-03'), '{'),
+  'cancelling the erase wait': [[requested(1)], asNobody, asParent],
+  'erasing after the wait': [[requested(4), catchUp], asNobody, (a) => a.eraseAfterWait(ERASE)],
+  'erasing damaged data': [[catchUp, damageRoot], asNobody, (a) => a.eraseBrokenData(ERASE)],
+  'erasing with a lost page': [
+    [requested(4), damageMarch],
     asNobody,
-    (a) => a.continueWithoutLostPages(ERASE),
+    (a) => a.eraseAfterWait(ERASE),
   ],
-  'erasing damaged data': [
-    (player) => player.device.values.set(ROOT_KEY, '{'),
-    asNobody,
-    (a) => a.eraseBrokenData(ERASE),
+  'going on without a page': [[damageMarch], asNobody, (a) => a.continueWithoutLostPages(ERASE)],
+  'restoring on an empty device': [
+    [DONE, backUp, loseDatabase, loseSpare],
+    withFile(asNobody),
+    restore,
   ],
+  'restoring over a family': [SINCE_BACKUP, withFile(asParent), restore],
+  'restoring over damaged data': [[...SINCE_BACKUP, damageRoot], withFile(asNobody), restore],
+  'restoring over a lost page': [[...SINCE_BACKUP, damageMarch], withFile(asNobody), restore],
+  'taking the spare for a lost database': [[DONE, catchUp, loseDatabase], asNobody, takeSpare],
+  'taking the spare for a damaged root': [[DONE, catchUp, damageRoot], asNobody, takeSpare],
+  'taking the spare for a damaged page': [[DONE, catchUp, damageMarch], asNobody, takeSpare],
 };
 
-function stateOf(store) {
-  const { family, fault } = store.state.getState();
-  return { family: unpacked(family), fault: fault?.cause };
+async function playerWith(preparations) {
+  const player = await playerAfter(HISTORY);
+  for (const step of preparations) await (step.do ? player.play(step) : step(player));
+  return player;
 }
 
-/** Runs an action once for each storage call that it makes, and yields what each run left. */
-async function faultRuns(device, clock, signIn, act) {
-  async function attempt(intercept) {
-    const copy = device.copy();
+function runsOf({ device, clock }, signIn, act) {
+  async function start(copy) {
     const store = await launch(copy, clock);
     await signIn(store.actions);
-    let calls = 0;
-    copy.intercept = () => intercept(calls++, copy);
-    // Onboarding makes ids, and every run must make the same ones.
-    const ids = jest.spyOn(nodeCrypto, 'uuid').mockReturnValue('id');
+    return store;
+  }
+  return faultRuns(device, start, async (store) => {
     const outcome = await act(store.actions);
-    ids.mockRestore();
-    copy.intercept = () => {};
-    return { outcome, store, device: copy };
-  }
-  const stops = [];
-  const clean = await attempt((_call, copy) => void stops.push(copy.copy()));
-  const failures = [];
-  for (const failing of stops.keys()) {
-    failures.push(
-      await attempt((call) => {
-        if (call === failing) throw new Error('Storage failed');
-      }),
-    );
-  }
-  return { clean, stops: [...stops, clean.device], failures };
+    await store.settle();
+    return outcome;
+  });
 }
 
-describe.each(Object.entries(WRITES))('%s', (_name, [prepare, signIn, act]) => {
-  test('is all or nothing when a storage call fails or the app stops dead', async () => {
-    const player = await playerAfter([...HISTORY, ...(Array.isArray(prepare) ? prepare : [])]);
-    if (!Array.isArray(prepare)) await prepare(player);
-    const relaunch = async (device) => stateOf(await launch(device, player.clock));
-    const before = await relaunch(player.device.copy());
-    const { clean, stops, failures } = await faultRuns(player.device, player.clock, signIn, (a) =>
-      act(a, player),
-    );
+async function relaunch(device, clock) {
+  const store = await launch(device, clock);
+  await store.settle();
+  return stateOf(store);
+}
+
+test.each(Object.entries(WRITES))(
+  '%s is all or nothing when a storage call fails or the app stops dead',
+  async (_name, [preparations, signIn, act]) => {
+    const player = await playerWith(preparations);
+    const { clock } = player;
+    const before = await relaunch(player.device.copy(), clock);
+    const { clean, stops, failures } = await runsOf(player, signIn, (a) => act(a, player));
     const after = stateOf(clean.store);
     expect(clean.outcome.ok).toBe(true);
     expect(after).not.toEqual(before);
+    expect(await relaunch(clean.device.copy(), clock)).toEqual(after);
 
     for (const device of stops) {
-      const found = await relaunch(device);
+      const found = await relaunch(device, clock);
       expect([before, after]).toContainEqual(found);
+      if (!found.fault) expect(await familyInSpare(device, clock)).toEqual(found.family);
       // The launch also finishes what was cut short, so nothing deleted stays behind.
-      if (JSON.stringify(found) === JSON.stringify(after)) {
+      if (isDeepStrictEqual(found, after)) {
         expect(device.values).toEqual(clean.device.values);
         expect(device.salt).toBe(clean.device.salt);
       }
@@ -140,87 +200,78 @@ describe.each(Object.entries(WRITES))('%s', (_name, [prepare, signIn, act]) => {
     for (const { outcome, store, device } of failures) {
       const expected = outcome.ok ? after : before;
       expect(stateOf(store)).toEqual(expected);
-      expect(await relaunch(device)).toEqual(expected);
+      expect(await relaunch(device, clock)).toEqual(expected);
     }
-  });
+  },
+);
+
+test('a backup is saved whole whether or not its date can be', async () => {
+  const player = await playerWith([]);
+  const { clean, stops, failures } = await runsOf(player, asParent, (a) => a.saveBackup());
+  const after = stateOf(clean.store);
+  expect(after.family.household.lastBackupAt).toBe('2027-04-02T11:00:00.000Z');
+  for (const { store, device } of failures) {
+    expect(store.state.getState().pickerResult.kind).toBe('saved');
+    expect(device.file).toBe(clean.device.file);
+  }
+  for (const device of [...stops, ...failures.map((run) => run.device)]) {
+    const { family } = await relaunch(device, player.clock);
+    expect([unpacked(player.family), after.family]).toContainEqual(family);
+  }
+  expect(failures).not.toEqual([]);
 });
 
-test('Verify all commits in parts, and each day is whole wherever it stops', async () => {
-  const player = await playerAfter([
-    ...addAva(['Teeth']),
-    { do: 'set', requireVerification: true },
+test('taking an older spare harms no page of a root that may yet open', async () => {
+  const player = await playerWith([
+    catchUp,
+    { do: 'verify', date: march(2) },
+    { do: 'credit', date: march(3) },
   ]);
-  for (let month = 1; month <= 12; month++) {
-    await player.play({ at: `2028-${String(month).padStart(2, '0')}-05T19:00`, do: 'finish' });
+  const { device, clock } = player;
+  const root = device.values.get(ROOT_KEY);
+  rewrite(device, ROOT_KEY, asNewer);
+  const { stops } = await runsOf(player, asNobody, takeSpare);
+  const uncommitted = stops.filter(({ values }) => values.get(ROOT_KEY).includes('"format":3'));
+  expect(uncommitted.at(-1).values.size).toBeGreaterThan(device.values.size);
+  for (const stop of uncommitted) {
+    stop.values.set(ROOT_KEY, root);
+    expect((await relaunch(stop, clock)).family).toEqual(unpacked(player.family));
   }
-  const runs = await faultRuns(player.device, player.clock, asParent, (a) => a.verifyAll());
-  const counts = new Set();
-  for (const device of [...runs.stops, ...runs.failures.map((run) => run.device)]) {
-    const { family, now } = (await launch(device, player.clock)).state.getState();
-    const waiting = waitingDays(family, now.today).length;
-    expect(family.children[0].coinBalance).toBe(5 * (12 - waiting));
-    counts.add(waiting);
-  }
-  expect(counts).toEqual(new Set([12, 4, 0]));
 });
 
-test('a save that lands although it reports failure is undone', async () => {
-  const player = await playerAfter([...HISTORY, ...HALF_DONE]);
+test.each([
+  ['a page', [OPENED], 0],
+  ['a root', [HALF_DONE], 1],
+])('%s that lands although its save reports failure is undone', async (_name, steps, failing) => {
+  const player = await playerWith(steps);
   const before = unpacked(player.family);
   const { save } = player.device.storage;
-  jest.spyOn(player.device.storage, 'save').mockImplementationOnce(async (key, value) => {
+  let calls = 0;
+  jest.spyOn(player.device.storage, 'save').mockImplementation(async (key, value) => {
     await save(key, value);
-    throw new Error('No answer');
+    if (calls++ === failing) throw new Error('No answer');
   });
-  await player.store.actions.toggleTask(player.taskIdOf('Bed'), TODAY);
+  expect((await tick('Bed')(player.store.actions, player)).message).toBe(SAVE_ERROR);
   await player.play({ do: 'relaunch' });
   expect(unpacked(player.family)).toEqual(before);
 });
 
-test('a page that is still owed does not undo a later tick', async () => {
-  const player = await playerAfter(HISTORY);
-  player.device.intercept = (operation, key) => {
-    if (operation === 'save' && key.includes('history')) throw new Error('Storage failed');
-  };
-  await player.play({ do: 'open' });
+test('an old page that could not be removed does not undo later changes', async () => {
+  const player = await playerWith([]);
+  failWhen(player.device, (operation) => operation === 'remove');
+  for (const step of [DONE, { do: 'sendBack', task: 'Bed' }, DONE]) await player.play(step);
   player.device.failSaves(false);
-  await player.store.actions.toggleTask(player.taskIdOf('Bed'), TODAY);
-  const ticked = unpacked(player.family);
-  await player.play({ do: 'relaunch' });
-  expect(unpacked(player.family)).toEqual(ticked);
-});
-
-test('a full disk gives the save error, loses nothing, and a parent can make room', async () => {
-  // Late in the month, when a page has outgrown its padding.
-  const today = march(25);
-  const clock = new SetClock(ZONE);
-  clock.set(`${today}T07:00`);
-  const { device, family } = await generateFamily({
-    children: 2,
-    tasks: 8,
-    days: 90,
-    today: today,
-  });
-  const [ava, ben] = family.children;
-  device.capacity = device.bytesUsed;
-  const store = await launch(device, clock);
-  await store.actions.signInChild(ava.id, '1111');
-  const tick = () =>
-    store.actions.toggleTask(family.tasks.findLast((t) => t.childId === ava.id).id, today);
-  expect((await tick()).message).toBe(SAVE_ERROR);
-  expect(stateOf(await launch(device.copy(), clock)).family).toEqual(unpacked(family));
-
-  await asParent(store.actions);
-  expect((await store.actions.deleteChild(ben.id, ben.name)).ok).toBe(true);
-  expect([...device.values].join()).not.toContain(ben.id);
-  await store.actions.signInChild(ava.id, '1111');
-  expect((await tick()).ok).toBe(true);
+  await player.play({ do: 'verify', date: TODAY });
+  const store = await launch(player.device, player.clock);
+  expect(stateOf(store)).toEqual(stateOf(player.store));
+  expect(player.device.values.size).toBe(3);
 });
 
 test('onboarding stops if secure storage refuses, and stores nothing', async () => {
   const device = new MemoryDevice();
-  const store = await launch(device, new SetClock(ZONE));
+  const store = await launch(device, clockAt(`${TODAY}T07:00`));
   jest.spyOn(device.secrets, 'save').mockRejectedValue(new Error('Refused'));
   expect((await store.actions.finishOnboarding(NEW_PIN, CHILD, true)).message).toBe(SAVE_ERROR);
   expect(device.values.size).toBe(0);
+  expect(faultOf(store)).toBeNull();
 });

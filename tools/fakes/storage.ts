@@ -16,8 +16,18 @@ export class MemoryStorage {
   bytesWritten = 0;
   intercept: Intercept = () => {};
 
+  // Every save asks for the total, and measuring years of pages each time is slow.
+  private measured = new Map<string, { value: string; size: number }>();
+
   get bytesUsed(): number {
-    return Array.from(this.values).reduce((sum, [key, value]) => sum + sizeOf(key, value), 0);
+    let total = 0;
+    this.values.forEach((value, key) => {
+      const known = this.measured.get(key);
+      const size = known?.value === value ? known.size : sizeOf(key, value);
+      if (known?.value !== value) this.measured.set(key, { value, size });
+      total += size;
+    });
+    return total;
   }
 
   private hasRoomFor(growth: number): boolean {
