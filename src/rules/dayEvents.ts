@@ -95,7 +95,8 @@ function withList(record: DayRecord, tasks: ListedTask[], terms: Terms): NextDay
   };
 }
 
-export const noteOf = ({ note = '' }: Decision): string | null => parseInput(noteInput, { note }).note || null;
+export const noteOf = ({ note = '' }: Decision): string | null =>
+  parseInput(noteInput, { note }).note || null;
 
 function sendBack(day: Day, decision: Decision, terms: Terms): NextDay {
   const { taskIds = [] } = decision;

@@ -26,7 +26,8 @@ export function tell(
   const kept = child.news.filter((old) => !isReplaced(old));
   const net = replaced.reduce((sum, old) => sum + old.coins, coins);
   // The undoing of something that the child never heard of would only puzzle them.
-  if (net === 0 && replaced.some((old) => old.kind === UNDOES[kind])) return { ...child, news: kept };
+  if (net === 0 && replaced.some((old) => old.kind === UNDOES[kind]))
+    return { ...child, news: kept };
   return { ...child, news: [...kept, { ...item, coins: net }].slice(-MOST_NEWS) };
 }
 

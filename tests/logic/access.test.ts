@@ -1,3 +1,4 @@
+import { DECISIONS } from '@/rules/dayEvents';
 import { PARENT } from '@/rules/pins';
 import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
@@ -17,26 +18,49 @@ beforeEach(async () => {
 test.each(['child', 'nobody'])('the store refuses every parent action from %s', async (who) => {
   if (who === 'child') await player.asChild();
   const before = player.family;
-  const task = { childId: CHILD_ID, taskId: player.taskIdOf('Bed') };
-  const draft = { title: 'Play', icon: '⭐', slot: 'morning', weekdays: DAILY, order: [] };
-  const day = { childId: CHILD_ID, date: march(1) };
+  const id = player.taskIdOf('Bed');
+  const range = { from: march(1), to: march(2) };
+  const changes = [
+    {
+      kind: 'saveTasks',
+      tasks: [{ id, title: 'Play', icon: '⭐', slot: 'morning', weekdays: DAILY }],
+    },
+    { kind: 'deleteTask', taskId: id },
+    { kind: 'verifyAll' },
+    { kind: 'giveDaysOff', range },
+    { kind: 'cancelDaysOff', range },
+    { kind: 'adjustCoins', draft: { direction: 'add', amount: '99', reason: 'Me' } },
+    ...DECISIONS.map((type) => ({
+      kind: 'decide',
+      date: march(1),
+      decision: { type, taskIds: [id] },
+    })),
+  ];
   const outcomes = await Promise.all([
+    ...changes.map((change) => actions.apply([CHILD_ID], change)),
     actions.saveChild(CHILD_ID, { ...CHILD, coinsPerDay: '100' }),
     actions.deleteChild(CHILD_ID, 'Ava'),
-    actions.saveTask(task, draft),
-    actions.deleteTask(task),
-    actions.verifyDay(day),
-    actions.verifyAll(),
-    actions.rejectDay(day, { note: '' }),
-    actions.adjustCoins(CHILD_ID, { direction: 'add', amount: '99', reason: 'Me' }),
     actions.setSwitch('verseEnabled', true),
     actions.changeParentPin({ currentPin: '1234', pin: '9999', repeatedPin: '9999' }),
     actions.eraseAll({ currentPin: '1234', word: 'ERASE' }),
+    actions.saveBackup(),
+    actions.openBackup(),
   ]);
   expect(new Set(outcomes.map(({ message }) => message))).toEqual(
     new Set(['Only a parent can do that']),
   );
   expect(player.family).toBe(before);
+});
+
+test.each(['parent', 'nobody'])("the store refuses a child's actions from %s", async (who) => {
+  if (who === 'parent') await player.asParent();
+  const outcomes = await Promise.all([
+    actions.openToday(),
+    actions.toggleTask(player.taskIdOf('Bed'), march(1)),
+    actions.markCelebrated(march(1)),
+    actions.markNewsRead(),
+  ]);
+  expect(outcomes.map(({ message }) => message)).toEqual(Array(4).fill('Enter your PIN first'));
 });
 
 test('a healthy family cannot be replaced by onboarding or by the repair screen', async () => {
@@ -85,6 +109,16 @@ describe('the lock', () => {
     expect(actions.lockSecondsLeft(PARENT)).toBe(0);
   });
 
+  test.each([
+    [3 * MINUTE - 1, 30],
+    [3 * MINUTE, 0],
+  ])('after four wrong tries and %i ms, a fifth locks for %i seconds', async (ms, seconds) => {
+    await guess(4);
+    player.clock.ms += ms;
+    await guess(1);
+    expect(actions.lockSecondsLeft(PARENT)).toBe(seconds);
+  });
+
   test('does not grow when the clock is set back', async () => {
     await guess(5);
     player.clock.ms -= DAY;
@@ -92,10 +126,48 @@ describe('the lock', () => {
   });
 });
 
+describe.each([
+  ['parent', 5 * MINUTE, () => player.asParent()],
+  ['child', 15 * MINUTE, () => player.asChild()],
+])('an idle %s', (who, limit, signIn) => {
+  function roleAfter(ms) {
+    player.clock.ms += ms;
+    actions.lockIfIdle();
+    return role();
+  }
+
+  test(`is signed out after ${limit / MINUTE} minutes, counted from signing in`, async () => {
+    player.clock.ms += DAY;
+    await signIn();
+    expect([roleAfter(limit - 1), roleAfter(1)]).toEqual([who, 'nobody']);
+  });
+
+  test('gets the whole time again from a touch', async () => {
+    await signIn();
+    player.clock.ms += limit - 1;
+    actions.noteTouch();
+    expect([roleAfter(limit - 1), roleAfter(1)]).toEqual([who, 'nobody']);
+  });
+
+  test('stays through a small correction of the clock, but not when it is set back', async () => {
+    await signIn();
+    expect([roleAfter(-2000), roleAfter(-MINUTE)]).toEqual([who, 'nobody']);
+  });
+});
+
 describe('the background', () => {
   test("ends a parent's access at once", async () => {
     await player.asParent();
     actions.enterBackground();
+    expect(role()).toBe('nobody');
+  });
+
+  test('does not count as a touch when the screen turns off by itself', async () => {
+    await player.asChild();
+    player.clock.ms += 10 * MINUTE;
+    actions.enterBackground();
+    player.clock.ms += 5 * MINUTE;
+    actions.enterForeground();
     expect(role()).toBe('nobody');
   });
 
@@ -139,6 +211,7 @@ describe('a forgotten parent PIN', () => {
   ])('%i ms after asking, erases: %s', async (ms, isErased) => {
     await actions.requestErase();
     expect(await eraseAfter(ms)).toBe(isErased);
+    await player.store.settle();
     expect(player.device.values.size === 0).toBe(isErased);
     expect(player.device.salt === null).toBe(isErased);
   });

@@ -1,9 +1,15 @@
 import { execFileSync } from 'node:child_process';
 import verses from '@assets/verses.json';
-import { firstOfNextMonth, shiftDate, weekdayOf } from '@/rules/dates';
+import { rangeOfMonth, shiftDate, shiftMonth, weekdayOf } from '@/rules/dates';
 import { verseFor } from '@/rules/verse';
+import { localTimeWriter } from '@/services/clock';
 
 // Jest cannot change its own time zone, so each of these runs in a process of its own.
+function runScript(script, settings) {
+  const env = { ...process.env, ...settings };
+  return JSON.parse(execFileSync('node', ['--require', 'tsx/cjs', '-e', script], { env }));
+}
+
 function readDeviceAt(zone, instants) {
   const script = `
     const { deviceClock } = require('./src/services/clock');
@@ -14,8 +20,7 @@ function readDeviceAt(zone, instants) {
       const today = deviceClock.dateAt(Date.parse(instant));
       return [today, formatDate(today, 'EEE d'), verseFor(numbers, today)];
     })));`;
-  const env = { ...process.env, TZ: zone };
-  return JSON.parse(execFileSync('node', ['--require', 'tsx/cjs', '-e', script], { env }));
+  return runScript(script, { TZ: zone });
 }
 
 const daysSince2000 = (date) => (Date.parse(date) - Date.parse('2000-01-01')) / 86_400_000;
@@ -36,12 +41,41 @@ test.each([
 
 test('dates step over month ends, leap days and 1970', () => {
   expect(shiftDate('2028-03-01', -1)).toBe('2028-02-29');
-  expect(['2027-01', '2027-02', '2027-12'].map(firstOfNextMonth)).toEqual([
-    '2027-02-01',
-    '2027-03-01',
-    '2028-01-01',
+  expect(['2027-02', '2028-02', '2027-12'].map((month) => rangeOfMonth(month).to)).toEqual([
+    '2027-02-28',
+    '2028-02-29',
+    '2027-12-31',
+  ]);
+  expect([1, -1, -685].map((by) => shiftMonth('2027-01', by))).toEqual([
+    '2027-02',
+    '2026-12',
+    '1969-12',
   ]);
   expect(['1969-12-20', '2027-03-01'].map(weekdayOf)).toEqual([6, 1]);
+});
+
+test.each([
+  ['de-DE', ['19:05', '00:05', '07:05']],
+  ['ar-EG', ['7:05 pm', '12:05 am', '7:05 am']],
+  ['en-US', ['7:05 pm', '12:05 am', '7:05 am']],
+])('times follow the 12- or 24-hour habit of %s, in English', (locale, expected) => {
+  const write = localTimeWriter('Europe/Berlin', locale);
+  const instants = ['18:05', '23:05', '06:05'].map((time) => Date.parse(`2027-03-01T${time}Z`));
+  expect(instants.map(write)).toEqual(expected);
+});
+
+test("times and dates follow a change of the device's zone while the app runs", () => {
+  const script = `
+    const { deviceClock } = require('./src/services/clock');
+    const ms = Date.parse('2027-03-01T18:05Z');
+    console.log(JSON.stringify(['Europe/Berlin', 'Asia/Tokyo'].map((zone) => {
+      process.env.TZ = zone;
+      return [deviceClock.dateAt(ms), deviceClock.timeWriter()(ms)];
+    })));`;
+  expect(runScript(script, { LC_ALL: 'de_DE.UTF-8' })).toEqual([
+    ['2027-03-01', '19:05'],
+    ['2027-03-02', '03:05'],
+  ]);
 });
 
 test('the verse list wraps around, also before 2000', () => {

@@ -1,110 +1,190 @@
 import * as fc from 'fast-check';
+import { applyChange, previewChange } from '@/rules/changes';
+import { coinsHeld } from '@/rules/coins';
 import { shiftDate } from '@/rules/dates';
-import { historyOf } from '@/rules/history';
-import { previewRejection, waitingDays } from '@/rules/review';
-import { SetClock } from '@tools/fakes/clock';
+import { dayOf } from '@/rules/day';
+import { DECISIONS, decisionsFor } from '@/rules/dayEvents';
+import { datesWhere, findRecord, isFinished } from '@/rules/history';
+import { countCoinsWaiting } from '@/rules/review';
+import { streakOf } from '@/rules/streak';
+import { verdictsIn } from '@/rules/verdict';
 import { launch } from '@tools/fakes/launch';
-import { CHILD_ID, Player } from '@tools/replay/player';
+import { CHILD_ID } from '@tools/replay/player';
 import { DAILY, unpacked } from '../histories';
 import { NaiveChild } from './NaiveChild';
+import {
+  datesOfInterest,
+  DAYS_OUT,
+  edit,
+  histories,
+  holdsFor,
+  playHistory,
+  RIGHT,
+  YEARS_OUT,
+} from './randomHistories';
 
-const SETTINGS = {
-  seed: Number(process.env.SEED ?? 20270301),
-  numRuns: Number(process.env.RUNS ?? 120),
-};
+const anyHistory = fc.oneof(histories(RIGHT), histories(DAYS_OUT), histories(YEARS_OUT));
+const nowOf = (player) => player.store.state.getState().now;
 
-const task = fc.constantFrom('teeth', 'bed', 'bag');
-const named = (name, fields = {}) => fc.record({ do: fc.constant(name), ...fields });
-const back = fc.integer({ min: -2, max: 6 });
-
-const action = fc.oneof(
-  { weight: 8, arbitrary: named('finish') },
-  { weight: 3, arbitrary: named('toggle', { task }) },
-  {
-    weight: 3,
-    arbitrary: named('saveTask', {
-      task,
-      weekdays: fc.oneof(fc.constant(DAILY), fc.subarray(DAILY)),
-    }),
-  },
-  named('deleteTask', { task }),
-  named('open'),
-  named('verify', { back }),
-  named('reject', { back }),
-  named('adjust', { amount: fc.integer({ min: -12, max: 6 }) }),
-  named('set', { coinsPerDay: fc.nat(9), requireVerification: fc.boolean() }),
-  named('relaunch'),
-);
-
-const histories = (jumps) =>
-  fc.record({
-    zone: fc.constantFrom('America/New_York', 'America/Santiago', 'Pacific/Kiritimati'),
-    start: fc.constantFrom('2027-03-08', '2027-08-28', '2027-10-29', '2027-12-24', '2028-02-22'),
-    moves: fc.array(
-      fc.record({
-        action,
-        jump: fc.constantFrom(...jumps),
-        time: fc.constantFrom('00:00', '07:00', '23:59'),
-        savesFail: fc.nat(9).map((roll) => roll === 9),
-      }),
-      { minLength: 10, maxLength: 50, size: 'max' },
-    ),
+/** Runs `check` on the player after every step of every history. */
+const afterEachStep = (check) =>
+  holdsFor(anyHistory, async (history) => {
+    await playHistory(history, async (player, step) => {
+      await player.play(step);
+      await check(player);
+    });
   });
 
-function expectSoundLedger(family) {
-  const entries = Object.values(historyOf(family, CHILD_ID))
-    .flatMap((month) => month.entries())
-    .sort((a, b) => a.serial - b.serial);
-  let balance = 0;
-  const paidDates = new Set();
-  for (const { amount, kind, date } of entries) {
-    balance += amount;
-    expect(balance).toBeGreaterThanOrEqual(0);
-    if (kind === 'reversal') paidDates.delete(date);
-    if (kind !== 'day_complete' || amount === 0) continue;
-    expect(paidDates.has(date)).toBe(false);
-    paidDates.add(date);
-  }
-  expect(family.children[0].coinBalance).toBe(balance);
-}
+test.each([
+  ['is right', histories(RIGHT)],
+  ['is days out', histories(DAYS_OUT)],
+  ['is years out', histories(YEARS_OUT)],
+  ['was wrong when the child was added', histories(YEARS_OUT, [365, 40, 3, -3, '1970-01-02'])],
+])('random histories match a naive count when the clock %s', (_name, arbitrary) =>
+  holdsFor(arbitrary, async (history) => {
+    let naive;
+    await playHistory(history, async (player, step) => {
+      naive ??= new NaiveChild(player.today);
+      await player.play(step);
+      naive.play(step);
+      expect(player.look()).toEqual(naive.look());
+      expect(player.child.coinsWaiting).toBe(naive.coinsWaiting());
+    });
+  }),
+);
 
-function previewOf(player, step) {
-  const isWaiting = waitingDays(player.family, player.today).some((day) => day.date === step.date);
-  if (step.do !== 'reject' || step.savesFail || !isWaiting) return {};
-  const { now } = player.store.state.getState();
-  return previewRejection(player.family, { childId: CHILD_ID, date: step.date }, now).after;
-}
-
-async function compareWithNaiveCount({ zone, start, moves }) {
-  const clock = new SetClock(zone);
-  clock.set(`${start}T06:00`);
-  const player = await Player.start(clock);
-  await player.play({ do: 'addChild' });
-  const naive = new NaiveChild(start);
-
-  for (const { action, jump, time, savesFail } of moves) {
-    const bestBefore = player.look().best;
-    const today = shiftDate(naive.today, jump);
-    await player.play({ do: 'look', at: `${today}T${time}` });
-    naive.moveTo(today);
-
-    const step = { ...action, savesFail, date: shiftDate(today, -(action.back ?? 0)) };
-    const preview = previewOf(player, step);
-    await player.play(step);
-    naive.play(step);
-
-    expect(player.look()).toEqual(naive.look());
-    expect(player.look()).toMatchObject(preview);
-    expect(player.look().best).toBeGreaterThanOrEqual(bestBefore);
-    expectSoundLedger(player.family);
-    const relaunched = await launch(player.device.copy(), clock);
+test('a later launch finds the same family', () =>
+  afterEachStep(async (player) => {
+    const relaunched = await launch(player.device.copy(), player.clock);
     expect(unpacked(relaunched.state.getState().family)).toEqual(unpacked(player.family));
-  }
-}
+  }));
+
+test('the totals follow from the ledger, and no day holds more than it was ever worth', () =>
+  holdsFor(anyHistory, async (history) => {
+    const mostWorth = new Map();
+    await playHistory(history, async (player, step) => {
+      const rate = player.child.coinsPerDay;
+      const finished = datesWhere(player.child, isFinished);
+      await player.play(step);
+      const { child } = player;
+      for (const date of datesWhere(child, isFinished)) {
+        if (!finished.includes(date)) mostWorth.set(date, Math.max(rate, mostWorth.get(date) ?? 0));
+      }
+
+      const ledger = Object.values(child.history).flatMap((month) => month.entries());
+      const held = new Map();
+      let balance = 0;
+      for (const { amount, kind, date, reason } of ledger.sort((a, b) => a.serial - b.serial)) {
+        balance += amount;
+        expect(balance).toBeGreaterThanOrEqual(0);
+        expect(reason).toMatch(/\w/);
+        if (kind === 'manual') continue;
+        held.set(date, (held.get(date) ?? 0) + amount);
+        expect(held.get(date)).toBeGreaterThanOrEqual(0);
+        expect(held.get(date)).toBeLessThanOrEqual(mostWorth.get(date));
+      }
+      expect(child.coinBalance).toBe(balance);
+      expect(child.coinsWaiting).toBe(countCoinsWaiting(child));
+    });
+  }));
+
+test('the best is the same on any date', () =>
+  afterEachStep(({ child, today }) => {
+    const bests = [-9000, -4, -1, 1, 400].map((by) => streakOf(child, shiftDate(today, by)).best);
+    expect(new Set(bests)).toEqual(new Set([streakOf(child, today).best]));
+  }));
+
+test('a preview is the result, or the same refusal', () =>
+  holdsFor(anyHistory, async (history) => {
+    await playHistory(history, async (player, step) => {
+      const { apply } = player;
+      const pairs = [];
+      player.apply = async (change) => {
+        const preview = previewChange(player.family, [CHILD_ID], change, nowOf(player));
+        const outcome = await apply(change);
+        const withChild = (child) => unpacked({ ...player.family, children: [child] });
+        pairs.push([
+          preview.ok ? withChild(preview.value[0].after) : preview,
+          outcome.ok ? withChild(player.child) : outcome,
+        ]);
+      };
+      await player.play({ ...step, savesFail: false });
+      player.apply = apply;
+      expect(pairs.map(([preview]) => preview)).toEqual(pairs.map(([, result]) => result));
+    });
+  }));
+
+test('a day accepts exactly the decisions that it offers', () =>
+  afterEachStep((player) => {
+    const { family, child, today } = player;
+    const taskIds = child.tasks.map(({ id }) => id);
+    for (const date of datesOfInterest(player)) {
+      const accepted = DECISIONS.filter((type) => {
+        const change = { kind: 'decide', date, decision: { type, taskIds } };
+        return previewChange(family, [CHILD_ID], change, nowOf(player)).ok;
+      });
+      expect([date, accepted]).toEqual([date, decisionsFor(dayOf(child, date, today))]);
+    }
+  }));
 
 test.each([
-  ['runs forward', [0, 0, 0, 1, 1, 1, 1, 2, 3]],
-  ['also jumps back', [0, 0, 0, 1, 1, 1, 1, 2, 9, -1, -1, -3, -8]],
-])('random histories match a naive count when the clock %s', (_name, jumps) =>
-  fc.assert(fc.asyncProperty(histories(jumps), compareWithNaiveCount), SETTINGS),
-);
+  ['count', 'undo'],
+  ['reject', 'undo'],
+  ['verify', 'undo'],
+  ['dayOff', 'cancelDayOff'],
+])('%s and then %s restores the streak, the best and the coins', async (mend, undo) => {
+  let tried = 0;
+  await afterEachStep((player) => {
+    const { family, child, today } = player;
+    for (const date of datesOfInterest(player)) {
+      const day = dayOf(child, date, today);
+      const isCleared = mend === 'reject' && day.when === 'future';
+      if (!decisionsFor(day).includes(mend) || isCleared || date < child.addedOn) continue;
+      const decide = (before, type) =>
+        applyChange(
+          before,
+          [CHILD_ID],
+          { kind: 'decide', date, decision: { type } },
+          nowOf(player),
+        );
+      const [after] = decide(decide(family, mend), undo).children;
+      tried++;
+      expect(streakOf(after, today)).toEqual(streakOf(child, today));
+
+      const isUnpaid = !findRecord(child, date)?.paid;
+      // Coins that were spent before a day was sent back are still that day's to take back.
+      if (isUnpaid && coinsHeld(child, date) > 0) continue;
+      // A verified day keeps what Verify paid.
+      const kept = mend === 'verify' && isUnpaid ? day.record.reward : 0;
+      expect(after.coinBalance).toBe(child.coinBalance + kept);
+      expect(after.coinsWaiting).toBe(child.coinsWaiting - kept);
+    }
+  });
+  expect(tried).toBeGreaterThan(0);
+});
+
+test('an edit or a visit under a past date changes no day lived since', () =>
+  holdsFor(
+    histories(RIGHT, [null, null, '1970-01-02']).map((history) => ({
+      ...history,
+      moves: history.moves.map((move) => ({ ...move, setting: 0 })),
+    })),
+    fc.oneof(fc.integer({ min: 1, max: 30 }), fc.constantFrom('2001-01-01', '1970-01-02')),
+    fc.array(fc.oneof(edit, fc.constant({ do: 'open' })), { minLength: 1, maxLength: 4 }),
+    async (history, back, steps) => {
+      const { player, today: lastPlayed } = await playHistory(history);
+      // Finished days are all that the app has to tell that the clock has gone back.
+      const today = shiftDate(lastPlayed, 2);
+      await player.play({ do: 'saveTask', task: 'bag', weekdays: DAILY });
+      for (const date of [shiftDate(today, -1), today]) {
+        await player.play({ do: 'finish', at: `${date}T19:00` });
+      }
+      const wrongDate = typeof back === 'string' ? back : shiftDate(today, -back);
+      const firstLived = datesWhere(player.child, isFinished)[0];
+      const lived = { from: [shiftDate(wrongDate, 1), firstLived].sort()[1], to: today };
+      const before = verdictsIn(player.child, lived, today);
+
+      for (const step of steps) await player.play({ ...step, at: `${wrongDate}T12:00` });
+      expect(verdictsIn(player.child, lived, today)).toEqual(before);
+    },
+  ));

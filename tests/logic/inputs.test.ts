@@ -1,11 +1,12 @@
-import { liveTasks } from '@/rules/lookup';
-import { initialOf } from '@/rules/text';
+import { childLimitProblem } from '@/rules/children';
+import { taskLimitProblem } from '@/rules/tasks';
+import { initialOf, isolate, MOST_TYPED_UNITS } from '@/rules/text';
 import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 const BEN = { ...CHILD, name: 'Ben', pin: '2222' };
-const TASK = { title: 'Read', icon: '📖', slot: 'evening', weekdays: DAILY, order: [] };
+const TASK = { title: 'Read', icon: '📖', slot: 'evening', weekdays: DAILY };
 const ADJUSTMENT = { direction: 'add', amount: '3', reason: 'Helped' };
 const PIN_CHANGE = { currentPin: '1234', pin: '4321', repeatedPin: '4321' };
 
@@ -18,11 +19,13 @@ beforeEach(async () => {
 
 const FORMS = {
   child: (fields) => actions.saveChild('ben', { ...BEN, ...fields }),
-  task: (fields, taskId = 'new') =>
-    actions.saveTask({ childId: CHILD_ID, taskId }, { ...TASK, ...fields }),
-  coins: (fields) => actions.adjustCoins(CHILD_ID, { ...ADJUSTMENT, ...fields }),
+  task: ({ order, ...fields }, id = 'new') =>
+    player.apply({ kind: 'saveTasks', tasks: [{ id, ...TASK, ...fields }], order }),
+  coins: (fields) => player.apply({ kind: 'adjustCoins', draft: { ...ADJUSTMENT, ...fields } }),
   spending: (fields) => FORMS.coins({ direction: 'deduct', ...fields }),
-  rejection: (fields) => actions.rejectDay({ childId: CHILD_ID, date: march(1) }, fields),
+  rejection: (fields) => player.decide(march(1), { type: 'reject', ...fields }),
+  sendBack: (fields) =>
+    player.decide(march(1), { type: 'sendBack', taskIds: [player.taskIdOf('Bed')], ...fields }),
   pinChange: (fields) => actions.changeParentPin({ ...PIN_CHANGE, ...fields }),
   erase: (fields) => actions.eraseAll({ currentPin: '1234', word: 'ERASE', ...fields }),
   deletion: ({ name }) => actions.deleteChild(CHILD_ID, name),
@@ -31,15 +34,21 @@ const FORMS = {
 const each = (form, field, values, message) => values.map((value) => [form, field, value, message]);
 
 test.each([
-  ...each('child', 'name', ['', '   ', '\u200b\u00a0'], 'Enter a name'),
+  ...each(
+    'child',
+    'name',
+    ['', '   ', '\u200b\u00a0', '\u202e', '\u2800', '\0', '\u3164', '\u0301'],
+    'Enter a name',
+  ),
   ...each('child', 'name', ['a'.repeat(21), FAMILY_EMOJI.repeat(21)], 'Use 20 characters or fewer'),
   ['child', 'name', `a${'\u0301'.repeat(400)}`, 'Use 20 characters or fewer'],
-  ['child', 'theme', '', 'Choose a colour'],
+  ['child', 'colour', '', 'Choose a colour'],
   ...each('child', 'pin', ['', '123', '12345', '12a4', '1 23'], 'Enter exactly 4 digits'),
   ...each('child', 'pin', ['1111', '1234'], 'PIN already in use'),
   ...each('child', 'coinsPerDay', ['', '101', '-1', '1.5'], 'Enter a whole number from 0 to 100'),
   ['task', 'title', ' ', 'Enter a title'],
   ['task', 'title', 'a'.repeat(41), 'Use 40 characters or fewer'],
+  ...each('task', 'icon', ['', 'a', 'é', '7', '李', '🦷🦷', 'a🦷'], 'Choose one emoji'),
   ['task', 'weekdays', [], 'Choose at least one day'],
   ...each(
     'coins',
@@ -51,6 +60,7 @@ test.each([
   ['coins', 'reason', 'a'.repeat(61), 'Use 60 characters or fewer'],
   ['spending', 'amount', '6', "Ava has 5 coins. The balance can't go below 0"],
   ['rejection', 'note', 'a'.repeat(201), 'Use 200 characters or fewer'],
+  ['sendBack', 'note', 'a'.repeat(201), 'Use 200 characters or fewer'],
   ['pinChange', 'currentPin', '9999', 'Try again'],
   ['pinChange', 'repeatedPin', '4322', "The PINs don't match"],
   ['erase', 'currentPin', '1111', 'Try again'],
@@ -70,6 +80,7 @@ test.each([
   ['child', { name: FAMILY_EMOJI.repeat(20), pin: '0000', coinsPerDay: '0' }],
   ['child', { name: 'e\u0301'.repeat(20), coinsPerDay: ' 100 ' }],
   ['task', { title: 'a'.repeat(40) }],
+  ...['🪥', '❤️', '👍🏽', '🇳🇿', '1️⃣', '👩🏽‍❤️‍💋‍👨🏿', FAMILY_EMOJI].map((icon) => ['task', { icon }]),
   ['coins', { amount: '1000', reason: 'a'.repeat(60) }],
   ['spending', { amount: '5' }],
   ['rejection', { note: 'a'.repeat(200) }],
@@ -93,6 +104,63 @@ test.each([
   expect(initialOf(name)).toBe(initial);
 });
 
+test.each([
+  ['child', 'name'],
+  ['child', 'pin'],
+  ['task', 'title'],
+  ['task', 'icon'],
+  ['coins', 'reason'],
+  ['rejection', 'note'],
+  ['deletion', 'name'],
+])('%s refuses 80,000 combining marks as its %s, without sorting them', async (form, field) => {
+  // Normalising is the step whose cost is quadratic in a pile of marks.
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+  const { fields } = await FORMS[form]({ [field]: `a${'\u0301\u0316'.repeat(40_000)}` });
+  const longest = Math.max(0, ...normalize.mock.contexts.map((text) => text.length));
+  normalize.mockRestore();
+  expect(Object.keys(fields)).toEqual([field]);
+  expect(longest).toBeLessThanOrEqual(MOST_TYPED_UNITS);
+});
+
+describe('two children with one name and colour', () => {
+  const fields = { name: 'Another child has this name and colour. Change one of them' };
+
+  test('cannot be made by adding or by editing', async () => {
+    expect((await FORMS.child({ name: ' aVA' })).fields).toEqual(fields);
+    expect((await FORMS.child({ name: 'Ava', colour: 'red' })).ok).toBe(true);
+    expect((await FORMS.child({ name: 'Ava' })).fields).toEqual(fields);
+  });
+
+  test('can still be edited and told apart if they were stored that way', async () => {
+    await FORMS.child({});
+    const children = player.family.children.map((child) => ({ ...child, name: 'Ava' }));
+    player.store.state.setState({ family: { ...player.family, children } });
+    expect((await FORMS.child({ name: 'Ava', coinsPerDay: '9' })).ok).toBe(true);
+    expect((await FORMS.child({ name: 'Ava', colour: 'red' })).ok).toBe(true);
+  });
+});
+
+test.each([
+  ['D’Arcy 🦄', "D'Arcy", true],
+  ['D’Arcy 🦄', 'darcy', true],
+  ['Zoë', 'Zoe', true],
+  ['🦄', '🦄', true],
+  ['D’Arcy 🦄', '🦄', false],
+  ['🦄', '', false],
+])('deleting %s by typing %j is accepted: %s', async (name, typed, isAccepted) => {
+  await FORMS.child({ name });
+  expect((await actions.deleteChild('ben', typed)).ok).toBe(isAccepted);
+  expect(player.family.children).toHaveLength(isAccepted ? 1 : 2);
+});
+
+test('a right-to-left name cannot turn a sentence around', async () => {
+  await actions.saveChild(CHILD_ID, { ...CHILD, name: 'שרה' });
+  expect((await FORMS.spending({ amount: '6' })).message).toMatch(
+    /^\u200e\u2068שרה\u2069 has 5 coins/,
+  );
+  expect(['ليلى', 'Zoë'].map(isolate)).toEqual(['\u200e\u2068ليلى\u2069', 'Zoë']);
+});
+
 test('digits from another script are the same number and the same PIN', async () => {
   await FORMS.child({ pin: '٢٠٢٧', coinsPerDay: '１２' });
   expect(player.family.children[1].coinsPerDay).toBe(12);
@@ -106,7 +174,9 @@ test("a child's PIN is kept when left blank, and may be typed again", async () =
   expect((await actions.signInChild(CHILD_ID, CHILD.pin)).ok).toBe(true);
 });
 
-test("the parent PIN changes, but not to a child's", async () => {
+test("the parent PIN changes, but not to itself or to a child's", async () => {
+  const same = await FORMS.pinChange({ pin: '1234', repeatedPin: '1234' });
+  expect(same.fields).toEqual({ pin: 'That is the same as the current PIN' });
   const taken = await FORMS.pinChange({ pin: '1111', repeatedPin: '1111' });
   expect(taken.fields).toEqual({ pin: 'PIN already in use' });
   await FORMS.pinChange({});
@@ -115,21 +185,28 @@ test("the parent PIN changes, but not to a child's", async () => {
 });
 
 test('tasks are sorted by slot, then by the order given', async () => {
-  const titles = () => liveTasks(player.family, CHILD_ID).map((task) => task.title);
+  const titles = () => player.child.tasks.map((task) => task.title);
   await FORMS.task({ order: ['new'] });
   expect(titles()).toEqual(['Teeth', 'Bed', 'Read']);
   await FORMS.task({ slot: 'morning', order: [player.taskIdOf('Bed'), 'new'] });
   expect(titles()).toEqual(['Bed', 'Read', 'Teeth']);
 });
 
-test('the 21st child and the 101st live task are refused', async () => {
-  for (let n = 2; n <= 20; n++) await actions.saveChild(`c${n}`, { ...BEN, pin: `${5000 + n}` });
+test('the 21st child and the 101st live task are refused, and a screen can ask first', async () => {
+  const problems = () => [childLimitProblem(player.family), taskLimitProblem(player.child)];
+  expect(problems()).toEqual([undefined, undefined]);
+  expect(taskLimitProblem(player.child, 98)).toBeUndefined();
+  expect(taskLimitProblem(player.child, 99)).toMatch(/up to 100 tasks/);
+  for (let n = 2; n <= 20; n++) {
+    await actions.saveChild(`c${n}`, { ...BEN, name: `Ben ${n}`, pin: `${5000 + n}` });
+  }
   for (let n = 3; n <= 100; n++) await FORMS.task({}, `t${n}`);
   expect(player.family.children).toHaveLength(20);
-  expect(liveTasks(player.family, CHILD_ID)).toHaveLength(100);
+  expect(player.child.tasks).toHaveLength(100);
   expect((await FORMS.child({})).message).toMatch(/up to 20 children/);
   expect((await FORMS.task({})).message).toMatch(/up to 100 tasks/);
+  expect(problems()).toEqual([(await FORMS.child({})).message, (await FORMS.task({})).message]);
   expect((await FORMS.task({ title: 'Edited' }, 't3')).ok).toBe(true);
-  await actions.deleteTask({ childId: CHILD_ID, taskId: 't3' });
+  await player.apply({ kind: 'deleteTask', taskId: 't3' });
   expect((await FORMS.task({})).ok).toBe(true);
 });

@@ -5,12 +5,44 @@ import { join } from 'node:path';
 import { parseCases } from '@tools/replay/cases';
 import { replayCase } from '@tools/replay/replayCase';
 import edgeCases from '../fixtures/edge-cases.json';
+import mendingCases from '../fixtures/mending-cases.json';
 import streakCases from '../fixtures/streak-cases.json';
-import { addAva, finishOn, ZONE } from '../histories';
+import { addAva, finishOn, playerAfter, ZONE } from '../histories';
+import { NaiveChild } from './NaiveChild';
 
-test.each(parseCases([...streakCases, ...edgeCases]))('$name', async (oneCase) => {
+describe.each(parseCases([...streakCases, ...mendingCases, ...edgeCases]))('$name', (oneCase) => {
   const expected = oneCase.steps.filter((step) => step.do === 'look').map((step) => step.expect);
-  expect((await replayCase(oneCase)).looks).toEqual(expected);
+
+  test('as written', async () => {
+    expect((await replayCase(oneCase)).looks).toEqual(expected);
+  });
+
+  test('with a move to a new device before each look', async () => {
+    const steps = oneCase.steps.flatMap((step) =>
+      step.do === 'look' ? [{ do: 'moveDevice' }, step] : step,
+    );
+    expect((await replayCase({ ...oneCase, steps })).looks).toEqual(expected);
+  });
+
+  test('in the naive model', () => {
+    const naive = new NaiveChild(oneCase.steps[0].at.slice(0, 10));
+    const looks = oneCase.steps.flatMap((step) => {
+      naive.play(step);
+      return step.do === 'look' ? naive.look() : [];
+    });
+    expect(looks).toEqual(expected);
+  });
+});
+
+test.each([
+  [false, true],
+  [true, false],
+])('a move with savesFail %s changes the device: %s', async (savesFail, isMoved) => {
+  const player = await playerAfter([...addAva(), ...finishOn(1)]);
+  const { device } = player;
+  await player.play({ do: 'moveDevice', savesFail });
+  expect(player.device !== device).toBe(isMoved);
+  expect(player.look().coins).toBe(5);
 });
 
 describe('the replay command', () => {
