@@ -33,6 +33,8 @@ export function ScrollArea({ children, contentStyle, ref }: ScrollAreaProps) {
   return (
     <ScrollView
       ref={scroller}
+      // Lets a keyboard scroll a page on which nothing else takes focus, such as a finished list.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
     >

@@ -15,7 +15,7 @@ export function VerdictMark({ verdict, color }: VerdictMarkProps) {
     case 'completed':
       return (
         <View style={[styles.mark, styles.done]}>
-          <Check size={20} strokeWidth={3.5} color={colour.good} />
+          <Check size={18} strokeWidth={3.5} color={colour.good} />
         </View>
       );
     case 'verified':
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  done: { backgroundColor: colour.goodTint },
+  done: { borderWidth: 2, borderColor: colour.good, backgroundColor: colour.card },
   verified: { backgroundColor: colour.good },
   square: { borderRadius: 6 },
   dashed: { borderStyle: 'dashed' },

@@ -59,23 +59,52 @@ test('the background ends a parent at once, and a child after 15 minutes', async
   await app.see('Who are you?');
 });
 
+for (const [who, minutes, signIn, text] of [
+  ['parent', 5, (app) => app.signInParent(), 'Parent Panel'],
+  ['child', 15, (app) => app.signInChild(), 'Morning'],
+]) {
+  test(`a ${who} is sent Home ${minutes} minutes after the last touch`, async ({ app, page }) => {
+    const almost = minutes * 60_000 - 30_000;
+    await app.openAfter();
+    await signIn(app);
+    await page.clock.fastForward(almost);
+    await app.text(text).click();
+    await page.clock.fastForward(almost);
+    await app.see(text);
+    await page.clock.fastForward(31_000);
+    await app.see('Who are you?');
+  });
+}
+
+test('"Too many tries" goes when the lock ends, in a form too', async ({ app, page }) => {
+  await app.openAfter();
+  await app.signInParent();
+  await app.tap('Settings', 'Erase all data');
+  await app.fill({ 'Parent PIN': '0000', 'Type ERASE to confirm': 'ERASE' });
+  for (let tries = 0; tries < 6; tries++) await app.tap('Erase');
+  await app.see(/^Too many tries/);
+  await page.clock.fastForward(31_000);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test.describe('a forgotten parent PIN', () => {
   test.beforeEach(async ({ app }) => {
     await app.openAfter();
     await app.tap('Parent panel', 'Forgot PIN?');
-    await app.see(/all data will be lost/);
+    await app.see(/all data will be lost/, /a child cannot do this unnoticed/);
     await app.tap('Start the wait', 'OK', 'Back');
     await app.see(/All data can be erased from Thursday 4 March at 7:0\d am/);
   });
 
-  test('erases after the wait, and never by itself', async ({ app }) => {
+  test('offers a backup and erases after the wait, and never by itself', async ({ app }) => {
     await app.relaunch(`${march(5)}T07:00`);
     await expect(app.tile('Ava')).toBeVisible();
     await app.tap('Parent panel', 'Forgot PIN?');
+    expect(await app.saveBackup()).toContain('"name":"Ava"');
     await app.fill({ 'Type ERASE to confirm': 'ERASE' });
     await app.tap('Erase');
     await app.see('Get started');
-    expect(await app.stored()).toEqual({});
+    await expect.poll(app.stored).toEqual({});
   });
 
   test('is cancelled by the right PIN', async ({ app }) => {

@@ -47,7 +47,7 @@ test('a weekend without tasks is skipped, and day 3 is a milestone', async ({ ap
   await expect(app.image('Flame lit')).toBeVisible();
   await app.relaunch(morningOf(8));
   await app.signInChild();
-  await app.see('Finish today to reach 3!');
+  await app.see('Finish today for 3 days in a row!');
   for (const name of ['Flame not lit', 'Friday: done', 'Sunday: rest day', 'Today: to do']) {
     await expect(app.image(name)).toBeVisible();
   }
@@ -77,11 +77,11 @@ test('a checklist in the background does not open the next day', async ({ app, p
 });
 
 test("a tap on yesterday's list ticks nothing and shows today's", async ({ app, page }) => {
-  await app.openAfter(addAva(), morningOf(2));
+  await app.openAfter(addAva(), `${march(2)}T23:55`);
   await app.signInChild();
   await app.tick('Teeth');
-  await page.clock.pauseAt(new Date(`${march(2)}T18:00Z`));
-  await app.setClock(morningOf(3));
+  await page.clock.pauseAt(new Date(`${march(3)}T04:58Z`));
+  await app.setClock(`${march(3)}T00:01`);
   await app.tick('Bed');
   await app.see('0 of 2 done');
 });
@@ -108,12 +108,15 @@ test("a day finished by a parent's edit is announced, then celebrated once", asy
   await app.see('All done for today!');
 });
 
-test('with reduced motion, the celebration is still', async ({ app, page }) => {
+test('with reduced motion, a tick and the celebration are still', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.openAfter();
   await app.signInChild();
-  await app.tick('Teeth', 'Bed');
+  await app.tick('Teeth');
+  await expect(page.getByTestId('tick-motion')).toHaveCSS('animation-name', 'none');
+  await app.tick('Bed');
   await app.see('+5 coins');
+  await app.button(/Tap to go on/).click({ trial: true });
   await expect(page.getByTestId('confetti')).toHaveCount(0);
 });
 

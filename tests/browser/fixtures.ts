@@ -48,10 +48,48 @@ class TestApp extends AppPage {
       window.realSetItem ??= Storage.prototype.setItem;
       Storage.prototype.setItem = fails
         ? () => {
-            throw new DOMException('Full', 'QuotaExceededError');
+            throw new Error('The disk did not answer');
           }
         : window.realSetItem;
     }, isFailing);
+  }
+
+  /** The keys and text of the spare copy. */
+  spare = () =>
+    this.page.evaluate(async () => {
+      const answer = (request) =>
+        new Promise((resolve) => (request.onsuccess = resolve)).then(() => request.result);
+      if ((await indexedDB.databases()).length === 0) return '';
+      const database = await answer(indexedDB.open('keyval-store'));
+      const values = await answer(database.transaction('keyval').objectStore('keyval').getAll());
+      database.close();
+      return values.join();
+    });
+
+  /** The taps and keystrokes that reach the page while `work` runs. */
+  async countInput(work) {
+    await this.page.evaluate(() => {
+      window.input = { taps: 0, keys: 0 };
+      addEventListener('pointerdown', () => window.input.taps++, true);
+      addEventListener('keydown', () => window.input.keys++, true);
+    });
+    await work();
+    return this.page.evaluate(() => window.input);
+  }
+
+  async centreOf(control) {
+    await control.tap({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  /** Real touches at these points, with no regard for what is under them. */
+  async touch(points, gapMs) {
+    for (const { x, y } of points) {
+      const next = this.page.waitForTimeout(gapMs);
+      await this.page.touchscreen.tap(x, y);
+      await next;
+    }
   }
 
   stored = () => this.page.evaluate(() => ({ ...localStorage }));

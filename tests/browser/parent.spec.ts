@@ -10,7 +10,7 @@ test('a child is added once by a double tap, and edited without showing the PIN'
   await app.tap('Add child');
   await app.fill({ Name: '  Zoë ', PIN: '0000', 'Coins per completed day': '12' });
   await app.button('Save').dblclick();
-  await expect(app.image('Per day: 12')).toBeVisible();
+  await app.see('12 coins a day');
   await app.tap('Edit profile');
   await expect(app.field('PIN')).toHaveValue('');
   await app.fill({ Name: '李明' });
@@ -75,12 +75,13 @@ test('a deleted task stays in the days that had it', async ({ app }) => {
   await app.openChildDetail();
   await app.tap('Delete Bed', 'Delete');
   await expect(app.button(/^Edit Bed/)).toHaveCount(0);
-  await app.tap('Back', 'Review');
-  await app.see('⭐ Bed');
+  await app.tap('Back', /^Review/);
+  await app.see('Bed');
 });
 
 test('deleting a child takes their name, and removes all of their data', async ({ app }) => {
   await app.openAfter([...addAva(), ...finishOn(1)]);
+  await expect.poll(app.spare).toContain('Ava');
   await app.openChildDetail();
   await app.tap('Delete child', 'Delete');
   await app.see('Type Ava to confirm');
@@ -88,10 +89,12 @@ test('deleting a child takes their name, and removes all of their data', async (
   await app.tap('Delete', 'Lock');
   await app.see('No children yet — ask a parent to add one');
   expect(JSON.stringify(await app.stored())).not.toMatch(/Ava|Teeth|history/);
+  await expect.poll(app.spare).not.toMatch(/Ava|Teeth/);
 });
 
 test('the parent PIN is changed, and all data erased, in Settings', async ({ app }) => {
   await app.openAfter([...addAva(), ...finishOn(1)]);
+  await expect.poll(app.spare).toContain('Ava');
   await app.signInParent();
   await app.tap('Settings');
   await app.see(`Version ${version}`);
@@ -106,6 +109,7 @@ test('the parent PIN is changed, and all data erased, in Settings', async ({ app
   await app.fill({ 'Parent PIN': '4321' });
   await app.tap('Erase');
   await app.see('Get started');
-  expect(await app.stored()).toEqual({});
+  await expect.poll(app.stored).toEqual({});
+  expect(await app.spare()).toBe('');
   await app.onboard();
 });

@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { ROOT_KEY } from '@/store/format/stored';
+import { ROOT_KEY } from '@/store/format/keys';
 import { generateFamily } from '@tools/fakes/generateFamily';
 import { expect, test } from './fixtures';
 
@@ -32,15 +32,21 @@ function findLayoutFaults() {
   for (const node of shown(
     'button, input, textarea, [role=checkbox], [role=radio], [role=switch]',
   )) {
-    const isForChild = /^\d$|^Brush|^W+ \d+$/.test(nameOf(node));
+    const isForChild = /^\d$|^Brush teeth$|^W+ \d+$/.test(nameOf(node));
     const least = Math.min(node.offsetWidth, node.offsetHeight);
-    if (least < (isForChild ? 72 : 48)) faults.push(`Small: ${nameOf(node)}`);
+    // Seven dates share the width of the smallest phone.
+    const isDate = /^\w{3} \d+ \w{3} \d{4}/.test(nameOf(node));
+    if (least < (isForChild ? 72 : isDate ? 44 : 48)) faults.push(`Small: ${nameOf(node)}`);
   }
   return faults;
 }
 
 function inspector(page, folder) {
   return async (name) => {
+    // Text that is still scaling would be measured wrongly.
+    await page.evaluate(() =>
+      Promise.allSettled(document.getAnimations().map((one) => one.finished)),
+    );
     await page.screenshot({ path: `test-results/screens/${folder}/${name}.png` });
     expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
     const { violations } = await new AxeBuilder({ page }).analyze();
@@ -84,24 +90,51 @@ async function tourParent(app, inspect, name) {
   await app.enterPin('1234');
   await app.see('Parent Panel');
   await inspect('parent-panel');
+  await visit(/^Give today off/, 'day-off', 'Cancel');
+  await visit('Days off', 'days-off');
+  await app.tick('Everyone', 'Thu 11 Mar 2027', 'Tue 16 Mar 2027');
+  await inspect('days-off-range');
+  await app.tap('Give these days off');
+  await visit(/^Cancel days off for/, 'days-off-cancel', 'Keep them');
+  await inspect('days-off-planned');
+  await app.tap('Back');
   await visit('Add child', 'child-editor', 'Back');
   await app.tile(name).click();
+  await app.see('Last 14 days');
   await inspect('child-detail');
-  await visit('Adjust coins', 'coin-adjust', 'Back');
+  await visit('Adjust coins', 'coin-adjust');
+  await app.fill({ Amount: '2', Reason: 'Helped' });
+  await app.tap('Save', 'Back');
+  await visit('History', 'history');
+  await visit(/^Tue 9 Mar 2027/, 'day', 'Back', 'Back');
+  await visit('Add common tasks', 'common-tasks', 'Back');
+  await visit('Copy from a sibling', 'sibling-tasks', 'Back');
   await visit(/^Edit .*Morning/, 'task-editor');
-  await app.text(/^Drag a task/).scrollIntoViewIfNeeded();
-  await inspect('task-order');
+  await app.field('Or any one emoji').scrollIntoViewIfNeeded();
+  await inspect('task-icons');
   await app.tap('Back');
   await visit(/^Delete (?!child)/, 'delete-task', 'Cancel');
+  await inspect('child-tasks');
   await visit('Delete child', 'delete-child', 'Cancel');
   await inspect('child-history');
   await app.tap('Back');
-  await visit('Review', 'review');
-  await visit(/^Reject /, 'reject', 'Cancel');
+  await visit(/^Review/, 'review');
+  await visit(/^Send back /, 'send-back', 'Cancel');
+  await visit(/^Reject /, 'reject', 'Reject day');
+  await inspect('review-undo');
   await visit('Verify all', 'verify-all', 'Cancel', 'Back');
   await visit('Settings', 'settings');
   await visit('Change parent PIN', 'change-pin', 'Cancel');
   await visit('Erase all data', 'erase', 'Cancel');
+  await app.pickBackup(await app.saveBackup());
+  await app.see('To be replaced');
+  await inspect('restore');
+  await app.tap('Back', 'Lock');
+  await app.signInChild(name);
+  await app.see(/did not count today/);
+  await inspect('checklist-news');
+  await app.tap('OK');
+  await inspect('checklist-rejected');
 }
 
 async function tour(app, folder, shape) {
@@ -130,6 +163,25 @@ for (const [size, viewport] of Object.entries(SIZES)) {
       await tour(app, size, { children: 4, tasks: 6, days: 13, seed: 7 });
     });
 
+    for (const children of [1, 3, 6]) {
+      test(`Home and the checklist fit ${children}, morning and evening`, async ({ app, page }) => {
+        const inspect = inspector(page, size);
+        const names = ['Christopher', 'Ben', 'Zoë', 'Maximilian', '李明', 'Finn'];
+        const shape = { children, tasks: 8, days: 13, today: TODAY, names };
+        await app.open(`${TODAY}T07:30`, (await generateFamily(shape)).device);
+        await expect(app.tile(names[0])).toBeVisible();
+        await inspect(`home-${children}-morning`);
+        await app.signInChild(names[0]);
+        await app.tick('Make bed', 'Get dressed', 'Brush teeth', 'Pack bag');
+        await inspect(`checklist-${children}-morning`);
+        await app.relaunch(`${TODAY}T19:30`);
+        await expect(app.tile(names[0])).toBeVisible();
+        await inspect(`home-${children}-evening`);
+        await app.signInChild(names[0]);
+        await inspect(`checklist-${children}-evening`);
+      });
+    }
+
     test('onboarding and the error screen fit and are accessible', async ({ app, page }) => {
       const inspect = inspector(page, size);
       await app.open();
@@ -147,6 +199,7 @@ for (const [size, viewport] of Object.entries(SIZES)) {
       await app.tap('No verse');
       await app.signInChild();
       await inspect('checklist-empty');
+      await expect.poll(app.spare).toContain('Ava');
       await page.evaluate((key) => localStorage.setItem(key, '{'), ROOT_KEY);
       await app.relaunch();
       await app.see('Your data is damaged');

@@ -1,12 +1,16 @@
-import { pageKey, ROOT_KEY } from '@/store/format/stored';
+import { pageKey, ROOT_KEY } from '@/store/format/keys';
 import { AppPage } from '@tools/browser/AppPage';
 import { generateFamily } from '@tools/fakes/generateFamily';
 import { CHILD_ID } from '@tools/replay/player';
+import format1 from '../fixtures/format-1.json';
 import { addAva, finishOn, march, playerAfter } from '../histories';
 import { expect, MONDAY, test } from './fixtures';
 
-async function openWith(app, key, change) {
+const MARCH = pageKey({ childId: CHILD_ID, month: '2027-03' });
+
+async function openWith(app, prefix, change) {
   const { device } = await playerAfter([...addAva(), ...finishOn(1)]);
+  const key = [...device.values.keys()].find((one) => one.startsWith(prefix));
   device.values.set(key, change(device.values.get(key)));
   await app.open(MONDAY, device);
   return { ...Object.fromEntries(device.values), pinSalt: device.salt };
@@ -30,7 +34,7 @@ test('a second tab is told that the app is open, until the first closes', async 
 });
 
 test('data from a newer version is left alone', async ({ app }) => {
-  const before = await openWith(app, ROOT_KEY, (text) => text.replace('"format":1', '"format":2'));
+  const before = await openWith(app, ROOT_KEY, (text) => text.replace('"format":2', '"format":3'));
   await app.tap('Retry');
   await app.see('This app needs an update');
   expect(await app.stored()).toEqual(before);
@@ -47,12 +51,76 @@ test('damaged data is left alone until a parent erases it', async ({ app }) => {
 });
 
 test('a parent can go on without a damaged month', async ({ app }) => {
-  await openWith(app, pageKey(CHILD_ID, '2027-03'), (text) => text.slice(0, 50));
+  await openWith(app, MARCH, (text) => text.slice(0, 50));
   await app.see(/^Ava's history for March 2027 is damaged/);
   await app.tap('Continue without it');
   await app.fill({ 'Parent PIN': '1234' });
   await app.tap('Continue');
   await app.see('Ava', '5 coins');
+});
+
+test('with the PIN forgotten, a damaged month still leads to a backup and erasing', async ({
+  app,
+}) => {
+  await openWith(app, MARCH, (text) => text.slice(0, 50));
+  await app.tap('Forgot PIN?', 'Start the wait', 'OK');
+  await app.relaunch(`${march(5)}T07:00`);
+  await app.tap('Forgot PIN?');
+  expect(await app.saveBackup()).toContain('"coinBalance":5');
+  await app.fill({ 'Type ERASE to confirm': 'ERASE' });
+  await app.tap('Erase');
+  await app.see('Get started');
+});
+
+test('the family comes back from the spare copy after local storage is emptied', async ({
+  app,
+  page,
+}) => {
+  await app.openAfter([...addAva(), ...finishOn(1)], `${march(2)}T07:00`);
+  await app.signInChild();
+  await app.finishDay('Teeth', 'Bed');
+  await expect.poll(app.spare).toContain('"coinBalance":10');
+  await page.evaluate(() => localStorage.clear());
+  await app.relaunch();
+  await app.see('Some of your data is missing', '10 coins, Streak 2');
+  await app.tap('Use the spare copy');
+  await app.see('10 coins', 'Streak 2');
+  await app.relaunch();
+  await app.signInChild();
+  await expect(app.checkbox('Bed')).toBeChecked();
+});
+
+test('a full storage is named, and deleting a child makes room at once', async ({ app, page }) => {
+  const shape = { children: 20, tasks: 100, days: 0, today: march(1), titleOf: (n) => `Task ${n}` };
+  await app.open(MONDAY, (await generateFamily(shape)).device);
+  await app.see('Who are you?');
+  await page.evaluate(() => {
+    for (let size = 2 ** 22, n = 0; size >= 1; size /= 2) {
+      try {
+        for (;;) localStorage.setItem(`filler${n++}`, 'x'.repeat(size));
+      } catch {}
+    }
+  });
+  await app.signInChild();
+  await app.see("Couldn't save — please try again", /^The storage is full/);
+  await app.tap('Exit');
+  await app.openChildDetail('Ben');
+  await app.tap('Delete child');
+  await app.fill({ "Type the child's name": 'Ben' });
+  await app.tap('Delete', 'Lock');
+  await app.signInChild();
+  await app.tick('Task 0');
+  await app.see('1 of 100 done');
+});
+
+test('what release 1 stored opens, and again once it is upgraded', async ({ app }) => {
+  const device = { values: new Map(Object.entries(format1.values)), salt: format1.salt };
+  await app.open('2027-04-02T08:00', device);
+  await app.see('Ava', '15 coins', 'Streak 5');
+  await expect.poll(async () => JSON.stringify(await app.stored())).not.toContain('format\\":1');
+  await app.relaunch();
+  await app.signInParent();
+  await expect(app.button(/^Ava, Completed, 15 coins, Streak 5, 14 coins waiting/)).toBeVisible();
 });
 
 test("seven years of eight children fit in the browser's storage", async ({ app }) => {

@@ -1,50 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { lockAsync, unlockAsync } from 'expo-screen-orientation';
 import { getItemAsync } from 'expo-secure-store';
-import { AppState, Dimensions, StyleSheet } from 'react-native';
-import { startApp } from '../../App';
-import { addAva, playerAfter } from '../histories';
-
-// React renders when an act ends, so a timer that a render starts needs the next one.
-async function pass(ms) {
-  for (let left = ms; left > 0; left -= 250) await act(() => jest.advanceTimersByTimeAsync(250));
-}
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass(1000);
-}
-
-async function tap(...names) {
-  for (const name of names) await press('button', name);
-}
-
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-async function launch(size = { width: 390, height: 844 }) {
-  const metrics = { ...size, scale: 2, fontScale: 1 };
-  Dimensions.set({ window: metrics, screen: metrics });
-  const App = startApp();
-  render(<App />);
-  await pass(1000);
-}
-
-async function launchWithAva() {
-  await AsyncStorage.multiSet([...(await playerAfter(addAva())).device.values]);
-  await launch();
-}
-
-async function moveTo(status) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener(status)));
-}
-
-beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(2027, 2, 1, 7) });
-  jest.clearAllMocks();
-  await AsyncStorage.clear();
-});
+import { StyleSheet } from 'react-native';
+import { launch, launchAfter, moveTo, pass, press, tap, type } from './phone';
 
 test('a parent sets up, a child finishes the day, and a restart keeps it', async () => {
   await launch();
@@ -59,7 +17,7 @@ test('a parent sets up, a child finishes the day, and a restart keeps it', async
   expect(screen.getByText('Try again')).toBeOnTheScreen();
   await tap(...'1234', /^Ava, /, 'Add task');
   type('Title', 'Teeth');
-  await tap('Save', 'Save task', 'Add task');
+  await tap('Save', 'Add task');
   type('Title', 'Bed');
   await tap('Move Bed up', 'Save', 'Back', 'Lock');
 
@@ -80,12 +38,12 @@ test('a parent sets up, a child finishes the day, and a restart keeps it', async
   screen.unmount();
   await launch();
   expect(
-    screen.getByRole('button', { name: 'Ava, 5 coins, Streak 1, Flame lit' }),
+    screen.getByRole('button', { name: 'Ava, 5 coins, Streak 1, Flame lit, All done' }),
   ).toBeOnTheScreen();
 });
 
 test('the background locks a parent out, and a passing interruption does not', async () => {
-  await launchWithAva();
+  await launchAfter();
   await tap('Parent panel', ...'1234', 'Settings');
   await moveTo('inactive');
   expect(screen.getByText('Change parent PIN')).toBeOnTheScreen();
@@ -95,7 +53,7 @@ test('the background locks a parent out, and a passing interruption does not', a
 });
 
 test("a task's title follows the system text size, and its row has no fixed height", async () => {
-  await launchWithAva();
+  await launchAfter();
   await tap(/^Ava, /, ...'1111');
   const { allowFontScaling, maxFontSizeMultiplier, numberOfLines } = screen.getByText('Bed').props;
   expect(

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { PARENT_PIN } from '../fakes/launch';
 import type { MemoryDevice } from '../fakes/storage';
 
@@ -27,7 +28,7 @@ export class AppPage {
   image = (name: Name) => this.page.getByRole('img', { name, exact: true });
   field = (name: Name) => this.page.getByLabel(name, { exact: true }).filter({ visible: true });
   text = (text: Name) => this.page.getByText(text, { exact: true }).filter({ visible: true });
-  tile = (name: string) => this.page.getByRole('button', { name: `${name}, ` });
+  tile = (name: string) => this.page.getByRole('button', { name: new RegExp(`^${name}, `) });
 
   async tap(...names: Name[]) {
     for (const name of names) await this.button(name).click();
@@ -41,11 +42,28 @@ export class AppPage {
     for (const [label, value] of Object.entries(fields)) await this.field(label).fill(value);
   }
 
-  async tick(...titles: string[]) {
+  async tick(...titles: Name[]) {
     for (const title of titles) await this.checkbox(title).click();
   }
 
   enterPin = (pin: string) => this.tap(...pin);
+
+  /** Answers the file picker that Restore opens. */
+  async pickBackup(text: string) {
+    const choosing = this.page.waitForEvent('filechooser');
+    await this.tap('Restore from a backup');
+    const file = { name: 'renamed.txt', mimeType: 'text/plain', buffer: Buffer.from(text) };
+    await (await choosing).setFiles(file);
+  }
+
+  /** Gives the text of the file that Save a backup downloads. */
+  async saveBackup(): Promise<string> {
+    const downloading = this.page.waitForEvent('download');
+    await this.tap('Save a backup');
+    const text = await readFile(await (await downloading).path(), 'utf8');
+    await this.tap('OK');
+    return text;
+  }
 
   async onboard(verseChoice = 'No verse') {
     await this.tap('Get started');

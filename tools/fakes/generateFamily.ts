@@ -75,7 +75,7 @@ export async function generateFamily(shape: FamilyShape) {
     const now = momentAt(date, 21 * HOUR);
     const task = draftOf(index);
     const order = child.tasks.map(({ id }, place) => (place === index ? task.id : id));
-    return deleteTask(saveTasks(child, [task], order, now), child.tasks[index]?.id ?? '', now);
+    return saveTasks(deleteTask(child, child.tasks[index]?.id ?? '', now), [task], order, now);
   }
 
   function doTasks(child: Child, date: DateKey, skipped: number): Child {

@@ -26,7 +26,7 @@ function wordsFor(news: News, today: DateKey): [emoji: string, text: string] {
     case 'countUndone':
       return ['💬', `Your parent looked again, and ${day} does not count.`];
     case 'daysOff':
-      return ['🌴', `You have ${days} off. Your streak is safe.`];
+      return ['🌴', `You have ${days} off. That can't break your streak.`];
     case 'daysOffCancelled':
       return ['📅', `Plans have changed: no time off for ${days}.`];
     case 'coins':

@@ -25,7 +25,10 @@ export function ChildTile({ child, shape, onPress }: ChildTileProps) {
   const palette = palettes[child.colour];
   const { isWide, isLarge } = shape;
   const padding = isLarge ? space.xl : TILE_PADDING;
-  const diameter = Math.max(48, Math.min(160, shape.width / 4, shape.height / (isWide ? 2 : 4)));
+  const diameter = Math.max(
+    48,
+    Math.min(160, shape.width / (isWide && !isLarge ? 6 : 4), shape.height / (isWide ? 2 : 4)),
+  );
   const room = shape.width - 2 * padding - (isWide ? diameter + padding : 0);
   const total = { color: palette.onSolid, kind: isLarge ? 'title' : 'largeBold' } as const;
   const totals = [coinsText(child.coinBalance), streakText(streak), flameText(streak)];

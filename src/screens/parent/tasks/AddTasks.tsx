@@ -44,7 +44,8 @@ export function AddTasks({ navigation, route }: RouteProps<'AddTasks'>) {
     tasks: chosen.map((task, index) => ({ ...task, id: idOf(index) })),
   });
   const effect = useEditEffect(childId, isSaved ? null : changeWith(String));
-  const adds = `Save adds ${counted(chosen.length, 'task')} for ${isolate(child.name)}.`;
+  const adds =
+    chosen.length === 0 ? 'Tick the tasks to add' : `Save adds ${counted(chosen.length, 'task')}`;
 
   useEffect(() => {
     if (isSaved) navigation.goBack();
@@ -63,7 +64,8 @@ export function AddTasks({ navigation, route }: RouteProps<'AddTasks'>) {
       }
       outlook={
         <Txt kind="small" centred>
-          {taskLimitProblem(child, chosen.length) ?? `${adds} ${effect?.text ?? ''}`.trim()}
+          {taskLimitProblem(child, chosen.length) ??
+            `${adds} for ${isolate(child.name)}. ${effect?.text ?? ''}`.trim()}
         </Txt>
       }
     >

@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Row } from '@/components/Row';
 import type { FieldBinding } from '@/hooks/useForm';
 import { toggled } from '@/screens/parent/components/toggled';
 import { shortcutOf, SHORTCUTS, WEEKDAYS } from '@/screens/parent/components/weekdays';
+import { space } from '@/theme/tokens';
 
 export function WeekdayChips({ value, onChange, ...field }: FieldBinding<number[]>) {
   return (
@@ -16,6 +18,7 @@ export function WeekdayChips({ value, onChange, ...field }: FieldBinding<number[
             label={shortcut.label}
             isOn={shortcut === shortcutOf(value)}
             onPress={() => onChange(shortcut.days)}
+            style={styles.shortcut}
           />
         ))}
       </Row>
@@ -33,3 +36,8 @@ export function WeekdayChips({ value, onChange, ...field }: FieldBinding<number[
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // Three to a line on an ordinary phone.
+  shortcut: { flexGrow: 1, paddingHorizontal: space.xs },
+});

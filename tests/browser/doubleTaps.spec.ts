@@ -1,0 +1,125 @@
+import { addAva, finishOn, march } from '../histories';
+import { expect, test } from './fixtures';
+
+// Real touches at fixed points, as a finger makes them: nothing waits for what is underneath.
+test.use({ hasTouch: true, viewport: { width: 375, height: 667 } });
+
+const TEN = Array.from('ABCDEFGHIJ');
+const dots = (app, count) => app.image(`${count} of 4 digits entered`);
+
+for (const gap of [180, 300]) {
+  test.describe(`touches ${gap} ms apart`, () => {
+    async function doubleTap(app, control, times = 2) {
+      const point = await app.centreOf(control);
+      const drifted = { x: point.x + 6, y: point.y - 5 };
+      await app.touch([point, ...Array(times - 1).fill(drifted)], gap);
+    }
+
+    async function expectParentPin(app, pin) {
+      await app.fill({ Name: 'Ava', PIN: '1111' });
+      await app.choose('Teal');
+      await app.tap('Next', 'No verse');
+      await app.signInParent(pin);
+    }
+
+    test('on Get started type no digit', async ({ app }) => {
+      await app.open();
+      await doubleTap(app, app.button('Get started'));
+      await expect(dots(app, 0)).toBeVisible();
+      await app.enterPin('25802580');
+      await expectParentPin(app, '2580');
+    });
+
+    test("on the first entry's last key do not start the second", async ({ app }) => {
+      await app.open();
+      await app.tap('Get started', ...'258');
+      await doubleTap(app, app.button('0'));
+      await expect(dots(app, 0)).toBeVisible();
+      await app.enterPin('2580');
+      await expectParentPin(app, '2580');
+    });
+
+    test("on a PIN's last digit tick no task", async ({ app, page }) => {
+      await app.openAfter(addAva(TEN));
+      await app.tile('Ava').click();
+      await app.enterPin('111');
+      const key = await app.centreOf(app.button('1'));
+      await doubleTap(app, app.button('1'));
+      await app.see('0 of 10 done');
+      // A task is under that key, so a deliberate tap there does tick one.
+      await page.waitForTimeout(600);
+      await app.touch([key], 0);
+      await app.see('1 of 10 done');
+    });
+
+    test('on a task tick it once', async ({ app }) => {
+      await app.openAfter();
+      await app.signInChild();
+      await doubleTap(app, app.checkbox('Teeth'));
+      await expect(app.checkbox('Teeth')).toBeChecked();
+    });
+
+    test('on Exit stop at Home', async ({ app }) => {
+      await app.openAfter();
+      await app.signInChild();
+      await doubleTap(app, app.button('Exit'));
+      await app.see('Who are you?');
+    });
+
+    test("on a task's row, and on Delete, do one thing each", async ({ app, page }) => {
+      await app.openAfter(addAva(TEN));
+      await app.openChildDetail();
+      await doubleTap(app, app.button(/^Edit C/));
+      await expect(app.field('Title')).toHaveValue('C');
+      // An editor that had been touched would ask before leaving.
+      await app.tap('Back');
+      await doubleTap(app, app.button('Delete C'));
+      await app.see('Delete "C"?');
+      await doubleTap(app, app.button('Delete'));
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await expect(app.button(/^Edit [A-J],/)).toHaveCount(9);
+    });
+
+    test('eight times on Verify verify one day', async ({ app }) => {
+      await app.openAfter([...addAva(), ...finishOn(1, 2, 3, 4, 5)], `${march(6)}T07:00`);
+      await app.signInParent();
+      await app.tap('Review 5 waiting');
+      await doubleTap(app, app.button(/^Verify Ava, Fri/), 8);
+      await app.tap('Back');
+      await expect(app.button('Review 4 waiting')).toBeVisible();
+    });
+  });
+}
+
+test('1111 typed fast, and quick taps on different rows, all count', async ({ app }) => {
+  await app.openAfter(addAva(TEN));
+  await app.tile('Ava').click();
+  await app.touch(Array(4).fill(await app.centreOf(app.button('1'))), 80);
+  const rows = [];
+  for (const title of 'ABC') rows.push(await app.centreOf(app.checkbox(title)));
+  await app.touch(rows, 80);
+  await app.see('3 of 10 done');
+});
+
+test('a stray digit costs one try, and the message stays through the next', async ({ app }) => {
+  await app.openAfter();
+  await app.tap('Parent panel');
+  const keys = {};
+  for (const digit of '12349') keys[digit] = await app.centreOf(app.button(digit));
+  const type = (digits) =>
+    app.touch(
+      Array.from(digits, (digit) => keys[digit]),
+      150,
+    );
+
+  await type('91234');
+  await expect(dots(app, 4).locator('div div').first()).toHaveCSS(
+    'background-color',
+    'rgb(185, 28, 28)',
+  );
+  await expect(dots(app, 0)).toBeVisible();
+  await type('123');
+  await app.see('Try again');
+  await type('4');
+  await app.see('Parent Panel');
+});
