@@ -1,7 +1,16 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const PLATFORM = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', 'zustand', 'zustand/*'];
+const PLATFORM = [
+  'react',
+  'react-*',
+  '@react-*/*',
+  'expo',
+  'expo-*',
+  '@expo*/*',
+  'zustand',
+  'zustand/*',
+];
 const UI = ['**/screens/**', '**/components/**', '**/navigation/**', '**/theme/**', '**/hooks/**'];
 
 // Each of these index files adds from 0.3 to 5.5 MB to the app.
@@ -11,18 +20,21 @@ const INDEXES = ['date-fns', 'lucide-react-native', '@expo-google-fonts/inter'].
   allowTypeImports: true,
 }));
 
-const forbid = (files, group) => ({
+const EVERYWHERE = [
+  { regex: '(^|[/@])(tools|tests)(/|$)', message: 'Tools and tests stay out of the app.' },
+  { regex: '(^|/)\\.\\.(/|$)', message: 'Import from "@/" or "@assets/" instead of "../".' },
+];
+
+// A later block replaces a rule's options, so each one carries the bans that hold everywhere.
+const restrict = (files, ...patterns) => ({
   files,
   rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        paths: INDEXES,
-        patterns: [{ group, message: 'Imports run screens → store → rules and services.' }],
-      },
-    ],
+    'no-restricted-imports': ['error', { paths: INDEXES, patterns: [...EVERYWHERE, ...patterns] }],
   },
 });
+
+const forbid = (files, group) =>
+  restrict(files, { group, message: 'Imports run screens → store → rules and services.' });
 
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'android', 'ios', 'test-results'] },
@@ -38,8 +50,8 @@ module.exports = defineConfig([
       ],
     },
   },
-  forbid(['src/**', 'App.tsx'], ['**/tools/**', '**/tests/**']),
-  forbid(['src/{screens,components,navigation,hooks}/**'], ['**/services/**', '**/tools/**']),
+  restrict(['src/**', 'App.tsx', 'index.ts']),
+  forbid(['src/{screens,components,navigation,hooks}/**'], ['**/services/**']),
   forbid(['src/store/**'], [...UI, ...PLATFORM.filter((name) => !name.startsWith('zustand'))]),
   forbid(['src/services/**'], [...UI, '**/store/**', '**/rules/**']),
   forbid(['src/rules/**', 'src/types/**'], [...UI, ...PLATFORM, '**/store/**', '**/services/**']),
