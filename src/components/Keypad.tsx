@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colour, radius, raised, size, space } from '@/theme/tokens';
 import { Delete } from './icons';
@@ -19,7 +19,7 @@ interface KeypadProps {
   corner?: ReactNode;
 }
 
-export function Keypad(props: KeypadProps) {
+export const Keypad = memo(function Keypad(props: KeypadProps) {
   const { isLocked, isResting, isLastDigit, onDigit, onDelete, corner } = props;
   const key = {
     disabled: isLocked || isResting,
@@ -46,7 +46,7 @@ export function Keypad(props: KeypadProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keypad: { gap: space.sm, width: '100%', maxWidth: 360, alignSelf: 'center' },

@@ -9,6 +9,7 @@ const MOTIONS = {
     animationName: { '20%': shift(12), '40%': shift(-12), '60%': shift(8), '80%': shift(-8) },
     animationDuration: 300,
   },
+  swell: { animationName: { '40%': scale(1.25) }, animationDuration: 220 },
   pop: {
     animationName: { from: scale(0.5), '60%': scale(1.2), to: scale(1) },
     animationDuration: 250,

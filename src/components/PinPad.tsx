@@ -1,16 +1,14 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePinEntry } from '@/hooks/usePinEntry';
 import { PIN_LENGTH } from '@/rules/inputs';
-import type { Failure, Outcome } from '@/rules/refusal';
+import type { Outcome } from '@/rules/refusal';
 import { colour, radius, space } from '@/theme/tokens';
 import { Keypad } from './Keypad';
 import { Motion } from './Motion';
 import { Txt } from './Txt';
 
 const ROOM_FOR_EMBLEM = 720;
-// Digits that were still on their way would otherwise shift the next try by one.
-const REST_MS = 1000;
 
 interface PinPadProps {
   onEnter: (pin: string) => Promise<Outcome>;
@@ -26,39 +24,7 @@ interface PinPadProps {
 export function PinPad(props: PinPadProps) {
   const { onEnter, emblem, children, color = colour.accent, lockMessage, corner } = props;
   const { height } = useWindowDimensions();
-  // A ref, because quick fingers can land two digits between renders.
-  const digits = useRef('');
-  const [filled, setFilled] = useState(0);
-  const [failure, setFailure] = useState<Failure | null>(null);
-  const [isWrong, setIsWrong] = useState(false);
-  useAnnouncement(failure?.message, failure);
-
-  // The wrong try that started a lock is old news by the time that it ends.
-  if (lockMessage && failure) setFailure(null);
-
-  function show(next: string) {
-    digits.current = next;
-    setFilled(next.length);
-  }
-
-  useEffect(() => {
-    if (!isWrong) return;
-    const timer = setTimeout(() => {
-      setIsWrong(false);
-      show('');
-    }, REST_MS);
-    return () => clearTimeout(timer);
-  }, [isWrong]);
-
-  async function type(next: string) {
-    if (digits.current.length === PIN_LENGTH) return;
-    show(next);
-    if (next.length < PIN_LENGTH) return;
-    const outcome = await onEnter(next);
-    setFailure(outcome.ok ? null : outcome);
-    if (outcome.ok) show('');
-    else setIsWrong(true);
-  }
+  const { filled, failure, isWrong, addDigit, removeDigit } = usePinEntry(onEnter, !!lockMessage);
 
   const fill = isWrong ? colour.danger : color;
   const dots = Array.from({ length: PIN_LENGTH }, (_, index) => (
@@ -93,9 +59,9 @@ export function PinPad(props: PinPadProps) {
       <Keypad
         isLocked={lockMessage !== undefined}
         isResting={isWrong}
-        isLastDigit={filled === PIN_LENGTH - 1}
-        onDigit={(digit) => type(digits.current + digit)}
-        onDelete={() => type(digits.current.slice(0, -1))}
+        isLastDigit={filled >= PIN_LENGTH - 1}
+        onDigit={addDigit}
+        onDelete={removeDigit}
         corner={corner}
       />
     </View>

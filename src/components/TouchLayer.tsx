@@ -16,6 +16,7 @@ function Shield() {
     <View style={styles.clip}>
       <View
         aria-hidden
+        collapsable={false}
         testID="tap-shield"
         onStartShouldSetResponder={() => true}
         onResponderGrant={holdGuard}

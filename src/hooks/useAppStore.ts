@@ -1,4 +1,4 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { childOf } from '@/rules/children';
 import { streakOf, type Streak } from '@/rules/streak';
@@ -30,7 +30,15 @@ export function useFamily(): Family {
 
 export const useChild = (childId: string): Child => childOf(useFamily(), childId);
 
-export function useStreak(child: Child): Streak {
-  const today = useToday();
-  return useMemo(() => streakOf(child, today), [child, today]);
+// Shared by every screen, so opening one walks no history that another has walked.
+const streaks = new WeakMap<Child, { today: DateKey; streak: Streak }>();
+
+function knownStreak(child: Child, today: DateKey): Streak {
+  const known = streaks.get(child);
+  if (known?.today === today) return known.streak;
+  const streak = streakOf(child, today);
+  streaks.set(child, { today, streak });
+  return streak;
 }
+
+export const useStreak = (child: Child): Streak => knownStreak(child, useToday());

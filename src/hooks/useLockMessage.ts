@@ -11,8 +11,8 @@ function everyQuarterSecond(onChange: () => void) {
 /** The countdown while this PIN's keypad is locked, and undefined otherwise. */
 export function useLockMessage(owner: string): string | undefined {
   const { lockSecondsLeft } = useActions();
-  // Renders at once when a try is counted, without waiting for the timer.
-  useAppState((state) => state.attempts[owner]);
+  // Renders at once when a lock starts, without waiting for the timer.
+  useAppState((state) => state.attempts[owner]?.lockedUntil ?? 0);
   const seconds = useSyncExternalStore(everyQuarterSecond, () => lockSecondsLeft(owner));
   // Once, and not at every second of the countdown.
   useAnnouncement(seconds > 0 ? 'Too many tries. Wait half a minute' : undefined);

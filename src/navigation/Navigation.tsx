@@ -29,13 +29,16 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 // Without the flex, a card does not scroll on the web.
 const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
+// On each person's first screen, so that nothing of the last person's lingers in a transition.
+const AT_ONCE = { animation: 'none' } as const;
+
 // With Metro's inline requires, `getComponent` runs a screen's code only when it is first shown.
 function screensFor(session: Session) {
   switch (session.role) {
     case 'nobody':
       return (
         <>
-          <Stack.Screen name="Home" getComponent={() => Home} />
+          <Stack.Screen name="Home" getComponent={() => Home} options={AT_ONCE} />
           <Stack.Screen name="ChildPin" getComponent={() => ChildPin} />
           <Stack.Screen name="ParentPin" getComponent={() => ParentPin} />
         </>
@@ -46,19 +49,21 @@ function screensFor(session: Session) {
           <Stack.Screen
             name="Checklist"
             getComponent={() => Checklist}
+            navigationKey={session.childId}
+            options={AT_ONCE}
             initialParams={{ childId: session.childId }}
           />
           <Stack.Screen
             name="Celebration"
             getComponent={() => Celebration}
-            options={{ animation: 'none', gestureEnabled: false }}
+            options={{ ...AT_ONCE, gestureEnabled: false }}
           />
         </>
       );
     case 'parent':
       return (
         <>
-          <Stack.Screen name="ParentPanel" getComponent={() => ParentPanel} />
+          <Stack.Screen name="ParentPanel" getComponent={() => ParentPanel} options={AT_ONCE} />
           <Stack.Screen name="ChildDetail" getComponent={() => ChildDetail} />
           <Stack.Screen name="ChildEditor" getComponent={() => ChildEditor} />
           <Stack.Screen name="TaskEditor" getComponent={() => TaskEditor} />
@@ -75,18 +80,14 @@ function screensFor(session: Session) {
 }
 
 /**
- * Only the screens of whoever is signed in exist, and the key drops the whole stack when that
+ * Only the screens of whoever is signed in exist, so the stack drops all others when that
  * changes. With no links either, going back or reloading cannot reach anyone else's screen.
  */
 export function Navigation() {
   const session = useAppState((state) => state.session);
   const isOnboarded = useAppState((state) => state.family !== null);
   return (
-    <NavigationContainer
-      key={JSON.stringify([isOnboarded, session])}
-      theme={THEME}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer key={String(isOnboarded)} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={OPTIONS}>
         {isOnboarded ? (
           screensFor(session)

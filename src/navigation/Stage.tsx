@@ -4,11 +4,13 @@ import { LoadFault } from '@/screens/recovery/LoadFault';
 import { PickerReport } from '@/screens/recovery/PickerReport';
 import { Restore } from '@/screens/recovery/Restore';
 import { Navigation } from './Navigation';
+import { useWarmUp } from './useWarmUp';
 
 /** Shows the stack, unless the data's state or a picked backup stands before it. */
 export function Stage() {
   const fault = useAppState((state) => state.fault);
   const picked = useAppState((state) => state.pickerResult);
+  useWarmUp();
   const usual = fault ? <LoadFault fault={fault} /> : <Navigation />;
   return (
     <TouchLayer>

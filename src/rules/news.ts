@@ -6,11 +6,6 @@ const MOST_NEWS = 30;
 const subjectOf = ({ kind }: News) =>
   kind === 'coins' ? null : kind === 'daysOff' || kind === 'daysOffCancelled' ? 'break' : 'day';
 
-const UNDOES: Partial<Record<News['kind'], News['kind']>> = {
-  rejectionUndone: 'rejected',
-  countUndone: 'counted',
-};
-
 /** Unread news of the same dates is replaced, so a child never reads a rejection that was undone. */
 export function tell(
   child: Child,
@@ -25,9 +20,6 @@ export function tell(
   const replaced = child.news.filter(isReplaced);
   const kept = child.news.filter((old) => !isReplaced(old));
   const net = replaced.reduce((sum, old) => sum + old.coins, coins);
-  // The undoing of something that the child never heard of would only puzzle them.
-  if (net === 0 && replaced.some((old) => old.kind === UNDOES[kind]))
-    return { ...child, news: kept };
   return { ...child, news: [...kept, { ...item, coins: net }].slice(-MOST_NEWS) };
 }
 

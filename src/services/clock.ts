@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import type { DateKey } from '@/types/family';
 import type { Clock } from './types';
 
@@ -29,9 +30,14 @@ export function localTimeWriter(timeZone?: string, locale?: string): (ms: number
   return (ms) => formatter.format(ms).replace(/\s/, ' ').toLowerCase();
 }
 
+// The first formatter is slow to make, and at launch Date's zone is still the right one.
+const LAUNCH_MS = 5000;
+const launchedMs = Date.now();
+const isLaunching = () => Math.abs(Date.now() - launchedMs) < LAUNCH_MS;
+
 export const deviceClock: Clock = {
   nowMs: () => Date.now(),
-  dateAt: (ms) => localDate(ms),
+  dateAt: (ms) => (isLaunching() ? format(ms, 'yyyy-MM-dd') : localDate(ms)),
   timeWriter: () => localTimeWriter(),
   later: (work, ms) => void setTimeout(work, ms),
 };

@@ -59,6 +59,17 @@ test('the background ends a parent at once, and a child after 15 minutes', async
   await app.see('Who are you?');
 });
 
+test('an edited form does not hold the Parent Panel open', async ({ app, page }) => {
+  await app.openAfter();
+  await app.openChildDetail();
+  await app.tap('Add task');
+  await app.fill({ Title: 'Half typed' });
+  await page.clock.fastForward('05:01');
+  await app.see('Who are you?');
+  await expect(page.getByText(/Add task|Discard/)).toHaveCount(0);
+  await app.signInChild();
+});
+
 for (const [who, minutes, signIn, text] of [
   ['parent', 5, (app) => app.signInParent(), 'Parent Panel'],
   ['child', 15, (app) => app.signInChild(), 'Morning'],

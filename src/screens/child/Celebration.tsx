@@ -6,7 +6,7 @@ import { Tappable } from '@/components/Tappable';
 import { StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
 import { useActions, useChild, useStreak } from '@/hooks/useAppStore';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { useHasPainted } from '@/hooks/useAfterPaint';
 import { useHasWaited } from '@/hooks/useHasWaited';
 import type { RouteProps } from '@/navigation/routes';
 import { isMilestone, isNewBest } from '@/rules/streak';

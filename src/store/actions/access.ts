@@ -22,11 +22,9 @@ export function accessActions(engine: Engine) {
 
   /** An unconfirmed restore goes too, since its form may hold the parent PIN. */
   function leave(session: Session) {
-    const { pickerResult } = state.getState();
-    state.setState({
-      session,
-      pickerResult: pickerResult?.kind === 'opened' ? null : pickerResult,
-    });
+    const current = state.getState();
+    if (current.session !== session) state.setState({ session });
+    if (current.pickerResult?.kind === 'opened') state.setState({ pickerResult: null });
   }
 
   function lockIfIdle() {

@@ -6,6 +6,7 @@ import { Row } from '@/components/Row';
 import { StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
 import { VerdictMark } from '@/components/VerdictMark';
+import { useAfterPaint, useHasPainted } from '@/hooks/useAfterPaint';
 import { useStreak, useToday } from '@/hooks/useAppStore';
 import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/rules/dates';
@@ -44,11 +45,14 @@ function StripDay({
   isToday,
   color,
 }: JudgedDate & { isToday: boolean; color: string }) {
+  // The marks keep their room in the first frame, and are drawn just after it.
+  const hasPainted = useHasPainted();
+  const shown = isDone(verdict) ? 'completed' : verdict;
   const name = formatDate(date, 'EEEE');
   const spoken = `${isToday ? 'Today' : name}: ${SPOKEN[verdict]}`;
   return (
     <View accessible role="img" aria-label={spoken} style={styles.day}>
-      <VerdictMark verdict={isDone(verdict) ? 'completed' : verdict} color={color} />
+      <VerdictMark verdict={hasPainted ? shown : 'ahead'} color={color} />
       <Txt
         kind={isToday ? 'largeBold' : 'large'}
         color={color}
@@ -101,7 +105,7 @@ function Panel({ streak, week, coinsWaiting, palette }: PanelProps) {
 // A tick makes all of these anew and changes none of them.
 const SteadyPanel = memo(Panel, (a, b) => JSON.stringify(a) === JSON.stringify(b));
 
-export function StreakPanel({ child }: { child: Child }) {
+const WalkedPanel = memo(function WalkedPanel({ child }: { child: Child }) {
   return (
     <SteadyPanel
       streak={useStreak(child)}
@@ -110,7 +114,12 @@ export function StreakPanel({ child }: { child: Child }) {
       palette={palettes[child.colour]}
     />
   );
-}
+});
+
+/** A tick is drawn before the history is walked again. */
+export const StreakPanel = ({ child }: { child: Child }) => (
+  <WalkedPanel child={useAfterPaint(child)} />
+);
 
 const styles = StyleSheet.create({
   panel: {

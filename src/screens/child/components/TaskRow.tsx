@@ -1,12 +1,11 @@
-import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Check, Minus } from '@/components/icons';
-import { Motion } from '@/components/Motion';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Tappable } from '@/components/Tappable';
 import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import type { Palette } from '@/theme/palettes';
 import { colour, radius, raised, size, space } from '@/theme/tokens';
+import { TickBox } from './TickBox';
 
 export interface RowLook {
   isLocked: boolean;
@@ -25,13 +24,8 @@ interface TaskRowProps extends RowLook {
 
 export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
   const { id, title, icon, isTicked, isLocked, isRejected, isLarge, palette, onToggle } = props;
-  // Only a tick made on this visit moves.
-  const [wasTapped, setWasTapped] = useState(false);
   const isLit = isTicked && !isRejected;
   const side = isLarge ? 64 : 44;
-  const box = [styles.box, { width: side, height: side }];
-  const filled = [box, { backgroundColor: palette.solid, borderColor: palette.solid }];
-  const tick = isLit && <Check size={side * 0.7} strokeWidth={3.5} color={palette.onSolid} />;
 
   return (
     <Tappable
@@ -39,10 +33,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
       aria-label={title}
       aria-checked={isTicked}
       disabled={isLocked}
-      onPress={() => {
-        setWasTapped(true);
-        onToggle(id);
-      }}
+      onPress={() => onToggle(id)}
       style={[
         rowStyles.row,
         isLarge && rowStyles.large,
@@ -58,15 +49,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
       >
         {title}
       </Txt>
-      {isLit && wasTapped ? (
-        <Motion kind="pop" testID="tick-motion" style={filled}>
-          {tick}
-        </Motion>
-      ) : (
-        <View style={isLit ? filled : box}>
-          {isRejected ? <Minus size={side * 0.6} color={colour.outline} /> : tick}
-        </View>
-      )}
+      <TickBox isTicked={isLit} isRejected={isRejected} side={side} palette={palette} />
     </Tappable>
   );
 });
@@ -88,11 +71,4 @@ export const rowStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   rejected: { backgroundColor: colour.quietTint, boxShadow: 'none' },
-  box: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 3,
-    borderColor: colour.outline,
-    borderRadius: radius.sm,
-  },
 });

@@ -6,7 +6,7 @@ import { Txt } from '@/components/Txt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useChild } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { useHasPainted } from '@/hooks/useAfterPaint';
 import { usePreview } from '@/hooks/usePreview';
 import type { RouteProps } from '@/navigation/routes';
 import type { Preview } from '@/rules/changes';

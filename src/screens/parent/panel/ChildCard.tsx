@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
@@ -23,11 +24,11 @@ import { BrokenRun } from './BrokenRun';
 
 interface ChildCardProps {
   child: Child;
-  onOpen: () => void;
+  onOpen: (childId: string) => void;
   onAsk: (asked: AskedDecision) => void;
 }
 
-export function ChildCard({ child, onOpen, onAsk }: ChildCardProps) {
+export const ChildCard = memo(function ChildCard({ child, onOpen, onAsk }: ChildCardProps) {
   const today = useToday();
   const streak = useStreak(child);
   const day = dayOf(child, today, today);
@@ -42,7 +43,7 @@ export function ChildCard({ child, onOpen, onAsk }: ChildCardProps) {
         aria-label={[child.name, status.label, ...totals, ...slots.map(slotProgressText)].join(
           ', ',
         )}
-        onPress={onOpen}
+        onPress={() => onOpen(child.id)}
         style={styles.summary}
       >
         <Row>
@@ -88,7 +89,7 @@ export function ChildCard({ child, onOpen, onAsk }: ChildCardProps) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { gap: space.sm },

@@ -1,9 +1,11 @@
+import { useCallback } from 'react';
 import { RoundButton } from '@/components/Button';
 import { EmptyCard } from '@/components/EmptyCard';
 import { Header } from '@/components/Header';
 import { ClipboardCheck, Lock, Settings, TreePalm, UserPlus } from '@/components/icons';
 import { Screen } from '@/components/Screen';
 import { useActions, useFamily } from '@/hooks/useAppStore';
+import { useHasPainted } from '@/hooks/useAfterPaint';
 import type { RouteProps } from '@/navigation/routes';
 import { childLimitProblem } from '@/rules/children';
 import { waitingCount } from '@/rules/review';
@@ -14,12 +16,19 @@ import { useDecisions } from '@/screens/parent/days/useDecisions';
 import { SAVE_ERROR } from '@/store/saving';
 import { ChildCard } from './ChildCard';
 
+const CARDS_ON_A_PHONE = 3;
+
 export function ParentPanel({ navigation }: RouteProps<'ParentPanel'>) {
   const { signOut, newId } = useActions();
   const family = useFamily();
   const { ask, dialog, undoBar } = useDecisions();
   const { unlessFull, limitDialog } = useLimit(childLimitProblem(family));
   const waiting = waitingCount(family.children);
+  const shown = useHasPainted() ? family.children : family.children.slice(0, CARDS_ON_A_PHONE);
+  const open = useCallback(
+    (childId: string) => navigation.navigate('ChildDetail', { childId }),
+    [navigation],
+  );
   return (
     <Screen
       header={
@@ -45,13 +54,8 @@ export function ParentPanel({ navigation }: RouteProps<'ParentPanel'>) {
         </ActionRow>
       </Group>
       {family.children.length === 0 && <EmptyCard emoji="👋" text="Add a child to get started." />}
-      {family.children.map((child) => (
-        <ChildCard
-          key={child.id}
-          child={child}
-          onOpen={() => navigation.navigate('ChildDetail', { childId: child.id })}
-          onAsk={ask}
-        />
+      {shown.map((child) => (
+        <ChildCard key={child.id} child={child} onOpen={open} onAsk={ask} />
       ))}
       <Group>
         {family.children.length > 0 && (

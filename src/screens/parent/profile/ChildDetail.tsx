@@ -5,7 +5,7 @@ import { Header } from '@/components/Header';
 import { CalendarDays, Coins, Pencil, Trash, TreePalm } from '@/components/icons';
 import { Screen } from '@/components/Screen';
 import { useFamily } from '@/hooks/useAppStore';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { useHasPainted } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
 import type { RouteProps } from '@/navigation/routes';
 import { findChild } from '@/rules/children';

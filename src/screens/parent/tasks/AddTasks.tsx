@@ -6,7 +6,7 @@ import { Section } from '@/components/Section';
 import { Txt } from '@/components/Txt';
 import { useActions, useChild, useFamily } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { useHasPainted } from '@/hooks/useAfterPaint';
 import type { RouteProps } from '@/navigation/routes';
 import type { Change } from '@/rules/changes';
 import { inSlot } from '@/rules/day';

@@ -6,6 +6,7 @@ import { RoundButton } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { ChevronDown, ChevronUp, GripVertical } from '@/components/icons';
 import { Fill, Row } from '@/components/Row';
+import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import { colour, radius, size, space } from '@/theme/tokens';
 import type { Task } from '@/types/family';
@@ -35,8 +36,9 @@ export function OrderList({ items, editedId, onChange, scrollRef }: OrderListPro
           <GripVertical size={22} color={colour.outline} />
         </View>
       </Sortable.Handle>
+      <TaskIcon icon={icon} side={28} />
       <Fill>
-        <Txt kind={id === editedId ? 'bold' : 'body'}>{`${icon} ${title}`}</Txt>
+        <Txt kind={id === editedId ? 'bold' : 'body'}>{title}</Txt>
       </Fill>
       <RoundButton
         label={`Move ${title} up`}

@@ -8,7 +8,7 @@ import { SLOT_LABELS } from '@/components/labels';
 import { Txt } from '@/components/Txt';
 import { useActions, useChild } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { useHasPainted } from '@/hooks/useAfterPaint';
 import type { RouteProps } from '@/navigation/routes';
 import type { Change } from '@/rules/changes';
 import { ALL_WEEKDAYS } from '@/rules/dates';

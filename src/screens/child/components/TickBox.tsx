@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Motion } from '@/components/Motion';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
+import type { Palette } from '@/theme/palettes';
+import { colour, radius } from '@/theme/tokens';
+
+interface TickBoxProps {
+  isTicked: boolean;
+  isRejected: boolean;
+  side: number;
+  palette: Palette;
+}
+
+/** The marks are plain borders, which are drawn sooner than an icon. */
+export function TickBox({ isTicked, isRejected, side, palette }: TickBoxProps) {
+  // Only a tick made on this visit swells, and it shows before it does.
+  const [wasEmpty, setWasEmpty] = useState(!isTicked);
+  if (!isTicked && !wasEmpty) setWasEmpty(true);
+  const swells = useAfterPaint(isTicked) && wasEmpty;
+
+  const box = [styles.box, { width: side, height: side }];
+  if (!isTicked) return <View style={box}>{isRejected && <View style={styles.dash} />}</View>;
+
+  const filled = [box, { backgroundColor: palette.solid, borderColor: palette.solid }];
+  const size = { width: side * 0.52, height: side * 0.3, marginBottom: side * 0.12 };
+  const tick = <View style={[styles.tick, size, { borderColor: palette.onSolid }]} />;
+  return swells ? (
+    <Motion kind="swell" testID="tick-motion" style={filled}>
+      {tick}
+    </Motion>
+  ) : (
+    <View style={filled}>{tick}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderColor: colour.outline,
+    borderRadius: radius.sm,
+  },
+  tick: { borderLeftWidth: 5, borderBottomWidth: 5, transform: [{ rotate: '-45deg' }] },
+  dash: { width: '50%', height: 3, backgroundColor: colour.outline },
+});
