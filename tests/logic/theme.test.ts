@@ -34,6 +34,10 @@ test.each(CHILD_COLOURS)('text on the %s theme has a contrast of 4.5', (name) =>
   for (const pair of pairs) expect(contrast(...pair)).toBeGreaterThanOrEqual(4.5);
 });
 
+test.each(CHILD_COLOURS)('a white emoji stands out on the %s theme', (name) => {
+  expect(contrast(colour.white, palettes[name].picture)).toBeGreaterThanOrEqual(3);
+});
+
 test.each(Object.entries(tones))('%s text has a contrast of 4.5', (_name, { text, ground }) => {
   for (const under of [ground, colour.canvas, colour.card]) {
     expect(contrast(text, under)).toBeGreaterThanOrEqual(4.5);

@@ -5,7 +5,6 @@ import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
 import { useActions, useChild, useToday } from '@/hooks/useAppStore';
 import { useFailure } from '@/hooks/useFailure';
-import { useHasPainted } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
 import type { RouteProps } from '@/navigation/routes';
 import { awaitsCelebration, dayOf, isBetweenRoutines, progressOf, tasksOf } from '@/rules/day';
@@ -26,7 +25,6 @@ export function Checklist({ navigation, route }: RouteProps<'Checklist'>) {
   const today = useToday();
   const { hasTwoColumns } = useLayout();
   const { failure, report } = useFailure();
-  const hasPainted = useHasPainted();
   const scroller = useRef<ScrollView>(null);
 
   const day = useMemo(() => dayOf(child, today, today), [child, today]);
@@ -41,8 +39,8 @@ export function Checklist({ navigation, route }: RouteProps<'Checklist'>) {
   );
 
   useEffect(() => {
-    if (hasPainted) void openToday().then(report);
-  }, [hasPainted, openToday, today, report]);
+    void openToday().then(report);
+  }, [openToday, today, report]);
 
   useEffect(() => {
     if (!shouldCelebrate) return;
@@ -83,7 +81,6 @@ export function Checklist({ navigation, route }: RouteProps<'Checklist'>) {
         <TaskSections
           key={today}
           tasks={tasks}
-          isWhole={hasPainted}
           isLocked={!allows(day, 'tick')}
           isRejected={isRejected}
           palette={palette}

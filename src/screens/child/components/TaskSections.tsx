@@ -13,8 +13,6 @@ import { colour, space } from '@/theme/tokens';
 import { SLOTS, type ListedTask, type Slot } from '@/types/family';
 import { rowStyles, TaskRow, type RowLook } from './TaskRow';
 
-const ROWS_ON_A_PHONE = 6;
-
 const SlotHeading = memo(function SlotHeading({ slot, color }: { slot: Slot; color: string }) {
   const Icon = SLOT_ICONS[slot];
   return (
@@ -46,20 +44,17 @@ function FoldedMorning({ palette, isLarge, onPress }: RowLook & { onPress: () =>
 
 interface TaskSectionsProps extends Omit<RowLook, 'isLarge'> {
   tasks: ListedTask[];
-  /** Until then, a phone draws only the rows that it has room for. */
-  isWhole: boolean;
 }
 
-export function TaskSections({ tasks, isWhole, ...rest }: TaskSectionsProps) {
+export function TaskSections({ tasks, ...rest }: TaskSectionsProps) {
   const { hasTwoColumns, isTablet } = useLayout();
   // Decided once, as the list opens, so that rows never move under a finger.
   const [isFolded, setIsFolded] = useState(() => isBetweenRoutines(tasks));
-  const drawn = isWhole || isTablet || isFolded ? tasks : tasks.slice(0, ROWS_ON_A_PHONE);
   const look = { ...rest, isLarge: isTablet };
   return (
     <View style={[styles.sections, hasTwoColumns && styles.columns]}>
       {SLOTS.map((slot) => {
-        const rows = inSlot(drawn, slot);
+        const rows = inSlot(tasks, slot);
         if (rows.length === 0 && !hasTwoColumns) return null;
         if (slot === 'morning' && isFolded && !hasTwoColumns) {
           return <FoldedMorning key={slot} {...look} onPress={() => setIsFolded(false)} />;

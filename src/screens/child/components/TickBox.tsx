@@ -23,7 +23,14 @@ export function TickBox({ isTicked, isRejected, side, palette }: TickBoxProps) {
   if (!isTicked) return <View style={box}>{isRejected && <View style={styles.dash} />}</View>;
 
   const filled = [box, { backgroundColor: palette.solid, borderColor: palette.solid }];
-  const size = { width: side * 0.52, height: side * 0.3, marginBottom: side * 0.12 };
+  const stroke = side / 9;
+  const size = {
+    width: side * 0.52,
+    height: side * 0.3,
+    marginBottom: stroke,
+    borderLeftWidth: stroke,
+    borderBottomWidth: stroke,
+  };
   const tick = <View style={[styles.tick, size, { borderColor: palette.onSolid }]} />;
   return swells ? (
     <Motion kind="swell" testID="tick-motion" style={filled}>
@@ -42,6 +49,6 @@ const styles = StyleSheet.create({
     borderColor: colour.outline,
     borderRadius: radius.sm,
   },
-  tick: { borderLeftWidth: 5, borderBottomWidth: 5, transform: [{ rotate: '-45deg' }] },
+  tick: { transform: [{ rotate: '-45deg' }] },
   dash: { width: '50%', height: 3, backgroundColor: colour.outline },
 });

@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
   beside: { flex: 1 },
   below: { alignSelf: 'stretch' },
   totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  centred: { justifyContent: 'center' },
+  // The icons have room of their own, and the narrowest tile needs the width.
+  centred: { justifyContent: 'center', marginHorizontal: -space.sm },
 });

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   title: { paddingHorizontal: space.sm },
   week: { flexDirection: 'row' },
   place: { flex: 1 },
-  cell: { minWidth: 0, alignItems: 'center', justifyContent: 'center' },
+  cell: { minWidth: 0, paddingVertical: space.xs, alignItems: 'center', justifyContent: 'center' },
 });
 
 export const dateCell = styles.cell;
