@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /** Longer than the gap in a child's double tap, and shorter than it takes to see and aim anew. */
-export const DOUBLE_TAP_MS = 450;
+const DOUBLE_TAP_MS = 450;
 
 export interface GuardedTap {
   control: string;

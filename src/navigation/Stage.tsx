@@ -4,18 +4,18 @@ import { LoadFault } from '@/screens/recovery/LoadFault';
 import { PickerReport } from '@/screens/recovery/PickerReport';
 import { Restore } from '@/screens/recovery/Restore';
 import { Navigation } from './Navigation';
-import { useWarmUp } from './useWarmUp';
+import { WarmUp } from './WarmUp';
 
 /** Shows the stack, unless the data's state or a picked backup stands before it. */
 export function Stage() {
   const fault = useAppState((state) => state.fault);
   const picked = useAppState((state) => state.pickerResult);
-  useWarmUp();
   const usual = fault ? <LoadFault fault={fault} /> : <Navigation />;
   return (
     <TouchLayer>
       {picked?.kind === 'opened' ? <Restore backup={picked.backup} /> : usual}
       {picked && picked.kind !== 'opened' && <PickerReport result={picked} />}
+      <WarmUp />
     </TouchLayer>
   );
 }

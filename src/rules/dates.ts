@@ -43,7 +43,7 @@ export const rangeOfMonth = (month: MonthKey): DateRange => ({
 export const isWithin = (date: DateKey, { from, to }: DateRange): boolean =>
   from <= date && date <= to;
 
-export const daysIn = ({ from, to }: DateRange): number => dayNumber(to) - dayNumber(from) + 1;
+const daysIn = ({ from, to }: DateRange): number => dayNumber(to) - dayNumber(from) + 1;
 
 export const datesIn = (range: DateRange): DateKey[] =>
   Array.from({ length: daysIn(range) }, (_, offset) => shiftDate(range.from, offset));

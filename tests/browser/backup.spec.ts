@@ -73,6 +73,17 @@ test('a restore over a family needs the PIN and the word, and outlives the lock'
   await app.signInChild();
 });
 
+test('a long search for the file does not lose the restore', async ({ app, page }) => {
+  const choosing = page.waitForEvent('filechooser');
+  await app.tap('Restore from a backup');
+  const chooser = await choosing;
+  await page.clock.fastForward('06:00');
+  await chooser.setFiles({ name: 'b.json', mimeType: 'text/json', buffer: Buffer.from(backup) });
+  await app.see('To be replaced');
+  await page.clock.runFor(3000);
+  await app.see('To be replaced');
+});
+
 test('a bad file is named, and changes nothing', async ({ app }) => {
   const before = await app.stored();
   for (const [text, message] of [

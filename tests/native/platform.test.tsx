@@ -65,15 +65,13 @@ test('a screen reader hears of a changed balance, and once of a lock', async () 
 test('tick times and the erase wait follow a change of zone that Date does not see', async () => {
   const { DateTimeFormat } = Intl;
   async function flyTo(timeZone) {
-    jest
-      .spyOn(Intl, 'DateTimeFormat')
-      .mockImplementation(
-        (locale, options) =>
-          new DateTimeFormat(locale ?? 'en-US', {
-            ...options,
-            timeZone: options?.timeZone ?? timeZone,
-          }),
-      );
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(
+      (locale, options) =>
+        new DateTimeFormat(locale ?? 'en-US', {
+          ...options,
+          timeZone: options?.timeZone ?? timeZone,
+        }),
+    );
     await moveTo('active');
     await pass(250);
   }

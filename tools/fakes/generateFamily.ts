@@ -43,7 +43,7 @@ const momentAt = (today: DateKey, second: number) => ({
 });
 
 /** A device whose main storage holds this family in the real format. */
-export async function deviceWith(family: Family): Promise<MemoryDevice> {
+async function deviceWith(family: Family): Promise<MemoryDevice> {
   const device = new MemoryDevice();
   device.salt = family.household.pinSalt;
   const { capacity } = device;

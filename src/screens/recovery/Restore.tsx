@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Button } from '@/components/Button';
 import { BLANK_GUARD, EraseGuardFields } from '@/components/EraseGuardFields';
 import { TextField } from '@/components/Field';
@@ -19,7 +20,7 @@ import { FamilySummary } from './FamilySummary';
 
 /** Stands in place of every other screen, since Android's picker has locked the Parent Panel. */
 export function Restore({ backup }: { backup: Backup }) {
-  const { restoreBackup, dismissPickerResult } = useActions();
+  const { restoreBackup, dismissPickerResult, noteTouch } = useActions();
   const current = useAppState(knownFamily);
   const replacesData = useAppState((state) => Boolean(state.family ?? state.fault));
   const today = useToday();
@@ -27,6 +28,8 @@ export function Restore({ backup }: { backup: Backup }) {
   const owners = ownersNeedingPins(backup, current);
   const form = useForm<RestoreDraft>(BLANK_GUARD);
   useBackButton(dismissPickerResult);
+  // Picking the file was a touch, however long the search for it took.
+  useEffect(noteTouch, [noteTouch]);
 
   function pinField(label: string, name: string) {
     const field = form.field(name);

@@ -48,7 +48,7 @@ const toSeconds = (instant: Instant, date: DateKey) =>
 const toInstant = (offset: number, date: DateKey): Instant =>
   new Date(Date.parse(date) + offset * 1000).toISOString();
 
-export function itemAt<Item>(items: readonly Item[], index: number): Item {
+function itemAt<Item>(items: readonly Item[], index: number): Item {
   const item = items[index];
   if (item === undefined) throw new FormatError('damaged');
   return item;

@@ -105,7 +105,9 @@ function Panel({ streak, week, coinsWaiting, palette }: PanelProps) {
 // A tick makes all of these anew and changes none of them.
 const SteadyPanel = memo(Panel, (a, b) => JSON.stringify(a) === JSON.stringify(b));
 
-const WalkedPanel = memo(function WalkedPanel({ child }: { child: Child }) {
+export function StreakPanel(props: { child: Child }) {
+  // A tick is drawn before the history is walked again.
+  const child = useAfterPaint(props.child);
   return (
     <SteadyPanel
       streak={useStreak(child)}
@@ -114,12 +116,7 @@ const WalkedPanel = memo(function WalkedPanel({ child }: { child: Child }) {
       palette={palettes[child.colour]}
     />
   );
-});
-
-/** A tick is drawn before the history is walked again. */
-export const StreakPanel = ({ child }: { child: Child }) => (
-  <WalkedPanel child={useAfterPaint(child)} />
-);
+}
 
 const styles = StyleSheet.create({
   panel: {
