@@ -6,8 +6,8 @@ import { useAppState, useAppStore } from './useAppStore';
 /** Writes instants in the zone that the device is in now, which Hermes's Date does not follow. */
 export function useTimeText() {
   const { clock } = useAppStore();
-  // Each reading of the clock renders again, and so picks up a new zone.
-  useAppState((state) => state.now);
+  // Each refresh renders again, and so picks up a new zone.
+  useAppState((state) => state.refreshes);
   const write = clock.timeWriter();
   const timeText = (instant: Instant) => write(Date.parse(instant));
   const momentText = (instant: Instant, pattern: string = DATE.long) =>

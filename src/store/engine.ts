@@ -41,6 +41,7 @@ export function createEngine(services: Services) {
     session: NOBODY,
     isInBackground: false,
     now: readClock(services.clock),
+    refreshes: 0,
     attempts: {},
     pickerResult: null,
   }));

@@ -21,6 +21,8 @@ export interface AppState {
   session: Session;
   isInBackground: boolean;
   now: Moment;
+  /** Counts the looks for a new minute, date or zone. Unlike `now`, other actions leave it alone. */
+  refreshes: number;
   /** By PIN owner. Held in memory only. */
   attempts: Record<string, PinAttempt>;
   pickerResult: PickerResult | null;

@@ -31,7 +31,8 @@ export function launchActions(engine: Engine) {
     /** Reads the clock again, from which screens derive the rest, and has the spare looked over. */
     refresh: () =>
       engine.run('anyone', () => {
-        const { family } = state.getState();
+        const { family, refreshes } = state.getState();
+        state.setState({ refreshes: refreshes + 1 });
         if (family) engine.spare.follow(family);
       }),
 

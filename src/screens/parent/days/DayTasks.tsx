@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/Row';
 import { TaskIcon } from '@/components/TaskIcon';
@@ -7,7 +8,7 @@ import { colour, space } from '@/theme/tokens';
 import type { ListedTask } from '@/types/family';
 
 /** Each task with the time of its tick. */
-export function DayTasks({ tasks }: { tasks: ListedTask[] }) {
+export const DayTasks = memo(function DayTasks({ tasks }: { tasks: ListedTask[] }) {
   const { timeText } = useTimeText();
   return (
     <View style={styles.list}>
@@ -22,7 +23,7 @@ export function DayTasks({ tasks }: { tasks: ListedTask[] }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { gap: space.xs },

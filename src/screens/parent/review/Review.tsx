@@ -60,7 +60,7 @@ export function Review({ navigation }: RouteProps<'Review'>) {
         keyExtractor={keyOf}
         initialNumToRender={2}
         maxToRenderPerBatch={2}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={[screenStyles.column, screenStyles.content]}
         ListHeaderComponent={
           children.length > 1 ? (
