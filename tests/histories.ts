@@ -1,4 +1,4 @@
-import { monthsOf } from '@/rules/history';
+import { monthsOf } from '@/rules/days/history';
 import { SetClock } from '@tools/fakes/clock';
 import { Player } from '@tools/replay/player';
 

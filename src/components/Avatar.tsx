@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { initialOf } from '@/rules/text';
+import { initialOf } from '@/rules/input/text';
 import { palettes } from '@/theme/palettes';
 import { colour, radius } from '@/theme/tokens';
 import type { Child } from '@/types/family';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm, type Form } from '@/hooks/useForm';
-import type { Outcome } from '@/rules/refusal';
+import type { Outcome } from '@/rules/input/refusal';
 import type { ButtonProps } from './Button';
 import { Dialog } from './Dialog';
 

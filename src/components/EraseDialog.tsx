@@ -1,5 +1,5 @@
-import type { EraseAllDraft } from '@/rules/inputs';
-import type { Outcome } from '@/rules/refusal';
+import type { EraseAllDraft } from '@/rules/input/inputs';
+import type { Outcome } from '@/rules/input/refusal';
 import { ConfirmDialog } from './ConfirmDialog';
 import { BLANK_GUARD, EraseGuardFields } from './EraseGuardFields';
 import { Txt } from './Txt';

@@ -1,5 +1,5 @@
 import type { FieldBinding } from '@/hooks/useForm';
-import { ERASE_WORD } from '@/rules/inputs';
+import { ERASE_WORD } from '@/rules/input/inputs';
 import { TextField } from './Field';
 import { ParentPinField } from './ParentPinField';
 

@@ -2,7 +2,7 @@ import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { FieldBinding } from '@/hooks/useForm';
-import { MOST_TYPED_UNITS } from '@/rules/text';
+import { MOST_TYPED_UNITS } from '@/rules/input/text';
 import { colour, radius, size, space, textStyles } from '@/theme/tokens';
 import { KeyboardRoomContext } from './keyboardRoom';
 import { RevealContext } from './ScrollArea';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useLockMessage } from '@/hooks/useLockMessage';
-import { PARENT } from '@/rules/pins';
+import { PARENT } from '@/rules/access/pins';
 import { TextField } from './Field';
 
 /** Asks for the parent PIN in a form, and counts down the lock that it shares with the keypad. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePinEntry } from '@/hooks/usePinEntry';
-import { PIN_LENGTH } from '@/rules/inputs';
-import type { Outcome } from '@/rules/refusal';
+import { PIN_LENGTH } from '@/rules/input/inputs';
+import type { Outcome } from '@/rules/input/refusal';
 import { colour, radius, space } from '@/theme/tokens';
 import { Keypad } from './Keypad';
 import { Motion } from './Motion';

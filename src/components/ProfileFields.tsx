@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { Form } from '@/hooks/useForm';
-import { DEFAULT_COINS_PER_DAY, type ChildDraft } from '@/rules/inputs';
+import { DEFAULT_COINS_PER_DAY, type ChildDraft } from '@/rules/input/inputs';
 import { palettes } from '@/theme/palettes';
 import { colour, radius } from '@/theme/tokens';
 import { CHILD_COLOURS } from '@/types/family';

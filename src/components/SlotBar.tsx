@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { Progress } from '@/rules/day';
+import type { Progress } from '@/rules/days/day';
 import { radius, space } from '@/theme/tokens';
 import type { Slot } from '@/types/family';
 import { Check, Moon, Sun } from './icons';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isFlameLit, type Streak } from '@/rules/streak';
+import { isFlameLit, type Streak } from '@/rules/streak/streak';
 import { colour } from '@/theme/tokens';
 import { Coin } from './Coin';
 import { Flame } from './icons';

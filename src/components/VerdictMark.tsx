@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { Verdict } from '@/rules/verdict';
+import type { Verdict } from '@/rules/streak/verdict';
 import { colour, radius } from '@/theme/tokens';
 import { Check, CheckCheck, Minus, Moon, TreePalm, X } from './icons';
 

@@ -1,6 +1,6 @@
-import { formatDate, shiftDate } from '@/rules/dates';
-import type { Progress } from '@/rules/day';
-import { counted } from '@/rules/text';
+import { formatDate, shiftDate } from '@/rules/calendar/dates';
+import type { Progress } from '@/rules/days/day';
+import { plural } from '@/rules/input/text';
 import type { DateKey, DateRange, Slot } from '@/types/family';
 
 export const SLOT_LABELS: Record<Slot, string> = { morning: 'Morning', evening: 'Evening' };
@@ -15,7 +15,7 @@ export const DATE = {
 
 export const COINS_WAIT = 'Your coins come once a parent has checked.';
 
-export const coinsText = (coins: number): string => counted(coins, 'coin');
+export const coinsText = (coins: number): string => plural(coins, 'coin');
 
 export const waitingText = (coins: number): string => `${coinsText(coins)} waiting`;
 

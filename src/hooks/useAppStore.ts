@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import { childOf } from '@/rules/children';
-import { streakOf, type Streak } from '@/rules/streak';
+import { childOf } from '@/rules/family/children';
+import { streakOf, type Streak } from '@/rules/streak/streak';
 import type { AppStore } from '@/store/createAppStore';
 import type { AppState } from '@/store/state';
 import type { Child, DateKey, Family } from '@/types/family';

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type { Failure, Outcome } from '@/rules/refusal';
+import type { Failure, Outcome } from '@/rules/input/refusal';
 import type { Family } from '@/types/family';
 import { useAppState, useAppStore } from './useAppStore';
 

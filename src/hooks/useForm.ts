@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Failure } from '@/rules/refusal';
+import type { Failure } from '@/rules/input/refusal';
 import { useActions } from './useAppStore';
 import { useSubmit } from './useSubmit';
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { counted } from '@/rules/text';
+import { plural } from '@/rules/input/text';
 import { useAnnouncement } from './useAnnouncement';
 import { useActions, useAppState } from './useAppStore';
 
@@ -16,5 +16,5 @@ export function useLockMessage(owner: string): string | undefined {
   const seconds = useSyncExternalStore(everyQuarterSecond, () => lockSecondsLeft(owner));
   // Once, and not at every second of the countdown.
   useAnnouncement(seconds > 0 ? 'Too many tries. Wait half a minute' : undefined);
-  return seconds > 0 ? `Too many tries. Wait ${counted(seconds, 'second')}` : undefined;
+  return seconds > 0 ? `Too many tries. Wait ${plural(seconds, 'second')}` : undefined;
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { PIN_LENGTH } from '@/rules/inputs';
-import type { Failure, Outcome } from '@/rules/refusal';
+import { PIN_LENGTH } from '@/rules/input/inputs';
+import type { Failure, Outcome } from '@/rules/input/refusal';
 import { useAnnouncement } from './useAnnouncement';
 
 // Digits that were still on their way would otherwise shift the next try by one.

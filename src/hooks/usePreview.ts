@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { previewChange, type Change, type Preview } from '@/rules/changes';
+import { previewChange, type Change, type Preview } from '@/rules/family/changes';
 import { useAppState, useFamily } from './useAppStore';
 
 /** What a change would do to each child. Empty while there is none, or it would be refused. */

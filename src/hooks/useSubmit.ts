@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import type { Outcome } from '@/rules/refusal';
+import type { Outcome } from '@/rules/input/refusal';
 import { useFailure } from './useFailure';
 
 /** Runs one action at a time and keeps its failure. */

@@ -1,5 +1,5 @@
 import { DATE } from '@/components/labels';
-import { formatDate } from '@/rules/dates';
+import { formatDate } from '@/rules/calendar/dates';
 import type { Instant } from '@/types/family';
 import { useAppState, useAppStore } from './useAppStore';
 

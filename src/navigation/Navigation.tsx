@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useAppState } from '@/hooks/useAppStore';
-import type { Session } from '@/rules/session';
+import type { Session } from '@/rules/access/session';
 import { Celebration } from '@/screens/child/Celebration';
 import { Checklist } from '@/screens/child/Checklist';
 import { ChildPin } from '@/screens/home/ChildPin';

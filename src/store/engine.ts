@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { failureOf, Refusal, type Outcome } from '@/rules/refusal';
-import { NOBODY, type Session } from '@/rules/session';
+import { failureOf, Refusal, type Outcome } from '@/rules/input/refusal';
+import { NOBODY, type Session } from '@/rules/access/session';
 import type { Clock, Services } from '@/services/types';
 import type { Family, Moment } from '@/types/family';
 import { SAVE_ERROR, saving } from './saving';

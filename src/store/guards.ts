@@ -1,6 +1,6 @@
-import { eraseAllInput, eraseInput, parseInput, type EraseAllDraft } from '@/rules/inputs';
-import { PARENT } from '@/rules/pins';
-import { Refusal } from '@/rules/refusal';
+import { eraseAllInput, eraseInput, parseInput, type EraseAllDraft } from '@/rules/input/inputs';
+import { PARENT } from '@/rules/access/pins';
+import { Refusal } from '@/rules/input/refusal';
 import type { Family } from '@/types/family';
 import type { Engine } from './engine';
 import { checkPin } from './pinCheck';

@@ -1,6 +1,6 @@
-import { childOf } from '@/rules/children';
-import { afterWrongPin, lockSecondsLeft, NO_ATTEMPTS, PARENT } from '@/rules/pins';
-import { fieldRefusal } from '@/rules/refusal';
+import { childOf } from '@/rules/family/children';
+import { afterWrongPin, lockSecondsLeft, NO_ATTEMPTS, PARENT } from '@/rules/access/pins';
+import { fieldRefusal } from '@/rules/input/refusal';
 import type { Crypto } from '@/services/types';
 import type { Family } from '@/types/family';
 import type { Engine } from './engine';

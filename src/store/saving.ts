@@ -1,4 +1,4 @@
-import { Refusal } from '@/rules/refusal';
+import { Refusal } from '@/rules/input/refusal';
 
 export const SAVE_ERROR = "Couldn't save — please try again";
 export const FULL_ERROR = `${SAVE_ERROR}\nThe storage is full. A parent can free space on the device, or save a backup and delete a child.`;

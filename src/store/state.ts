@@ -1,6 +1,6 @@
-import type { PinAttempt } from '@/rules/pins';
-import type { Backup } from '@/rules/restore';
-import type { Session } from '@/rules/session';
+import type { PinAttempt } from '@/rules/access/pins';
+import type { Backup } from '@/rules/recovery/restore';
+import type { Session } from '@/rules/access/session';
 import type { Family, Moment } from '@/types/family';
 import type { Fault } from './storage/reading';
 

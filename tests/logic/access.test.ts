@@ -1,5 +1,5 @@
-import { DECISIONS } from '@/rules/dayEvents';
-import { PARENT } from '@/rules/pins';
+import { DECISIONS } from '@/rules/days/dayEvents';
+import { PARENT } from '@/rules/access/pins';
 import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { shiftDate } from '@/rules/dates';
+import { shiftDate } from '@/rules/calendar/dates';
 import { launch, restoreDraftFor } from '@tools/fakes/launch';
 import { MemoryDevice } from '@tools/fakes/storage';
 import { CHILD, CHILD_ID } from '@tools/replay/player';

@@ -1,5 +1,5 @@
-import { PIN_IN_USE } from '@/rules/pins';
-import { ownersNeedingPins, pinFieldOf } from '@/rules/restore';
+import { PIN_IN_USE } from '@/rules/access/pins';
+import { ownersNeedingPins, pinFieldOf } from '@/rules/recovery/restore';
 import { ROOT_KEY } from '@/store/format/keys';
 import { FULL_ERROR } from '@/store/saving';
 import { generateFamily } from '@tools/fakes/generateFamily';

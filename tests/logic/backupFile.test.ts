@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { attempt } from '@/rules/refusal';
+import { attempt } from '@/rules/input/refusal';
 import { BACKUP_PROBLEMS, decodeBackup, encodeBackup } from '@/store/format/backup';
 import format1 from '../fixtures/format-1.json';
 import format2 from '../fixtures/format-2.json';

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { findInconsistency } from '@/rules/consistency';
+import { findInconsistency } from '@/rules/recovery/consistency';
 import { decodeBackup } from '@/store/format/backup';
 import { ROOT_ASIDE_KEY, ROOT_KEY } from '@/store/format/keys';
 import { launch } from '@tools/fakes/launch';

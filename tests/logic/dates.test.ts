@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import verses from '@assets/verses.json';
-import { rangeOfMonth, shiftDate, shiftMonth, weekdayOf } from '@/rules/dates';
-import { verseFor } from '@/rules/verse';
+import { rangeOfMonth, shiftDate, shiftMonth, weekdayOf } from '@/rules/calendar/dates';
+import { verseFor } from '@/rules/calendar/verse';
 import { localTimeWriter } from '@/services/clock';
 
 // Jest cannot change its own time zone, so each of these runs in a process of its own.

@@ -1,8 +1,8 @@
-import { coinsHeld } from '@/rules/coins';
-import { awaitsCelebration, dayOf, tasksOf } from '@/rules/day';
-import { decisionsFor } from '@/rules/dayEvents';
-import { plannedDaysOff } from '@/rules/daysOff';
-import { latestEntries } from '@/rules/history';
+import { coinsHeld } from '@/rules/coins/coins';
+import { awaitsCelebration, dayOf, tasksOf } from '@/rules/days/day';
+import { decisionsFor } from '@/rules/days/dayEvents';
+import { plannedDaysOff } from '@/rules/breaks/daysOff';
+import { latestEntries } from '@/rules/days/history';
 import { addAva, DAILY, finishOn, march, playerAfter, SCHOOL_DAYS } from '../histories';
 
 const lookOn = (day) => ({ at: `${march(day)}T07:00`, do: 'look' });

@@ -1,7 +1,7 @@
 import { str as crc32 } from 'crc-32';
-import { DAY_COMPLETE_REASON } from '@/rules/coins';
-import { datesWhere, isFinished } from '@/rules/history';
-import { bestOf } from '@/rules/streak';
+import { DAY_COMPLETE_REASON } from '@/rules/coins/coins';
+import { datesWhere, isClosed } from '@/rules/days/history';
+import { bestOf } from '@/rules/streak/streak';
 import { deviceHolding } from './devices';
 
 // Format 1's writer, for generated families: they have no renamed task, day off or counted day.
@@ -79,7 +79,7 @@ export function inFormat1(family) {
   const children = family.children.map((child) => ({
     ...child,
     bestFloor: bestOf(child),
-    lastFinishedOn: datesWhere(child, isFinished).at(-1) ?? null,
+    lastFinishedOn: datesWhere(child, isClosed).at(-1) ?? null,
   }));
   const device = deviceHolding({ values, salt: family.household.pinSalt });
   return { device, family: { ...family, children } };

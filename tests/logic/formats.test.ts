@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { streakOf } from '@/rules/streak';
+import { streakOf } from '@/rules/streak/streak';
 import { STATES } from '@/store/format/rows';
 import { NEWS_KINDS } from '@/types/family';
 import { launch, restoreDraftFor } from '@tools/fakes/launch';

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
-import { applyChange, previewChange } from '@/rules/changes';
-import { coinsHeld } from '@/rules/coins';
-import { shiftDate } from '@/rules/dates';
-import { dayOf } from '@/rules/day';
-import { DECISIONS, decisionsFor } from '@/rules/dayEvents';
-import { datesWhere, findRecord, isFinished } from '@/rules/history';
-import { countCoinsWaiting } from '@/rules/review';
-import { streakOf } from '@/rules/streak';
-import { verdictsIn } from '@/rules/verdict';
+import { applyChange, previewChange } from '@/rules/family/changes';
+import { coinsHeld } from '@/rules/coins/coins';
+import { shiftDate } from '@/rules/calendar/dates';
+import { dayOf } from '@/rules/days/day';
+import { DECISIONS, decisionsFor } from '@/rules/days/dayEvents';
+import { datesWhere, findRecord, isClosed } from '@/rules/days/history';
+import { countCoinsWaiting } from '@/rules/days/review';
+import { streakOf } from '@/rules/streak/streak';
+import { verdictsIn } from '@/rules/streak/verdict';
 import { launch } from '@tools/fakes/launch';
 import { CHILD_ID } from '@tools/replay/player';
 import { DAILY, unpacked } from '../histories';
@@ -64,10 +64,10 @@ test('the totals follow from the ledger, and no day holds more than it was ever 
     const mostWorth = new Map();
     await playHistory(history, async (player, step) => {
       const rate = player.child.coinsPerDay;
-      const finished = datesWhere(player.child, isFinished);
+      const finished = datesWhere(player.child, isClosed);
       await player.play(step);
       const { child } = player;
-      for (const date of datesWhere(child, isFinished)) {
+      for (const date of datesWhere(child, isClosed)) {
         if (!finished.includes(date)) mostWorth.set(date, Math.max(rate, mostWorth.get(date) ?? 0));
       }
 
@@ -180,7 +180,7 @@ test('an edit or a visit under a past date changes no day lived since', () =>
         await player.play({ do: 'finish', at: `${date}T19:00` });
       }
       const wrongDate = typeof back === 'string' ? back : shiftDate(today, -back);
-      const firstLived = datesWhere(player.child, isFinished)[0];
+      const firstLived = datesWhere(player.child, isClosed)[0];
       const lived = { from: [shiftDate(wrongDate, 1), firstLived].sort()[1], to: today };
       const before = verdictsIn(player.child, lived, today);
 

@@ -1,6 +1,6 @@
-import { childLimitProblem } from '@/rules/children';
-import { taskLimitProblem } from '@/rules/tasks';
-import { initialOf, isolate, MOST_TYPED_UNITS } from '@/rules/text';
+import { childLimitProblem } from '@/rules/family/children';
+import { taskLimitProblem } from '@/rules/tasks/tasks';
+import { initialOf, isolate, MOST_TYPED_UNITS } from '@/rules/input/text';
 import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
 

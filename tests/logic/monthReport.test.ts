@@ -1,4 +1,4 @@
-import { monthReport } from '@/rules/monthReport';
+import { monthReport } from '@/rules/days/monthReport';
 import { addAva, finishOn, march, playerAfter, SCHOOL_DAYS } from '../histories';
 
 const tickOn = (day, ...titles) =>

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { shiftDate } from '@/rules/dates';
-import { datesWhere } from '@/rules/history';
+import { shiftDate } from '@/rules/calendar/dates';
+import { datesWhere } from '@/rules/days/history';
 import { SetClock } from '@tools/fakes/clock';
 import { Player } from '@tools/replay/player';
 import { DAILY, SCHOOL_DAYS } from '../histories';

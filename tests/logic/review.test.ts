@@ -1,5 +1,5 @@
-import { dayOf } from '@/rules/day';
-import { suspicionOf, waitingCount, waitingDates, waitingDays } from '@/rules/review';
+import { dayOf } from '@/rules/days/day';
+import { suspicionOf, waitingCount, waitingDates, waitingDays } from '@/rules/days/review';
 import { addAva, finishOn, march, playerAfter } from '../histories';
 
 const STRAY = '2028-03-01';

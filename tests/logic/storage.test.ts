@@ -1,5 +1,5 @@
-import { findRecord } from '@/rules/history';
-import { waitingCount } from '@/rules/review';
+import { findRecord } from '@/rules/days/history';
+import { waitingCount } from '@/rules/days/review';
 import { ROOT_KEY } from '@/store/format/keys';
 import { FULL_ERROR, SAVE_ERROR } from '@/store/saving';
 import { Writer } from '@/store/storage/Writer';

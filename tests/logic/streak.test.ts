@@ -1,5 +1,5 @@
-import { shiftDate } from '@/rules/dates';
-import { isFlameLit, isMilestone, isNewBest, recentBreakOf, streakOf } from '@/rules/streak';
+import { shiftDate } from '@/rules/calendar/dates';
+import { isFlameLit, isMilestone, isNewBest, recentBreakOf, streakOf } from '@/rules/streak/streak';
 import { addAva, DAILY, finishOn, march, playerAfter, SCHOOL_DAYS } from '../histories';
 
 const lookOn = (day) => ({ at: `${march(day)}T07:00`, do: 'look' });

@@ -1,5 +1,5 @@
-import { PARENT } from '@/rules/pins';
-import { pinFieldOf } from '@/rules/restore';
+import { PARENT } from '@/rules/access/pins';
+import { pinFieldOf } from '@/rules/recovery/restore';
 import type { Clock } from '@/services/types';
 import type { RestoreDraft } from '@/store/actions/backup';
 import { createAppStore, type AppStore } from '@/store/createAppStore';

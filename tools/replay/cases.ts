@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isRealDate } from '@/rules/dates';
+import { isRealDate } from '@/rules/calendar/dates';
 
 function isZone(timeZone: string): boolean {
   try {

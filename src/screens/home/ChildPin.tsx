@@ -6,7 +6,7 @@ import { Txt } from '@/components/Txt';
 import { useActions, useChild } from '@/hooks/useAppStore';
 import { useLockMessage } from '@/hooks/useLockMessage';
 import type { RouteProps } from '@/navigation/routes';
-import { isolate } from '@/rules/text';
+import { isolate } from '@/rules/input/text';
 import { palettes } from '@/theme/palettes';
 import { colour } from '@/theme/tokens';
 

@@ -7,7 +7,7 @@ import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
 import { useFamily, useToday } from '@/hooks/useAppStore';
 import type { RouteProps } from '@/navigation/routes';
-import { formatDate } from '@/rules/dates';
+import { formatDate } from '@/rules/calendar/dates';
 import { EraseWaitNotice } from '@/screens/recovery/EraseWaitNotice';
 import { useEraseWait } from '@/screens/recovery/useEraseWait';
 import { colour } from '@/theme/tokens';

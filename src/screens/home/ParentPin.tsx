@@ -10,7 +10,7 @@ import { Txt } from '@/components/Txt';
 import { useActions } from '@/hooks/useAppStore';
 import { useLockMessage } from '@/hooks/useLockMessage';
 import type { RouteProps } from '@/navigation/routes';
-import { PARENT } from '@/rules/pins';
+import { PARENT } from '@/rules/access/pins';
 import { ForgotPinDialog } from '@/screens/recovery/ForgotPinDialog';
 import { useEraseWait } from '@/screens/recovery/useEraseWait';
 import { WaitIsOver } from '@/screens/recovery/WaitIsOver';

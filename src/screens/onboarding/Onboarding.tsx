@@ -7,8 +7,8 @@ import { Screen } from '@/components/Screen';
 import { useActions } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
 import { useSubmit } from '@/hooks/useSubmit';
-import { checkFirstChild } from '@/rules/inputs';
-import { attempt } from '@/rules/refusal';
+import { checkFirstChild } from '@/rules/input/inputs';
+import { attempt } from '@/rules/input/refusal';
 import { ParentPinStep } from './components/ParentPinStep';
 import { StepBar } from './components/StepBar';
 

@@ -1,6 +1,6 @@
 import { Notice } from '@/components/Notice';
 import { useTimeText } from '@/hooks/useTimeText';
-import type { EraseWait } from '@/rules/eraseWait';
+import type { EraseWait } from '@/rules/access/eraseWait';
 
 export function EraseWaitNotice({ wait }: { wait: EraseWait }) {
   const { momentText } = useTimeText();

@@ -4,7 +4,7 @@ import { coinsText } from '@/components/labels';
 import { Fill, Row } from '@/components/Row';
 import { streakText } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
-import { streakOf } from '@/rules/streak';
+import { streakOf } from '@/rules/streak/streak';
 import { colour } from '@/theme/tokens';
 import type { Child, DateKey } from '@/types/family';
 

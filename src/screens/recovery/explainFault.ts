@@ -1,7 +1,7 @@
 import { DATE } from '@/components/labels';
-import { childOf } from '@/rules/children';
-import { formatDate } from '@/rules/dates';
-import { isolate } from '@/rules/text';
+import { childOf } from '@/rules/family/children';
+import { formatDate } from '@/rules/calendar/dates';
+import { isolate } from '@/rules/input/text';
 import type { Fault, Harm } from '@/store/storage/reading';
 
 const UNCHANGED = 'Nothing has been changed.';

@@ -1,5 +1,5 @@
 import { useAppState } from '@/hooks/useAppStore';
-import { eraseWaitOf, type EraseWait } from '@/rules/eraseWait';
+import { eraseWaitOf, type EraseWait } from '@/rules/access/eraseWait';
 import { knownFamily } from '@/store/state';
 
 export function useEraseWait(): EraseWait | null {

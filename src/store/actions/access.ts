@@ -1,6 +1,6 @@
-import { cancelErase } from '@/rules/eraseWait';
-import { lockSecondsLeft, NO_ATTEMPTS, PARENT } from '@/rules/pins';
-import { hasGone, NOBODY, sessionInBackground, type Session } from '@/rules/session';
+import { cancelErase } from '@/rules/access/eraseWait';
+import { lockSecondsLeft, NO_ATTEMPTS, PARENT } from '@/rules/access/pins';
+import { hasGone, NOBODY, sessionInBackground, type Session } from '@/rules/access/session';
 import type { Engine } from '@/store/engine';
 import { checkPin } from '@/store/pinCheck';
 

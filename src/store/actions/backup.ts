@@ -1,10 +1,15 @@
-import { assertWaitIsOver } from '@/rules/eraseWait';
-import { patchHousehold } from '@/rules/household';
-import { newPinInput, parseInput, pinsInput, type EraseAllDraft } from '@/rules/inputs';
-import { PARENT } from '@/rules/pins';
-import { attempt, Refusal, type Outcome } from '@/rules/refusal';
-import { ownersNeedingPins, pinFieldOf, restoreFamily, type Backup } from '@/rules/restore';
-import { continueWithout } from '@/rules/salvage';
+import { assertWaitIsOver } from '@/rules/access/eraseWait';
+import { patchHousehold } from '@/rules/family/household';
+import { newPinInput, parseInput, pinsInput, type EraseAllDraft } from '@/rules/input/inputs';
+import { PARENT } from '@/rules/access/pins';
+import { attempt, Refusal, type Outcome } from '@/rules/input/refusal';
+import {
+  ownersNeedingPins,
+  pinFieldOf,
+  restoreFamily,
+  type Backup,
+} from '@/rules/recovery/restore';
+import { continueWithout } from '@/rules/recovery/salvage';
 import type { PickedFile } from '@/services/types';
 import type { Engine } from '@/store/engine';
 import {

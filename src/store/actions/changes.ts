@@ -1,4 +1,4 @@
-import { applyChange, type Change } from '@/rules/changes';
+import { applyChange, type Change } from '@/rules/family/changes';
 import type { Engine } from '@/store/engine';
 import { FULL_ERROR } from '@/store/saving';
 

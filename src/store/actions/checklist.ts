@@ -1,6 +1,6 @@
-import { markCelebrated, openChecklist, toggleTask } from '@/rules/checklist';
-import { updateChild, type ChildRule } from '@/rules/children';
-import { markNewsRead } from '@/rules/news';
+import { markCelebrated, openChecklist, toggleTask } from '@/rules/days/checklist';
+import { updateChild, type ChildRule } from '@/rules/family/children';
+import { markNewsRead } from '@/rules/family/news';
 import type { Engine } from '@/store/engine';
 import type { DateKey } from '@/types/family';
 

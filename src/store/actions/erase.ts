@@ -1,6 +1,6 @@
-import { assertWaitIsOver, requestErase } from '@/rules/eraseWait';
-import { eraseInput, parseInput, type EraseAllDraft, type EraseDraft } from '@/rules/inputs';
-import { Refusal } from '@/rules/refusal';
+import { assertWaitIsOver, requestErase } from '@/rules/access/eraseWait';
+import { eraseInput, parseInput, type EraseAllDraft, type EraseDraft } from '@/rules/input/inputs';
+import { Refusal } from '@/rules/input/refusal';
 import type { Engine } from '@/store/engine';
 import { checkEraseGuard, requireKnownFamily } from '@/store/guards';
 import { saving } from '@/store/saving';

@@ -1,8 +1,8 @@
-import { cancelErase } from '@/rules/eraseWait';
-import { currentPinInput, parseInput, type CurrentPinDraft } from '@/rules/inputs';
-import { PARENT } from '@/rules/pins';
-import { Refusal } from '@/rules/refusal';
-import { continueWithout } from '@/rules/salvage';
+import { cancelErase } from '@/rules/access/eraseWait';
+import { currentPinInput, parseInput, type CurrentPinDraft } from '@/rules/input/inputs';
+import { PARENT } from '@/rules/access/pins';
+import { Refusal } from '@/rules/input/refusal';
+import { continueWithout } from '@/rules/recovery/salvage';
 import type { Engine } from '@/store/engine';
 import { checkPin } from '@/store/pinCheck';
 import { saving } from '@/store/saving';

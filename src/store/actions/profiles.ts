@@ -1,5 +1,5 @@
-import { addChild, deleteChild, editChild, findChild } from '@/rules/children';
-import { newFamily } from '@/rules/household';
+import { addChild, deleteChild, editChild, findChild } from '@/rules/family/children';
+import { newFamily } from '@/rules/family/household';
 import {
   editedChildInput,
   newChildInput,
@@ -7,8 +7,8 @@ import {
   parseInput,
   type ChildDraft,
   type NewPinDraft,
-} from '@/rules/inputs';
-import { Refusal } from '@/rules/refusal';
+} from '@/rules/input/inputs';
+import { Refusal } from '@/rules/input/refusal';
 import type { Engine } from '@/store/engine';
 import { hashPin } from '@/store/pinCheck';
 import { saving } from '@/store/saving';

@@ -1,6 +1,6 @@
-import { changeParentPin, patchHousehold } from '@/rules/household';
-import { parseInput, pinChangeInput, type PinChangeDraft } from '@/rules/inputs';
-import { PARENT } from '@/rules/pins';
+import { changeParentPin, patchHousehold } from '@/rules/family/household';
+import { parseInput, pinChangeInput, type PinChangeDraft } from '@/rules/input/inputs';
+import { PARENT } from '@/rules/access/pins';
 import type { Engine } from '@/store/engine';
 import { checkPin, hashPin } from '@/store/pinCheck';
 

@@ -1,9 +1,9 @@
 import { str as crc32 } from 'crc-32';
 import * as v from 'valibot';
-import { buildMonth, monthsOf } from '@/rules/history';
-import { findInconsistency } from '@/rules/consistency';
-import { Refusal } from '@/rules/refusal';
-import type { Backup } from '@/rules/restore';
+import { buildMonth, monthsOf } from '@/rules/days/history';
+import { findInconsistency } from '@/rules/recovery/consistency';
+import { Refusal } from '@/rules/input/refusal';
+import type { Backup } from '@/rules/recovery/restore';
 import type { Family, Moment } from '@/types/family';
 import { FORMAT } from './envelope';
 import { childFields, date, instant, packTasks, settingsFields, unpackTasks } from './fields';

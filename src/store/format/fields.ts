@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ALL_WEEKDAYS, isRealDate } from '@/rules/dates';
+import { ALL_WEEKDAYS, isRealDate } from '@/rules/calendar/dates';
 import { CHILD_COLOURS, NEWS_KINDS, SLOTS, type Task } from '@/types/family';
 
 // The schemas of what the root, the pages and a backup file have in common.

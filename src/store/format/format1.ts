@@ -1,6 +1,6 @@
 import { str as crc32 } from 'crc-32';
 import * as v from 'valibot';
-import { dateInMonth, shiftDate } from '@/rules/dates';
+import { dateInMonth, shiftDate } from '@/rules/calendar/dates';
 import { SLOTS, type MonthRef } from '@/types/family';
 import { FormatError, parseJson, parseStored } from './envelope';
 import { count, type LabelFinder } from './fields';

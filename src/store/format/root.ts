@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { bestOf } from '@/rules/streak';
+import { bestOf } from '@/rules/streak/streak';
 import type { Child, Family, MonthKey, MonthRef } from '@/types/family';
 import { FORMAT, parseJson, parseStored, seal, unseal } from './envelope';
 import {

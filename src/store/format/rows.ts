@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { DAY_COMPLETE_REASON } from '@/rules/coins';
-import { dateInMonth, dayOfMonth } from '@/rules/dates';
+import { DAY_COMPLETE_REASON } from '@/rules/coins/coins';
+import { dateInMonth, dayOfMonth } from '@/rules/calendar/dates';
 import type { CoinEntry, DateKey, DayRecord, Instant, Month, MonthKey } from '@/types/family';
 import { FormatError } from './envelope';
 import { amount, count, date, labelRow, type LabelRow } from './fields';

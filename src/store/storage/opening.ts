@@ -1,4 +1,4 @@
-import { continueWithout, fillFrom } from '@/rules/salvage';
+import { continueWithout, fillFrom } from '@/rules/recovery/salvage';
 import type { Services } from '@/services/types';
 import type { Family, Moment } from '@/types/family';
 import { failedReading, readStorage, type Fault, type Reading } from './reading';

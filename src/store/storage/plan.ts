@@ -1,4 +1,4 @@
-import { findChild } from '@/rules/children';
+import { findChild } from '@/rules/family/children';
 import {
   FIRST_PLACE,
   ownerOfKey,

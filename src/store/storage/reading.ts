@@ -1,6 +1,6 @@
-import { datesWhere, isFinished } from '@/rules/history';
-import { countCoinsWaiting } from '@/rules/review';
-import type { Remains } from '@/rules/salvage';
+import { datesWhere, isClosed } from '@/rules/days/history';
+import { countCoinsWaiting } from '@/rules/days/review';
+import type { Remains } from '@/rules/recovery/salvage';
 import type { Storage } from '@/services/types';
 import { FormatError } from '@/store/format/envelope';
 import { ownerOfKey, pageKey, ROOT_KEY } from '@/store/format/keys';
@@ -60,7 +60,7 @@ function pageReader(storage: Storage, root: Root) {
 const withTotals = (child: Child): Child => ({
   ...child,
   coinsWaiting: countCoinsWaiting(child),
-  lastFinishedOn: datesWhere(child, isFinished).at(-1) ?? null,
+  lastFinishedOn: datesWhere(child, isClosed).at(-1) ?? null,
 });
 
 async function readFrom(storage: Storage, rootText: string, keys: readonly string[]) {

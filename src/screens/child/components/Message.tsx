@@ -1,6 +1,6 @@
 import { Fill, Row } from '@/components/Row';
 import { Txt } from '@/components/Txt';
-import { isolate } from '@/rules/text';
+import { isolate } from '@/rules/input/text';
 
 export interface MessageProps {
   emoji: string;

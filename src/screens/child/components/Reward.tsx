@@ -3,7 +3,7 @@ import { Coin } from '@/components/Coin';
 import { COINS_WAIT, coinsText } from '@/components/labels';
 import { Row } from '@/components/Row';
 import { Txt } from '@/components/Txt';
-import { coinsFromFinishing } from '@/rules/celebration';
+import { coinsFromFinishing } from '@/rules/coins/earnings';
 import type { Child, DateKey } from '@/types/family';
 
 const MOST_COINS_DRAWN = 10;

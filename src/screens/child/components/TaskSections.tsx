@@ -8,7 +8,7 @@ import { Tappable } from '@/components/Tappable';
 import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import { useLayout } from '@/hooks/useLayout';
-import { inSlot, isBetweenRoutines } from '@/rules/day';
+import { inSlot, isBetweenRoutines } from '@/rules/days/day';
 import { colour, space } from '@/theme/tokens';
 import { SLOTS, type ListedTask, type Slot } from '@/types/family';
 import { rowStyles, TaskRow, type RowLook } from './TaskRow';

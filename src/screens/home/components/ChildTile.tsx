@@ -5,7 +5,7 @@ import { coinsText } from '@/components/labels';
 import { Tappable } from '@/components/Tappable';
 import { CoinTotal, flameText, streakText, StreakTotal } from '@/components/Totals';
 import { useStreak, useToday } from '@/hooks/useAppStore';
-import { dayOf } from '@/rules/day';
+import { dayOf } from '@/rules/days/day';
 import { palettes } from '@/theme/palettes';
 import { radius, raised, space } from '@/theme/tokens';
 import type { Child } from '@/types/family';

@@ -4,8 +4,8 @@ import { Row } from '@/components/Row';
 import { SlotBar } from '@/components/SlotBar';
 import { Txt } from '@/components/Txt';
 import { VerdictMark } from '@/components/VerdictMark';
-import { progressBySlot, tasksOf, type Day } from '@/rules/day';
-import { isDone, type Verdict } from '@/rules/verdict';
+import { progressBySlot, tasksOf, type Day } from '@/rules/days/day';
+import { isDone, type Verdict } from '@/rules/streak/verdict';
 import type { Palette } from '@/theme/palettes';
 import { radius, space } from '@/theme/tokens';
 

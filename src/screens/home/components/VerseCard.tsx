@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { BookOpen } from '@/components/icons';
 import { Row } from '@/components/Row';
 import { Txt } from '@/components/Txt';
-import { verseFor } from '@/rules/verse';
+import { verseFor } from '@/rules/calendar/verse';
 import { colour } from '@/theme/tokens';
 import type { DateKey } from '@/types/family';
 

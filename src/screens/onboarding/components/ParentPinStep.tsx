@@ -3,8 +3,8 @@ import { Emblem } from '@/components/Emblem';
 import { KeyRound } from '@/components/icons';
 import { Intro } from '@/components/Intro';
 import { PinPad } from '@/components/PinPad';
-import { newPinInput, parseInput, type NewPinDraft } from '@/rules/inputs';
-import { attempt, type Outcome } from '@/rules/refusal';
+import { newPinInput, parseInput, type NewPinDraft } from '@/rules/input/inputs';
+import { attempt, type Outcome } from '@/rules/input/refusal';
 
 export function ParentPinStep({ onDone }: { onDone: (draft: NewPinDraft) => void }) {
   const [first, setFirst] = useState<string | null>(null);

@@ -9,9 +9,9 @@ import { useForm } from '@/hooks/useForm';
 import { useHasPainted } from '@/hooks/useAfterPaint';
 import { usePreview } from '@/hooks/usePreview';
 import type { RouteProps } from '@/navigation/routes';
-import type { Preview } from '@/rules/changes';
-import type { AdjustmentDraft } from '@/rules/inputs';
-import { isolate } from '@/rules/text';
+import type { Preview } from '@/rules/family/changes';
+import type { AdjustmentDraft } from '@/rules/input/inputs';
+import { isolate } from '@/rules/input/text';
 import { Editor } from '@/screens/parent/components/Editor';
 import { Ledger } from './Ledger';
 

@@ -3,7 +3,7 @@ import type { ButtonProps } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useActions } from '@/hooks/useAppStore';
 import { usePreview } from '@/hooks/usePreview';
-import type { Change } from '@/rules/changes';
+import type { Change } from '@/rules/family/changes';
 import { ChangePreview } from './ChangePreview';
 
 interface ChangeDialogProps {

@@ -1,8 +1,8 @@
 import { Txt } from '@/components/Txt';
 import { useToday } from '@/hooks/useAppStore';
-import type { Preview } from '@/rules/changes';
-import { streakOf } from '@/rules/streak';
-import { isolate } from '@/rules/text';
+import type { Preview } from '@/rules/family/changes';
+import { streakOf } from '@/rules/streak/streak';
+import { isolate } from '@/rules/input/text';
 import type { DateKey } from '@/types/family';
 
 function describe({ before, after }: Preview, today: DateKey): string {

@@ -6,7 +6,7 @@ import { ChevronLeft, ChevronRight } from '@/components/icons';
 import { DATE } from '@/components/labels';
 import { Fill, Row } from '@/components/Row';
 import { Txt } from '@/components/Txt';
-import { datesIn, formatDate, rangeOfMonth, shiftMonth, weekdayOf } from '@/rules/dates';
+import { datesIn, formatDate, rangeOfMonth, shiftMonth, weekdayOf } from '@/rules/calendar/dates';
 import { colour, size, space } from '@/theme/tokens';
 import type { DateKey, MonthKey } from '@/types/family';
 import { WEEKDAYS } from './weekdays';

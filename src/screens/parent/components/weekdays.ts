@@ -1,5 +1,5 @@
 import { SLOT_LABELS } from '@/components/labels';
-import { ALL_WEEKDAYS, SCHOOL_DAYS, WEEKEND } from '@/rules/dates';
+import { ALL_WEEKDAYS, SCHOOL_DAYS, WEEKEND } from '@/rules/calendar/dates';
 import type { Task } from '@/types/family';
 
 /** Monday first, each with its stored number. */

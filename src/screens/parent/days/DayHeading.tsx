@@ -1,8 +1,8 @@
 import { Fill, Row } from '@/components/Row';
 import { Txt } from '@/components/Txt';
 import { VerdictMark } from '@/components/VerdictMark';
-import type { Day } from '@/rules/day';
-import { isolate } from '@/rules/text';
+import type { Day } from '@/rules/days/day';
+import { isolate } from '@/rules/input/text';
 import { Tag } from '@/screens/parent/components/Tag';
 import { colour, tones } from '@/theme/tokens';
 import type { Child } from '@/types/family';

@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
-import type { DecisionType } from '@/rules/dayEvents';
+import type { DecisionType } from '@/rules/days/dayEvents';
 import { DECISION_WORDS } from './decisionWords';
 
 interface DecisionButtonsProps {

@@ -1,8 +1,8 @@
 import { coinsText, progressText } from '@/components/labels';
-import { coinsHeld, coinsOwed } from '@/rules/coins';
-import { progressOf, tasksOf, type Day } from '@/rules/day';
-import type { Suspicion } from '@/rules/review';
-import type { Verdict } from '@/rules/verdict';
+import { coinsHeld, coinsOwed } from '@/rules/coins/coins';
+import { progressOf, tasksOf, type Day } from '@/rules/days/day';
+import type { Suspicion } from '@/rules/days/review';
+import type { Verdict } from '@/rules/streak/verdict';
 import type { TagProps } from '@/screens/parent/components/Tag';
 import type { Child } from '@/types/family';
 

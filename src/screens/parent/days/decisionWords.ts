@@ -1,6 +1,6 @@
 import type { ButtonProps } from '@/components/Button';
-import type { Day } from '@/rules/day';
-import type { DecisionType } from '@/rules/dayEvents';
+import type { Day } from '@/rules/days/day';
+import type { DecisionType } from '@/rules/days/dayEvents';
 
 interface DecisionWords {
   /** On the button that asks. */

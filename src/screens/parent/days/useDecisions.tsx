@@ -4,9 +4,9 @@ import { Fill, Row } from '@/components/Row';
 import { Txt } from '@/components/Txt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFamily, useToday } from '@/hooks/useAppStore';
-import { findChild } from '@/rules/children';
-import { dayOf } from '@/rules/day';
-import { allows } from '@/rules/dayEvents';
+import { findChild } from '@/rules/family/children';
+import { dayOf } from '@/rules/days/day';
+import { allows } from '@/rules/days/dayEvents';
 import { DecisionDialog, whoseDay, type AskedDecision } from './DecisionDialog';
 import { DECISION_WORDS } from './decisionWords';
 

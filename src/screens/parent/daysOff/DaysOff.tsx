@@ -9,7 +9,7 @@ import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
 import { usePreview } from '@/hooks/usePreview';
 import type { RouteProps } from '@/navigation/routes';
-import { hasDaysOffIn } from '@/rules/daysOff';
+import { hasDaysOffIn } from '@/rules/breaks/daysOff';
 import { ChangePreview } from '@/screens/parent/components/ChangePreview';
 import { ChildChips } from '@/screens/parent/components/ChildChips';
 import { colour } from '@/theme/tokens';

@@ -6,7 +6,7 @@ import { Fill } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Txt } from '@/components/Txt';
 import { useToday } from '@/hooks/useAppStore';
-import { plannedDaysOff } from '@/rules/daysOff';
+import { plannedDaysOff } from '@/rules/breaks/daysOff';
 import { Group, GroupRow } from '@/screens/parent/components/Group';
 import { colour } from '@/theme/tokens';
 import type { Child } from '@/types/family';

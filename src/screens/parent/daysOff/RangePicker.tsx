@@ -5,8 +5,15 @@ import { DATE } from '@/components/labels';
 import { Tappable } from '@/components/Tappable';
 import { Txt } from '@/components/Txt';
 import { useToday } from '@/hooks/useAppStore';
-import { dayOfMonth, earlierOf, formatDate, isWithin, laterOf, monthOf } from '@/rules/dates';
-import { isDayOff, lastPlannableDate } from '@/rules/daysOff';
+import {
+  dayOfMonth,
+  earlierOf,
+  formatDate,
+  isWithin,
+  laterOf,
+  monthOf,
+} from '@/rules/calendar/dates';
+import { isDayOff, lastPlannableDate } from '@/rules/breaks/daysOff';
 import { dateCell, MonthGrid } from '@/screens/parent/components/MonthGrid';
 import { colour, radius } from '@/theme/tokens';
 import type { Child, DateKey, DateRange } from '@/types/family';

@@ -3,15 +3,15 @@ import { coinsText, SLOT_LABELS } from '@/components/labels';
 import { Fill, Row } from '@/components/Row';
 import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
-import type { MonthReport } from '@/rules/monthReport';
-import { counted } from '@/rules/text';
+import type { MonthReport } from '@/rules/days/monthReport';
+import { plural } from '@/rules/input/text';
 import { colour } from '@/theme/tokens';
 
 export function MonthFigures({ report }: { report: MonthReport }) {
   const { done, asked, coins, leftUndone } = report;
   return (
     <Card>
-      <Txt kind="largeBold">{`${done} of ${counted(asked, 'day')} done`}</Txt>
+      <Txt kind="largeBold">{`${done} of ${plural(asked, 'day')} done`}</Txt>
       <Txt kind="largeBold">{`${coinsText(coins)} earned`}</Txt>
       <Txt kind="bold" role="heading" color={colour.softInk}>
         Most often left undone
@@ -26,7 +26,7 @@ export function MonthFigures({ report }: { report: MonthReport }) {
               {SLOT_LABELS[task.slot]}
             </Txt>
           </Fill>
-          <Txt kind="bold">{counted(times, 'time')}</Txt>
+          <Txt kind="bold">{plural(times, 'time')}</Txt>
         </Row>
       ))}
     </Card>

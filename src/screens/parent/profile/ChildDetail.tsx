@@ -8,7 +8,7 @@ import { useFamily } from '@/hooks/useAppStore';
 import { useHasPainted } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
 import type { RouteProps } from '@/navigation/routes';
-import { findChild } from '@/rules/children';
+import { findChild } from '@/rules/family/children';
 import { ActionRow, Group } from '@/screens/parent/components/Group';
 import { RecentDays } from '@/screens/parent/days/RecentDays';
 import { TaskList } from '@/screens/parent/tasks/TaskList';

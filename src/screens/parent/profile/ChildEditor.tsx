@@ -4,8 +4,8 @@ import { BLANK_PROFILE, ProfileFields } from '@/components/ProfileFields';
 import { useActions, useFamily } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
 import type { RouteProps } from '@/navigation/routes';
-import type { ChildDraft } from '@/rules/inputs';
-import { findChild } from '@/rules/children';
+import type { ChildDraft } from '@/rules/input/inputs';
+import { findChild } from '@/rules/family/children';
 import { CHILD_COLOURS } from '@/types/family';
 import { Editor } from '@/screens/parent/components/Editor';
 

@@ -5,7 +5,7 @@ import { Row } from '@/components/Row';
 import { CoinTotal, StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
 import { useStreak } from '@/hooks/useAppStore';
-import { formatDate } from '@/rules/dates';
+import { formatDate } from '@/rules/calendar/dates';
 import { palettes } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
 import type { Child } from '@/types/family';

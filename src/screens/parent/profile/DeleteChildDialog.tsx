@@ -2,7 +2,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { TextField } from '@/components/Field';
 import { Txt } from '@/components/Txt';
 import { useActions } from '@/hooks/useAppStore';
-import { isolate } from '@/rules/text';
+import { isolate } from '@/rules/input/text';
 import type { Child } from '@/types/family';
 
 interface DeleteChildDialogProps {

@@ -3,7 +3,7 @@ import { ChevronRight } from '@/components/icons';
 import { Row } from '@/components/Row';
 import { Tappable } from '@/components/Tappable';
 import { useToday } from '@/hooks/useAppStore';
-import { dayOf, tasksOf } from '@/rules/day';
+import { dayOf, tasksOf } from '@/rules/days/day';
 import { DayHeading } from '@/screens/parent/days/DayHeading';
 import { DayTasks } from '@/screens/parent/days/DayTasks';
 import { colour } from '@/theme/tokens';

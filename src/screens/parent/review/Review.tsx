@@ -7,7 +7,7 @@ import { Screen, screenStyles } from '@/components/Screen';
 import { useActions, useFamily } from '@/hooks/useAppStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { RouteProps } from '@/navigation/routes';
-import { waitingDays } from '@/rules/review';
+import { waitingDays } from '@/rules/days/review';
 import { ChildChips } from '@/screens/parent/components/ChildChips';
 import type { AskedDecision } from '@/screens/parent/days/DecisionDialog';
 import { useDecisions } from '@/screens/parent/days/useDecisions';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Notice } from '@/components/Notice';
 import { Txt } from '@/components/Txt';
 import { useToday } from '@/hooks/useAppStore';
-import { dayOf } from '@/rules/day';
-import { suspicionOf, verifiableDates, waitingCount } from '@/rules/review';
-import { counted } from '@/rules/text';
+import { dayOf } from '@/rules/days/day';
+import { suspicionOf, verifiableDates, waitingCount } from '@/rules/days/review';
+import { plural } from '@/rules/input/text';
 import { ChangeDialog } from '@/screens/parent/components/ChangeDialog';
 import type { Child, DateKey } from '@/types/family';
 
@@ -21,7 +21,7 @@ export function VerifyAllDialog({ profiles, onClose }: { profiles: Child[]; onCl
   const [{ taken, marked, left }] = useState(() => tally(profiles, today));
   return (
     <ChangeDialog
-      title={`Verify ${counted(taken, 'day')}?`}
+      title={`Verify ${plural(taken, 'day')}?`}
       confirmLabel="Verify"
       look="confirming"
       childIds={profiles.map(({ id }) => id)}
@@ -32,9 +32,9 @@ export function VerifyAllDialog({ profiles, onClose }: { profiles: Child[]; onCl
         Any coins not yet paid are paid. Each day can be undone from the child&apos;s history.
       </Txt>
       {marked > 0 && (
-        <Notice text={`This includes ${counted(marked, 'day')} with a suspicious date.`} />
+        <Notice text={`This includes ${plural(marked, 'day')} with a suspicious date.`} />
       )}
-      {left > 0 && <Notice text={`This leaves ${counted(left, 'day')} dated after today.`} />}
+      {left > 0 && <Notice text={`This leaves ${plural(left, 'day')} dated after today.`} />}
     </ChangeDialog>
   );
 }

@@ -8,10 +8,10 @@ import { useActions, useChild, useFamily } from '@/hooks/useAppStore';
 import { useForm } from '@/hooks/useForm';
 import { useHasPainted } from '@/hooks/useAfterPaint';
 import type { RouteProps } from '@/navigation/routes';
-import type { Change } from '@/rules/changes';
-import { inSlot } from '@/rules/day';
-import { hasTaskLike, taskLimitProblem } from '@/rules/tasks';
-import { counted, isolate } from '@/rules/text';
+import type { Change } from '@/rules/family/changes';
+import { inSlot } from '@/rules/days/day';
+import { hasTaskLike, taskLimitProblem } from '@/rules/tasks/tasks';
+import { isolate, plural } from '@/rules/input/text';
 import { ChildChips } from '@/screens/parent/components/ChildChips';
 import { Editor } from '@/screens/parent/components/Editor';
 import { TaskCheckbox } from '@/screens/parent/components/TaskCheckbox';
@@ -45,7 +45,7 @@ export function AddTasks({ navigation, route }: RouteProps<'AddTasks'>) {
   });
   const effect = useEditEffect(childId, isSaved ? null : changeWith(String));
   const adds =
-    chosen.length === 0 ? 'Tick the tasks to add' : `Save adds ${counted(chosen.length, 'task')}`;
+    chosen.length === 0 ? 'Tick the tasks to add' : `Save adds ${plural(chosen.length, 'task')}`;
 
   useEffect(() => {
     if (isSaved) navigation.goBack();

@@ -2,7 +2,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Notice } from '@/components/Notice';
 import { Txt } from '@/components/Txt';
 import { useActions } from '@/hooks/useAppStore';
-import { isolate } from '@/rules/text';
+import { isolate } from '@/rules/input/text';
 import type { Task } from '@/types/family';
 import { useEditEffect } from './useEditEffect';
 

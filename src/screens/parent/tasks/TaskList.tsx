@@ -9,7 +9,7 @@ import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import { useActions, useFamily } from '@/hooks/useAppStore';
 import type { Routes } from '@/navigation/routes';
-import { taskLimitProblem } from '@/rules/tasks';
+import { taskLimitProblem } from '@/rules/tasks/tasks';
 import { Group } from '@/screens/parent/components/Group';
 import { useLimit } from '@/screens/parent/components/useLimit';
 import { whenText } from '@/screens/parent/components/weekdays';

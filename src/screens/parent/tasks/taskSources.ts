@@ -1,4 +1,4 @@
-import { ALL_WEEKDAYS, SCHOOL_DAYS, WEEKEND } from '@/rules/dates';
+import { ALL_WEEKDAYS, SCHOOL_DAYS, WEEKEND } from '@/rules/calendar/dates';
 import type { Child, Family, Slot, Task } from '@/types/family';
 
 const SCHOOL_NIGHTS = [0, 1, 2, 3, 4];

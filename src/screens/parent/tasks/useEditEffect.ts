@@ -1,9 +1,9 @@
 import { coinsText } from '@/components/labels';
 import { useToday } from '@/hooks/useAppStore';
 import { usePreview } from '@/hooks/usePreview';
-import { coinsFromFinishing } from '@/rules/celebration';
-import type { Change, Preview } from '@/rules/changes';
-import { effectOfEdit, type EditEffect } from '@/rules/editEffects';
+import { coinsFromFinishing } from '@/rules/coins/earnings';
+import type { Change, Preview } from '@/rules/family/changes';
+import { effectOfEdit, type EditEffect } from '@/rules/tasks/editEffects';
 import type { DateKey } from '@/types/family';
 
 function describe(effect: EditEffect, { after }: Preview, today: DateKey): string {

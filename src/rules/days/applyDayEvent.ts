@@ -1,11 +1,11 @@
 import type { Child, DateKey, DayRecord, Moment } from '@/types/family';
-import { coinsOwed, payDay, takeBack } from './coins';
+import { coinsOwed, payDay, takeBack } from '@/rules/coins/coins';
 import { dayOf } from './day';
 import { nextDay, noteOf, type DayEvent } from './dayEvents';
-import { cancelDaysOff, giveDaysOff } from './daysOff';
-import { datesWhere, findRecord, firstFinishedAfter, isFinished, withRecord } from './history';
-import { tell } from './news';
-import { bestOf } from './streak';
+import { cancelDaysOff, giveDaysOff } from '@/rules/breaks/daysOff';
+import { datesWhere, findRecord, firstClosedAfter, isClosed, withRecord } from './history';
+import { tell } from '@/rules/family/news';
+import { bestOf } from '@/rules/streak/streak';
 
 /** What a rule for one child needs to know of the world. */
 export interface Context extends Moment {
@@ -14,15 +14,15 @@ export interface Context extends Moment {
 
 /** Once a stray day is cleared, no day was finished after it. */
 const forgetStray = (child: Child, stray: DateKey): Child =>
-  datesWhere(child, isFinished).reduce((next, date) => {
+  datesWhere(child, isClosed).reduce((next, date) => {
     const record = findRecord(next, date);
     if (record?.finishedAfter !== stray) return next;
     return withRecord(next, date, { ...record, finishedAfter: null });
   }, child);
 
 function lastFinishedOn(child: Child, date: DateKey, before?: DayRecord, after?: DayRecord) {
-  if (after?.state === 'completed' && !isFinished(before?.state)) return date;
-  const isWithdrawn = child.lastFinishedOn === date && !isFinished(after?.state);
+  if (after?.state === 'completed' && !isClosed(before?.state)) return date;
+  const isWithdrawn = child.lastFinishedOn === date && !isClosed(after?.state);
   return isWithdrawn ? null : child.lastFinishedOn;
 }
 
@@ -33,7 +33,7 @@ export function applyDayEvent(child: Child, date: DateKey, event: DayEvent, now:
     instant: now.instant,
     coinsPerDay: child.coinsPerDay,
     requireVerification: now.requireVerification,
-    nextFinishedDate: event.type === 'verify' ? null : (firstFinishedAfter(child, date) ?? null),
+    nextFinishedDate: event.type === 'verify' ? null : (firstClosedAfter(child, date) ?? null),
   });
   const range = { from: date, to: date };
   if (result.isOff !== undefined) {

@@ -1,10 +1,10 @@
 import type { Child } from '@/types/family';
-import { MOST_CHILDREN } from './children';
-import { ledgerTotal } from './coins';
-import { isRealDate } from './dates';
-import { countCoinsWaiting } from './review';
-import { MOST_TASKS } from './tasks';
-import { isolate } from './text';
+import { MOST_CHILDREN } from '@/rules/family/children';
+import { ledgerTotal } from '@/rules/coins/coins';
+import { isRealDate } from '@/rules/calendar/dates';
+import { countCoinsWaiting } from '@/rules/days/review';
+import { MOST_TASKS } from '@/rules/tasks/tasks';
+import { isolate } from '@/rules/input/text';
 
 const hasTwins = (items: { id: string }[]) =>
   new Set(items.map(({ id }) => id)).size < items.length;

@@ -1,5 +1,5 @@
 import type { Child, DateKey, DayRef } from '@/types/family';
-import { coinsOwed } from './coins';
+import { coinsOwed } from '@/rules/coins/coins';
 import type { Day } from './day';
 import { datesWhere, findRecord } from './history';
 

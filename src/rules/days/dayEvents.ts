@@ -1,5 +1,5 @@
 import type { DateKey, DayRecord, Instant, ListedTask, News } from '@/types/family';
-import { DAY_COMPLETE_REASON } from './coins';
+import { DAY_COMPLETE_REASON } from '@/rules/coins/coins';
 import {
   awaitsCelebration,
   blankRecord,
@@ -9,9 +9,9 @@ import {
   tasksStillDue,
   type Day,
 } from './day';
-import { isFinished } from './history';
-import { noteInput, parseInput } from './inputs';
-import { fieldRefusal, Refusal } from './refusal';
+import { isClosed } from './history';
+import { noteInput, parseInput } from '@/rules/input/inputs';
+import { fieldRefusal, Refusal } from '@/rules/input/refusal';
 
 /** What a parent can do to a day, in the order in which screens offer it. */
 export const DECISIONS = [
@@ -35,7 +35,7 @@ export interface Decision {
 /** `list` brings today's record up to date with the live tasks. */
 export type DayEvent = Decision | { type: 'list' | 'celebrate' } | { type: 'tick'; taskId: string };
 
-const isUnderWay = (day: Day) => day.when === 'today' && !isFinished(day.record?.state);
+const isUnderWay = (day: Day) => day.when === 'today' && !isClosed(day.record?.state);
 const isWaiting = (day: Day) => day.record?.state === 'completed';
 
 const ALLOWS: Record<DayEvent['type'], (day: Day) => boolean> = {
@@ -48,7 +48,7 @@ const ALLOWS: Record<DayEvent['type'], (day: Day) => boolean> = {
   count: (day) => day.verdict === 'missed',
   dayOff: (day) => day.when !== 'future' && ['pending', 'missed', 'rejected'].includes(day.verdict),
   cancelDayOff: (day) => day.isOff,
-  undo: (day) => isFinished(day.record?.state) && !isWaiting(day),
+  undo: (day) => isClosed(day.record?.state) && !isWaiting(day),
 };
 
 export const allows = (day: Day, type: DayEvent['type']): boolean => ALLOWS[type](day);

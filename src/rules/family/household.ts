@@ -1,6 +1,6 @@
 import type { Family, Household, Moment } from '@/types/family';
-import { assertPinFree, PARENT } from './pins';
-import { fieldRefusal } from './refusal';
+import { assertPinFree, PARENT } from '@/rules/access/pins';
+import { fieldRefusal } from '@/rules/input/refusal';
 
 export function newFamily(
   settings: Pick<Household, 'parentPinHash' | 'pinSalt' | 'verseEnabled'>,

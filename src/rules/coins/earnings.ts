@@ -1,6 +1,6 @@
 import type { Child, DateKey } from '@/types/family';
 import { coinsOwed, isForDay } from './coins';
-import { findRecord, monthAt } from './history';
+import { findRecord, monthAt } from '@/rules/days/history';
 
 /** What finishing a day brought. After a send-back that can be less than its reward. */
 export function coinsFromFinishing(child: Child, date: DateKey) {

@@ -1,6 +1,6 @@
 import type { Child, DateKey, SchedulePeriod, Task } from '@/types/family';
-import { ALL_WEEKDAYS, earlierOf, shiftDate, weekdayOf } from './dates';
-import { datesWhere, firstFinishedAfter, isFinished } from './history';
+import { ALL_WEEKDAYS, earlierOf, shiftDate, weekdayOf } from '@/rules/calendar/dates';
+import { datesWhere, firstClosedAfter, isClosed } from '@/rules/days/history';
 
 // A finished day this near ahead is taken to mean that the clock is behind. One further off is
 // taken for a stray, done under a clock that was ahead. docs/streak.md gives the reasoning.
@@ -15,7 +15,7 @@ const isNear = (later: DateKey | undefined, today: DateKey): boolean =>
   later !== undefined && later <= shiftDate(today, NEAR_DAYS);
 
 export const isClockBehind = (child: Child, today: DateKey): boolean =>
-  isNear(firstFinishedAfter(child, today), today);
+  isNear(firstClosedAfter(child, today), today);
 
 /** The schedule with the live tasks in force from `from`, and with or without later periods. */
 function scheduleFrom(child: Child, from: DateKey, keepsLater: boolean): SchedulePeriod[] {
@@ -30,7 +30,7 @@ function scheduleFrom(child: Child, from: DateKey, keepsLater: boolean): Schedul
 
 /** Whether most of the child's life lies after today. One such day could be a stray. */
 function isMostlyAhead(child: Child, today: DateKey): boolean {
-  const finished = datesWhere(child, isFinished);
+  const finished = datesWhere(child, isClosed);
   const ahead = finished.filter((date) => date > today).length;
   return ahead > Math.max(1, finished.length - ahead);
 }
@@ -46,7 +46,7 @@ function withPeriodFrom(child: Child, date: DateKey): Child {
 
 /** Records the live tasks as the schedule from today on, unless that could change days lived. */
 export function recordSchedule(child: Child, today: DateKey): Child {
-  const laterFinished = firstFinishedAfter(child, today);
+  const laterFinished = firstClosedAfter(child, today);
   if (today < child.addedOn || isNear(laterFinished, today)) return child;
   const fenced =
     laterFinished && isMostlyAhead(child, today) ? withPeriodFrom(child, laterFinished) : child;
@@ -58,7 +58,7 @@ export function recordSchedule(child: Child, today: DateKey): Child {
 /** A visit before the date added moves that date back, if it was the profile's clock that erred. */
 export function correctStart(child: Child, today: DateKey): Child {
   if (today >= child.addedOn) return child;
-  const finished = datesWhere(child, isFinished);
+  const finished = datesWhere(child, isClosed);
   const since = finished.filter((date) => date >= child.addedOn).length;
   const isOutnumbered = finished.length - since > since && !isNear(child.addedOn, today);
   if (since > 0 && !isOutnumbered) return child;

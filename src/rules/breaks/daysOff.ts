@@ -1,7 +1,7 @@
 import type { Child, DateKey, DateRange } from '@/types/family';
-import { earlierOf, isWithin, laterOf, shiftDate } from './dates';
-import { tell } from './news';
-import { Refusal } from './refusal';
+import { earlierOf, isWithin, laterOf, shiftDate } from '@/rules/calendar/dates';
+import { tell } from '@/rules/family/news';
+import { Refusal } from '@/rules/input/refusal';
 
 /** The same date next year. Only compared with, so 29 February does no harm. */
 export const lastPlannableDate = (today: DateKey): DateKey =>

@@ -2,7 +2,7 @@ import type { Child, DateKey } from '@/types/family';
 import { applyDayEvent, type Context } from './applyDayEvent';
 import { dayOf } from './day';
 import { allows, type DayEvent } from './dayEvents';
-import { correctStart, isClockBehind, recordSchedule, tasksDueOn } from './schedule';
+import { correctStart, isClockBehind, recordSchedule, tasksDueOn } from '@/rules/streak/schedule';
 
 /** A child's tap that no longer applies does nothing, and needs no message. */
 const ifAllowed = (child: Child, date: DateKey, event: DayEvent, now: Context): Child =>

@@ -1,8 +1,8 @@
 import type { Child, Family, Moment } from '@/types/family';
-import type { Context } from './applyDayEvent';
-import { assertPinFree } from './pins';
-import { fieldRefusal, Refusal } from './refusal';
-import { isolate, isSameName, spellsName } from './text';
+import type { Context } from '@/rules/days/applyDayEvent';
+import { assertPinFree } from '@/rules/access/pins';
+import { fieldRefusal, Refusal } from '@/rules/input/refusal';
+import { isolate, isSameName, spellsName } from '@/rules/input/text';
 
 export const MOST_CHILDREN = 20;
 

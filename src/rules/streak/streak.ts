@@ -1,6 +1,6 @@
 import type { Child, DateKey } from '@/types/family';
-import { dateInMonth, dateOfDay, dayNumber, shiftDate } from './dates';
-import { firstFinishedAfter, isFinished, monthsOf, withRecord } from './history';
+import { dateInMonth, dateOfDay, dayNumber, shiftDate } from '@/rules/calendar/dates';
+import { firstClosedAfter, isClosed, monthsOf, withRecord } from '@/rules/days/history';
 import { isDone, judgeOf, type JudgedDate, type Verdict } from './verdict';
 
 export interface Streak {
@@ -45,7 +45,7 @@ function walkRuns(child: Child, last: number) {
     const firstDay = dayNumber(dateInMonth(month, 1));
     for (let day = firstDay; day < firstDay + states.length && day <= last; day++) {
       const state = states[day - firstDay];
-      if (!isFinished(state)) continue;
+      if (!isClosed(state)) continue;
       crossTo(day);
       if (isDone(state)) {
         if (run.length === 0) run.began = day;
@@ -67,7 +67,7 @@ export function streakOf(child: Child, today: DateKey): Streak {
   const current = todaysVerdict === 'beforeStart' ? 0 : length;
   return {
     current,
-    best: firstFinishedAfter(child, today) ? bestOf(child) : Math.max(child.bestFloor, longest),
+    best: firstClosedAfter(child, today) ? bestOf(child) : Math.max(child.bestFloor, longest),
     began: current > 0 ? dateOfDay(began) : null,
     previousEnd:
       endedOn === null ? null : { date: dateOfDay(endedOn), verdict: verdictOn(endedOn) },

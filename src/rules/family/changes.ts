@@ -1,13 +1,13 @@
 import type { Child, DateKey, DateRange, Family, Moment } from '@/types/family';
-import { applyDayEvent, type Context } from './applyDayEvent';
+import { applyDayEvent, type Context } from '@/rules/days/applyDayEvent';
 import { childOf, updateChild } from './children';
-import { adjustCoins } from './coins';
-import type { Decision } from './dayEvents';
-import { cancelDaysOff, giveDaysOff } from './daysOff';
-import type { AdjustmentDraft } from './inputs';
-import { attempt, Refusal, type Outcome } from './refusal';
-import { verifiableDates } from './review';
-import { deleteTask, saveTasks, type IdentifiedDraft } from './tasks';
+import { adjustCoins } from '@/rules/coins/coins';
+import type { Decision } from '@/rules/days/dayEvents';
+import { cancelDaysOff, giveDaysOff } from '@/rules/breaks/daysOff';
+import type { AdjustmentDraft } from '@/rules/input/inputs';
+import { attempt, Refusal, type Outcome } from '@/rules/input/refusal';
+import { verifiableDates } from '@/rules/days/review';
+import { deleteTask, saveTasks, type IdentifiedDraft } from '@/rules/tasks/tasks';
 
 /** Everything that a parent can do to a child's tasks, days and coins. */
 export type Change =

@@ -7,11 +7,11 @@ import {
   type Slot,
   type Task,
 } from '@/types/family';
-import { dayNumber } from './dates';
-import { isDayOff } from './daysOff';
-import { findRecord, isFinished } from './history';
-import { tasksDueOn } from './schedule';
-import { isDone, judgeOf, type Verdict } from './verdict';
+import { dayNumber } from '@/rules/calendar/dates';
+import { isDayOff } from '@/rules/breaks/daysOff';
+import { findRecord, isClosed } from './history';
+import { tasksDueOn } from '@/rules/streak/schedule';
+import { isDone, judgeOf, type Verdict } from '@/rules/streak/verdict';
 
 /** One date of one child, as it stands today. */
 export interface Day {
@@ -61,7 +61,7 @@ export function followTasks(listed: ListedTask[], due: Task[]): ListedTask[] {
 /** What a day lists. Today follows the live tasks until it is finished. */
 export function tasksOf({ when, record, due }: Day): ListedTask[] {
   const listed = record?.tasks ?? [];
-  return when === 'today' && !isFinished(record?.state) ? followTasks(listed, due) : listed;
+  return when === 'today' && !isClosed(record?.state) ? followTasks(listed, due) : listed;
 }
 
 /** The listed tasks that a parent could ask for again. */

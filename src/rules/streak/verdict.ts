@@ -1,6 +1,13 @@
 import type { Child, DateKey, DateRange, DayState } from '@/types/family';
-import { dateOfDay, datesIn, dayNumber, dayOfMonth, shiftDate, weekdayOfDay } from './dates';
-import { monthAt } from './history';
+import {
+  dateOfDay,
+  datesIn,
+  dayNumber,
+  dayOfMonth,
+  shiftDate,
+  weekdayOfDay,
+} from '@/rules/calendar/dates';
+import { monthAt } from '@/rules/days/history';
 import { tasksDueOn } from './schedule';
 
 export type Verdict =

@@ -1,9 +1,9 @@
 import type { Child, CoinEntry, DateKey, DayRecord, Moment } from '@/types/family';
-import { monthAt, withEntry, type NewEntry } from './history';
-import { adjustmentInput, parseInput, type AdjustmentDraft } from './inputs';
-import { tell } from './news';
-import { fieldRefusal } from './refusal';
-import { counted, isolate } from './text';
+import { monthAt, withEntry, type NewEntry } from '@/rules/days/history';
+import { adjustmentInput, parseInput, type AdjustmentDraft } from '@/rules/input/inputs';
+import { tell } from '@/rules/family/news';
+import { fieldRefusal } from '@/rules/input/refusal';
+import { isolate, plural } from '@/rules/input/text';
 
 export const DAY_COMPLETE_REASON = 'Day completed';
 
@@ -49,7 +49,7 @@ export function takeBack(child: Child, date: DateKey, reason: string, now: Momen
   const held = coinsHeld(child, date);
   if (held <= 0) return child;
   const taken = Math.min(held, child.coinBalance);
-  const clamp = ` (${taken} of ${counted(held, 'coin')} taken back: the balance stops at 0)`;
+  const clamp = ` (${taken} of ${plural(held, 'coin')} taken back: the balance stops at 0)`;
   return post(child, {
     // A bare minus sign would make -0 of nothing taken.
     amount: 0 - taken,
@@ -64,7 +64,7 @@ export function adjustCoins(child: Child, draft: AdjustmentDraft, now: Moment): 
   const { direction, amount: size, reason } = parseInput(adjustmentInput, draft);
   const amount = direction === 'deduct' ? -size : size;
   if (child.coinBalance + amount < 0) {
-    const has = counted(child.coinBalance, 'coin');
+    const has = plural(child.coinBalance, 'coin');
     throw fieldRefusal('amount', `${isolate(child.name)} has ${has}. The balance can't go below 0`);
   }
   const date = now.today;

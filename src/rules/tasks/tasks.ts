@@ -1,11 +1,11 @@
 import { SLOTS, type Child, type Task, type TaskLabel } from '@/types/family';
-import { applyDayEvent, type Context } from './applyDayEvent';
-import { inSlot } from './day';
-import { findRecord } from './history';
-import { parseInput, taskInput, type TaskDraft } from './inputs';
-import { Refusal } from './refusal';
-import { recordSchedule } from './schedule';
-import { isSameName } from './text';
+import { applyDayEvent, type Context } from '@/rules/days/applyDayEvent';
+import { inSlot } from '@/rules/days/day';
+import { findRecord } from '@/rules/days/history';
+import { parseInput, taskInput, type TaskDraft } from '@/rules/input/inputs';
+import { Refusal } from '@/rules/input/refusal';
+import { recordSchedule } from '@/rules/streak/schedule';
+import { isSameName } from '@/rules/input/text';
 
 export const MOST_TASKS = 100;
 

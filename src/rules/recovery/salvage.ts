@@ -1,12 +1,12 @@
 import type { Child, DateKey, Family, Moment, MonthKey, MonthRef } from '@/types/family';
-import { findChild } from './children';
-import { ledgerTotal, post } from './coins';
-import { earlierOf, laterOf, monthOf, rangeOfMonth, shiftDate } from './dates';
-import { blankRecord, followTasks } from './day';
-import { withDaysOff } from './daysOff';
-import { datesWhere, findRecord, isFinished, withEntry, withRecord } from './history';
-import { countCoinsWaiting } from './review';
-import { tasksDueOn } from './schedule';
+import { findChild } from '@/rules/family/children';
+import { ledgerTotal, post } from '@/rules/coins/coins';
+import { earlierOf, laterOf, monthOf, rangeOfMonth, shiftDate } from '@/rules/calendar/dates';
+import { blankRecord, followTasks } from '@/rules/days/day';
+import { withDaysOff } from '@/rules/breaks/daysOff';
+import { datesWhere, findRecord, isClosed, withEntry, withRecord } from '@/rules/days/history';
+import { countCoinsWaiting } from '@/rules/days/review';
+import { tasksDueOn } from '@/rules/streak/schedule';
 
 /** A family that was read without some of its months. */
 export interface Remains {
@@ -53,13 +53,13 @@ function carryCoins(child: Child, now: Moment): Child {
 }
 
 const hasLostToday = (child: Child, { today }: Moment) =>
-  child.lastFinishedOn === today && !isFinished(findRecord(child, today)?.state);
+  child.lastFinishedOn === today && !isClosed(findRecord(child, today)?.state);
 
 /** Whether the history, with these months filled in, bears out all that is kept beside it. */
 function isWhole(child: Child, months: MonthKey[]): boolean {
   const last = child.lastFinishedOn;
   const isBehind =
-    last !== null && months.includes(monthOf(last)) && !isFinished(findRecord(child, last)?.state);
+    last !== null && months.includes(monthOf(last)) && !isClosed(findRecord(child, last)?.state);
   const addsUp =
     ledgerTotal(child) === child.coinBalance && countCoinsWaiting(child) === child.coinsWaiting;
   return addsUp && !isBehind;
@@ -78,7 +78,7 @@ function mend(
   if (found.length === months.length && isWhole(filled, months)) return filled;
 
   // A copy that had fallen behind is right up to its last finished day.
-  const lastKnown = copy && datesWhere(copy, isFinished).at(-1);
+  const lastKnown = copy && datesWhere(copy, isClosed).at(-1);
   const sinceOf = (month: MonthKey) =>
     lastKnown && copy.history[month] ? shiftDate(lastKnown, 1) : child.addedOn;
   const excused = months.reduce((next, month) => excuse(next, month, sinceOf(month), now), filled);

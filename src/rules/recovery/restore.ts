@@ -1,7 +1,7 @@
 import type { Child, Family, Household, Moment } from '@/types/family';
-import { findChild } from './children';
-import { PARENT, PIN_IN_USE } from './pins';
-import { fieldRefusal } from './refusal';
+import { findChild } from '@/rules/family/children';
+import { PARENT, PIN_IN_USE } from '@/rules/access/pins';
+import { fieldRefusal } from '@/rules/input/refusal';
 
 /** What a backup file holds: a family without its PINs. */
 export interface Backup {

@@ -75,5 +75,5 @@ export function toAsciiDigits(text: string): string {
   }).join('');
 }
 
-export const counted = (count: number, noun: string): string =>
+export const plural = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;

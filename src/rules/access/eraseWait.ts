@@ -1,6 +1,6 @@
 import type { Family, Household, Instant, Moment } from '@/types/family';
-import { patchHousehold } from './household';
-import { Refusal } from './refusal';
+import { patchHousehold } from '@/rules/family/household';
+import { Refusal } from '@/rules/input/refusal';
 
 // These are lengths of real time, not calendar days, so midnight cannot shorten the wait.
 const HOUR_MS = 3_600_000;

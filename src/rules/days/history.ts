@@ -7,10 +7,10 @@ import type {
   History,
   Month,
 } from '@/types/family';
-import { dateInMonth, dayOfMonth, monthOf } from './dates';
+import { dateInMonth, dayOfMonth, monthOf } from '@/rules/calendar/dates';
 
 /** The child ticked every task, or a parent counted the day. It may have been rejected since. */
-export const isFinished = (state: DayState | null | undefined): boolean =>
+export const isClosed = (state: DayState | null | undefined): boolean =>
   Boolean(state) && state !== 'open' && state !== 'empty';
 
 /** `days` are in date order. */
@@ -90,5 +90,5 @@ export function datesWhere(
   return dates.filter((date) => date > after).sort();
 }
 
-export const firstFinishedAfter = (child: Child, date: DateKey): DateKey | undefined =>
-  datesWhere(child, isFinished, date)[0];
+export const firstClosedAfter = (child: Child, date: DateKey): DateKey | undefined =>
+  datesWhere(child, isClosed, date)[0];

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { SLOTS, CHILD_COLOURS } from '@/types/family';
-import { ALL_WEEKDAYS } from './dates';
-import { PIN_IN_USE } from './pins';
+import { ALL_WEEKDAYS } from '@/rules/calendar/dates';
+import { PIN_IN_USE } from '@/rules/access/pins';
 import { fieldRefusal, Refusal, type FieldErrors } from './refusal';
 import { isOneEmoji, tidyText, toAsciiDigits, visibleLength } from './text';
 

@@ -1,8 +1,8 @@
 import type { Child, DateKey, MonthKey, TaskLabel } from '@/types/family';
-import { isForDay, sumOf } from './coins';
-import { rangeOfMonth } from './dates';
+import { isForDay, sumOf } from '@/rules/coins/coins';
+import { rangeOfMonth } from '@/rules/calendar/dates';
 import { findRecord, monthAt } from './history';
-import { isDone, verdictsIn, type JudgedDate } from './verdict';
+import { isDone, verdictsIn, type JudgedDate } from '@/rules/streak/verdict';
 
 const TASKS_NAMED = 5;
 

@@ -1,5 +1,5 @@
 import type { Family } from '@/types/family';
-import { fieldRefusal } from './refusal';
+import { fieldRefusal } from '@/rules/input/refusal';
 
 /** The owner of the parent PIN. A child's PIN is owned by the child's id. */
 export const PARENT = 'parent';
