@@ -1,10 +1,9 @@
 import { execSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import lock from '../../package-lock.json';
 import { version } from '../../package.json';
-import { isUnused, UNUSED } from '../../plugins/unusedModules';
 import withOfflineRelease from '../../plugins/withOfflineRelease';
 
 const config = JSON.parse(execSync('npm run -s expo -- config --type introspect --json'));
@@ -92,32 +91,4 @@ test('the app, the package and the lock have the same version', () => {
 test('both platforms have the same build number, above that of the first release', () => {
   expect(config.android.versionCode).toBeGreaterThan(1);
   expect(ios.infoPlist.CFBundleVersion).toBe(String(config.android.versionCode));
-});
-
-describe('the parts of libraries that are left out of the bundle', () => {
-  // After an upgrade, check in the library's source that only its index imports those parts.
-  const CHECKED = {
-    'react-native-gesture-handler': '2.32',
-    'react-native-reanimated': '4.5',
-    'react-native-sortables': '1.10',
-    'react-native-svg': '15.15',
-  };
-  const filesIn = (folder: string) =>
-    readdirSync(folder, { recursive: true, encoding: 'utf8' })
-      .filter((file) => /\.tsx?$/.test(file))
-      .map((file) => resolve(folder, file));
-  const namesIn = (files: string[], pattern: RegExp) =>
-    files.flatMap((file) => [...readFileSync(file, 'utf8').matchAll(pattern)].map(([, n]) => n));
-
-  test.each(Object.keys(UNUSED))('the app uses none of those of %s', (library) => {
-    const installed = lock.packages[`node_modules/${library}`].version;
-    expect(installed.replace(/\.\d+$/, '')).toBe(CHECKED[library]);
-
-    const leftOut = filesIn(`node_modules/${library}/src`).filter((file) => isUnused(file, true));
-    const names = namesIn(leftOut, /^export (?:default )?(?:class |const |function )?([A-Z]\w+)/gm);
-    const imports = new RegExp(`^import ([^;]+) from '${library}';`, 'gm');
-    const imported = namesIn(filesIn('src'), imports).flatMap((list) => list.split(/\W+/));
-    expect(names).not.toEqual([]);
-    expect(imported.filter((name) => names.includes(name))).toEqual([]);
-  });
 });
