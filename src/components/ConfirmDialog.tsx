@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm, type Form } from '@/hooks/useForm';
+import { useForm, useIsBusy, useProblem, type Form } from '@/hooks/useForm';
 import type { Outcome } from '@/rules/input/refusal';
 import type { ButtonProps } from './Button';
 import { Dialog } from './Dialog';
@@ -23,18 +23,19 @@ export function ConfirmDialog<Draft extends object>(props: ConfirmDialogProps<Dr
   const { title, confirmLabel, closeLabel, look, fields, onConfirm, onDone, onClose, children } =
     props;
   const form = useForm(fields ?? ({} as Draft));
+  const [isBusy, problem] = [useIsBusy(form), useProblem(form)];
   return (
     <Dialog
       title={title}
       closeLabel={closeLabel}
       onClose={onClose}
-      problem={form.problem}
+      problem={problem}
       hasFields={fields !== undefined}
       confirm={{
         label: confirmLabel,
         look,
-        disabled: form.isBusy,
-        onPress: () => form.submit(() => onConfirm(form.draft), onDone ?? onClose),
+        disabled: isBusy,
+        onPress: () => form.submit(onConfirm, onDone ?? onClose),
       }}
     >
       {typeof children === 'function' ? children(form) : children}

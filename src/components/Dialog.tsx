@@ -5,6 +5,7 @@ import { colour, radius, space } from '@/theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { KeyboardRoomContext } from './keyboardRoom';
 import { Problem } from './Notice';
+import { Pinned } from './Pinned';
 import { Row } from './Row';
 import { ScrollArea } from './ScrollArea';
 import { TouchLayer } from './TouchLayer';
@@ -19,6 +20,8 @@ export interface DialogProps {
   onClose: () => void;
   closeLabel?: string;
   confirm?: ButtonProps;
+  /** What confirming will do. It stays in view above the buttons. */
+  outlook?: string | undefined;
   problem?: string | undefined;
   /** It stands at the top, and keeps above the keyboard's place once a field has had focus. */
   hasFields?: boolean;
@@ -26,7 +29,16 @@ export interface DialogProps {
 
 /** Open while it is rendered. `Alert.alert` does nothing on the web, and cannot hold fields. */
 export function Dialog(props: DialogProps) {
-  const { title, children, onClose, closeLabel = 'Cancel', confirm, problem, hasFields } = props;
+  const {
+    title,
+    children,
+    onClose,
+    closeLabel = 'Cancel',
+    confirm,
+    outlook,
+    problem,
+    hasFields,
+  } = props;
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   // It stays made, because growing back on blur would move the buttons from under a finger.
@@ -58,7 +70,11 @@ export function Dialog(props: DialogProps) {
               </ScrollArea>
             </KeyboardRoomContext>
             <View style={styles.footer}>
-              <Problem message={problem} />
+              {(problem ?? outlook) && (
+                <Pinned share={0.3}>
+                  {problem ? <Problem message={problem} /> : <Txt kind="bold">{outlook}</Txt>}
+                </Pinned>
+              )}
               <Row gap="sm" wraps>
                 <Button label={closeLabel} look="secondary" onPress={onClose} isCompact />
                 {confirm && <Button {...confirm} isCompact />}

@@ -1,7 +1,7 @@
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { FieldBinding } from '@/hooks/useForm';
+import { useField, type FieldBinding, type FormField } from '@/hooks/useForm';
 import { MOST_TYPED_UNITS } from '@/rules/input/text';
 import { colour, radius, size, space, textStyles } from '@/theme/tokens';
 import { KeyboardRoomContext } from './keyboardRoom';
@@ -60,13 +60,22 @@ const INPUTS = {
   capitals: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
-interface TextFieldProps extends FieldBinding<string> {
+interface TextBoxProps {
   label: string;
   hint?: string | undefined;
   input?: keyof typeof INPUTS;
 }
 
-export function TextField({ value, onChange, input = 'text', ...field }: TextFieldProps) {
+export function TextField({ field, ...props }: TextBoxProps & { field: FormField<string> }) {
+  return <TextBox {...props} {...useField(field)} />;
+}
+
+export function TextBox({
+  value,
+  onChange,
+  input = 'text',
+  ...field
+}: TextBoxProps & FieldBinding<string>) {
   const [hasFocus, setHasFocus] = useState(false);
   return (
     <Field {...field} hasFocus={hasFocus}>

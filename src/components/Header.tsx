@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colour } from '@/theme/tokens';
 import { RoundButton } from './Button';
 import { ArrowLeft } from './icons';
-import { Fill, Row } from './Row';
+import { Row } from './Row';
 import { Txt } from './Txt';
 
 interface HeaderProps {
@@ -13,25 +13,31 @@ interface HeaderProps {
   onBack?: () => void;
   /** Buttons at the far end. */
   children?: ReactNode;
+  /** For a button with words, which goes below the title when large text leaves it no room. */
+  wraps?: boolean;
 }
 
-export function Header({ title, overline, onBack, children }: HeaderProps) {
+export function Header({ title, overline, onBack, children, wraps }: HeaderProps) {
   return (
-    <Row>
+    <Row wraps={wraps}>
       {onBack && <RoundButton label="Back" icon={ArrowLeft} onPress={onBack} />}
-      <Fill>
-        <View>
-          {overline && (
-            <Txt kind="small" role="heading" color={colour.softInk}>
-              {overline}
-            </Txt>
-          )}
-          <Txt kind={onBack ? 'heading' : 'title'} role="heading">
-            {title}
+      <View style={wraps ? styles.whole : styles.fitted}>
+        {overline && (
+          <Txt kind="small" role="heading" color={colour.softInk}>
+            {overline}
           </Txt>
-        </View>
-      </Fill>
+        )}
+        <Txt kind={onBack ? 'heading' : 'title'} role="heading">
+          {title}
+        </Txt>
+      </View>
+
       {children}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  whole: { flexGrow: 1 },
+  fitted: { flex: 1 },
+});

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colour, radius, raised, size, space } from '@/theme/tokens';
 import { Delete } from './icons';
+import type { Guard } from './tapGuard';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
@@ -11,8 +12,7 @@ interface KeypadProps {
   isLocked: boolean;
   /** The keys are off for a moment, and look the same so that nothing flickers. */
   isResting: boolean;
-  /** The next digit ends the entry, so a second tap on it would land on something else. */
-  isLastDigit: boolean;
+  guardOf: (digit: string) => Guard;
   onDigit: (digit: string) => void;
   onDelete: () => void;
   /** Fills the empty place beside the 0. */
@@ -20,13 +20,13 @@ interface KeypadProps {
 }
 
 export const Keypad = memo(function Keypad(props: KeypadProps) {
-  const { isLocked, isResting, isLastDigit, onDigit, onDelete, corner } = props;
+  const { isLocked, isResting, guardOf, onDigit, onDelete, corner } = props;
   const key = {
     disabled: isLocked || isResting,
     style: [styles.place, styles.key, isLocked && styles.locked],
   };
   const digitKey = (digit: string) => (
-    <Tappable key={digit} {...key} repeats={!isLastDigit} onPress={() => onDigit(digit)}>
+    <Tappable key={digit} {...key} guards={() => guardOf(digit)} onPress={() => onDigit(digit)}>
       <Txt kind="title">{digit}</Txt>
     </Tappable>
   );
@@ -40,7 +40,7 @@ export const Keypad = memo(function Keypad(props: KeypadProps) {
       <View style={styles.line}>
         <View style={styles.place}>{corner}</View>
         {digitKey('0')}
-        <Tappable aria-label="Delete" {...key} repeats onPress={onDelete}>
+        <Tappable aria-label="Delete" {...key} guards="nothing" onPress={onDelete}>
           <Delete size={28} color={colour.ink} />
         </Tappable>
       </View>

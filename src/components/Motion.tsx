@@ -21,6 +21,3 @@ export function Motion({ kind, style, ...props }: ViewProps & { kind: keyof type
   const isStill = useReducedMotion();
   return <Animated.View {...props} style={[style, !isStill && MOTIONS[kind]]} />;
 }
-
-/** Runs Reanimated's start-up ahead of need. Importing it anywhere on the way to Home slows a launch. */
-export const startMotion = (): unknown => Animated.View;

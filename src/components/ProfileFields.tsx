@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import type { Form } from '@/hooks/useForm';
+import { useField, type Form } from '@/hooks/useForm';
 import { DEFAULT_COINS_PER_DAY, type ChildDraft } from '@/rules/input/inputs';
 import { palettes } from '@/theme/palettes';
 import { colour, radius } from '@/theme/tokens';
 import { CHILD_COLOURS } from '@/types/family';
-import { Options } from './Options';
 import { TextField } from './Field';
 import { Check } from './icons';
+import { Options } from './Options';
 import { Tappable } from './Tappable';
 
 export const BLANK_PROFILE: ChildDraft = {
@@ -23,10 +23,10 @@ interface ProfileFieldsProps {
 
 /** Name, colour and PIN, as both Onboarding and the Child Editor ask for them. */
 export function ProfileFields({ form, hasPin }: ProfileFieldsProps) {
-  const chosen = form.field('colour');
+  const chosen = useField(form.field('colour'));
   return (
     <>
-      <TextField label="Name" input="name" {...form.field('name')} />
+      <TextField label="Name" input="name" field={form.field('name')} />
       <Options label="Colour" {...chosen}>
         {CHILD_COLOURS.map((name) => {
           const { label, solid, onSolid } = palettes[name];
@@ -49,7 +49,7 @@ export function ProfileFields({ form, hasPin }: ProfileFieldsProps) {
         label="PIN"
         input="pin"
         hint={hasPin ? 'Leave blank to keep the current PIN' : '4 digits, for this child only'}
-        {...form.field('pin')}
+        field={form.field('pin')}
       />
     </>
   );

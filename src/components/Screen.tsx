@@ -3,22 +3,30 @@ import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-n
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colour, size, space } from '@/theme/tokens';
 import { Problem } from './Notice';
+import { Pinned } from './Pinned';
 import { ScrollArea } from './ScrollArea';
+import type { ScrollWatch } from './scrollWatch';
 
 interface ScreenProps {
   children: ReactNode;
   header?: ReactNode;
   /** Stays in view below the content and above the keyboard. */
   footer?: ReactNode;
+  /** What the footer's button will do. */
+  outlook?: ReactNode;
   problem?: string | undefined;
   wide?: boolean;
   /** The content is a list that scrolls by itself. */
   hasOwnScroll?: boolean;
   scrollRef?: Ref<ScrollView | null>;
+  watch?: ScrollWatch;
+  /** Floats over the foot of the content. */
+  cue?: ReactNode;
 }
 
 export function Screen(props: ScreenProps) {
-  const { children, header, footer, problem, wide, hasOwnScroll, scrollRef } = props;
+  const { children, header, footer, outlook, problem, wide, hasOwnScroll, scrollRef, watch, cue } =
+    props;
   const column = [screenStyles.column, wide && styles.wide];
   return (
     // Android draws edge to edge, so it needs the padding as much as iOS does.
@@ -28,13 +36,22 @@ export function Screen(props: ScreenProps) {
         {hasOwnScroll ? (
           children
         ) : (
-          <ScrollArea ref={scrollRef} contentStyle={[column, screenStyles.content]}>
+          <ScrollArea ref={scrollRef} watch={watch} contentStyle={[column, screenStyles.content]}>
             {children}
           </ScrollArea>
         )}
+        {cue && (
+          <View>
+            <View style={styles.cue}>{cue}</View>
+          </View>
+        )}
         {(footer || problem) && (
           <View style={[column, styles.bar]}>
-            <Problem message={problem} />
+            {(problem || outlook) && (
+              <Pinned share={problem ? 0.35 : 0.2}>
+                {problem ? <Problem message={problem} /> : outlook}
+              </Pinned>
+            )}
             {footer}
           </View>
         )}
@@ -56,5 +73,6 @@ export const screenStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   canvas: { flex: 1, backgroundColor: colour.canvas },
   wide: { maxWidth: size.wideColumn },
+  cue: { position: 'absolute', bottom: 0, alignSelf: 'center' },
   bar: { gap: space.sm, paddingVertical: space.md },
 });

@@ -6,8 +6,16 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { space } from '@/theme/tokens';
+import type { ScrollWatch } from './scrollWatch';
 
 /** Scrolls a view to the top of the area that holds it. */
 export const RevealContext = createContext<(view: View | null) => void>(() => {});
@@ -16,9 +24,10 @@ interface ScrollAreaProps {
   children: ReactNode;
   contentStyle: StyleProp<ViewStyle>;
   ref?: Ref<ScrollView | null> | undefined;
+  watch?: ScrollWatch | undefined;
 }
 
-export function ScrollArea({ children, contentStyle, ref }: ScrollAreaProps) {
+export function ScrollArea({ children, contentStyle, ref, watch }: ScrollAreaProps) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.current, []);
@@ -30,8 +39,21 @@ export function ScrollArea({ children, contentStyle, ref }: ScrollAreaProps) {
     });
   }, []);
 
+  const watching: ScrollViewProps | undefined = watch && {
+    scrollEventThrottle: 16,
+    onScroll: ({ nativeEvent }) => watch.sight.setState({ offset: nativeEvent.contentOffset.y }),
+    onContentSizeChange: () => watch.noteLayout(scroller.current, content.current),
+    onLayout({ nativeEvent }) {
+      // A browser lays out a screen that another covers at no size.
+      if (nativeEvent.layout.height === 0) return;
+      watch.sight.setState({ height: nativeEvent.layout.height });
+      void watch.noteLayout(scroller.current, content.current);
+    },
+  };
+
   return (
     <ScrollView
+      {...watching}
       ref={scroller}
       // Lets a keyboard scroll a page on which nothing else takes focus, such as a finished list.
       tabIndex={0}

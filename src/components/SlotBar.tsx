@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { Progress } from '@/rules/days/day';
-import { radius, space } from '@/theme/tokens';
 import type { Slot } from '@/types/family';
-import { Check, Moon, Sun } from './icons';
+import { Check, Moon, Sun, TreePalm } from './icons';
+import { slotOffText } from './labels';
+import { Meter } from './Meter';
 import { Row } from './Row';
+import { Txt } from './Txt';
 
 export const SLOT_ICONS = { morning: Sun, evening: Moon };
 
@@ -19,9 +21,7 @@ export function SlotBar({ slot, done, total, color, iconSize = 22 }: SlotBarProp
   return (
     <Row gap="xs" style={styles.row}>
       <Icon size={iconSize} color={color} />
-      <View style={[styles.track, { borderColor: color, height: iconSize * 0.6 }]}>
-        <View style={{ flex: done / total, backgroundColor: color }} />
-      </View>
+      <Meter share={done / total} color={color} height={iconSize * 0.6} />
       <View style={{ width: iconSize }}>
         {done === total && <Check size={iconSize} strokeWidth={3.5} color={color} />}
       </View>
@@ -29,14 +29,27 @@ export function SlotBar({ slot, done, total, color, iconSize = 22 }: SlotBarProp
   );
 }
 
+/** A half of the day that a break takes off. */
+export function SlotOff({
+  slot,
+  color,
+  iconSize = 22,
+  hasWords = true,
+}: Omit<SlotBarProps, keyof Progress> & { hasWords?: boolean }) {
+  const Icon = SLOT_ICONS[slot];
+  return (
+    <Row gap="sm" wraps>
+      <Icon size={iconSize} color={color} />
+      <TreePalm size={iconSize} color={color} />
+      {hasWords && (
+        <Txt kind="heading" color={color}>
+          {slotOffText(slot)}
+        </Txt>
+      )}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { alignSelf: 'stretch' },
-  track: {
-    flex: 1,
-    flexDirection: 'row',
-    marginLeft: space.xs,
-    overflow: 'hidden',
-    borderWidth: 2,
-    borderRadius: radius.full,
-  },
 });

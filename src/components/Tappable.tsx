@@ -1,7 +1,8 @@
-import { useId } from 'react';
+import { useId, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
+  View,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
@@ -9,7 +10,7 @@ import {
 } from 'react-native';
 import { useActions } from '@/hooks/useAppStore';
 import { size } from '@/theme/tokens';
-import { useTapGuard } from './tapGuard';
+import { useTapGuard, type Guard } from './tapGuard';
 
 // A button can change the whole screen. A choice changes only itself, and its neighbours are next.
 const REACH = { button: 56, choice: 24 };
@@ -17,15 +18,21 @@ const REACH = { button: 56, choice: 24 };
 export interface TappableProps extends Omit<PressableProps, 'onPress'> {
   onPress?: () => unknown;
   style?: StyleProp<ViewStyle>;
-  /** Quick taps on it are all meant, as on a digit key. */
-  repeats?: boolean;
+  guards?: Guard | (() => Guard);
+  ref?: Ref<View>;
 }
 
 /**
  * The base of every control: it has a role, is large enough for a thumb, shows a press and takes
  * a double tap as one.
  */
-export function Tappable({ role = 'button', style, repeats, onPress, ...props }: TappableProps) {
+export function Tappable({
+  role = 'button',
+  style,
+  guards = 'spot',
+  onPress,
+  ...props
+}: TappableProps) {
   const control = useId();
   const { noteTouch } = useActions();
   const isGuarded = useTapGuard(({ tap }) => tap?.control === control);
@@ -35,10 +42,11 @@ export function Tappable({ role = 'button', style, repeats, onPress, ...props }:
     // A busy phone hands over the second touch before the shield is drawn.
     if (useTapGuard.getState().tap?.control === control) return;
     const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+    const guard = typeof guards === 'string' ? guards : guards();
     // A keyboard or a screen reader presses at no place, and has no double tap.
-    if (!repeats && (x || y)) {
+    if (guard !== 'nothing' && (x || y)) {
       const reach = role === 'button' ? REACH.button : REACH.choice;
-      useTapGuard.setState({ tap: { control, x, y, reach } });
+      useTapGuard.setState({ tap: { control, guard, x, y, reach } });
     }
     onPress?.();
   }

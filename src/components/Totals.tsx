@@ -32,8 +32,8 @@ export const CoinTotal = memo(function CoinTotal(props: TotalProps & { coins: nu
 });
 
 /** Lit, the flame is filled and stands on a white disc. Unlit, it is an outline. */
-export function StreakTotal(props: TotalProps & { streak: Streak }) {
-  const { streak, color, kind = 'largeBold' } = props;
+export function StreakTotal(props: TotalProps & { streak: Streak; isBare?: boolean }) {
+  const { streak, isBare, color, kind = 'largeBold' } = props;
   const isLit = isFlameLit(streak);
   return (
     <Row gap="xs">
@@ -46,7 +46,7 @@ export function StreakTotal(props: TotalProps & { streak: Streak }) {
         <Flame size={22} color={isLit ? colour.flame : color} fill={isLit ? colour.gold : 'none'} />
       </View>
       <Txt kind={kind} color={color}>
-        {streakText(streak)}
+        {isBare ? streak.current : streakText(streak)}
       </Txt>
     </Row>
   );

@@ -1,16 +1,16 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useActions } from '@/hooks/useAppStore';
-import { holdGuard, useTapGuard } from './tapGuard';
+import { prolongGuard, startGuard, useTapGuard } from './tapGuard';
 
-/** Unseen, so nothing dims or flickers. Each touch that it takes makes it last longer. */
+/** Unseen, so nothing dims or flickers. */
 function Shield() {
   const tap = useTapGuard((state) => state.tap);
   // The wait starts once the tap's result is drawn, however long a slow device takes over that.
   useEffect(() => {
-    if (tap) holdGuard();
+    if (tap) startGuard();
   }, [tap]);
-  if (!tap) return null;
+  if (tap?.guard !== 'spot') return null;
   const { x, y, reach } = tap;
   return (
     <View style={styles.clip}>
@@ -19,8 +19,7 @@ function Shield() {
         collapsable={false}
         testID="tap-shield"
         onStartShouldSetResponder={() => true}
-        onResponderGrant={holdGuard}
-        onResponderRelease={holdGuard}
+
         style={{ left: x - reach, top: y - reach, width: 2 * reach, height: 2 * reach }}
       />
     </View>
@@ -30,8 +29,9 @@ function Shield() {
 /** Fills a window: the app's own, or a dialog's. Notes every touch, and stops a double tap's tail. */
 export function TouchLayer({ children }: { children: ReactNode }) {
   const { noteTouch } = useActions();
-  function noteAndPassOn() {
+  function noteAndPassOn({ nativeEvent }: GestureResponderEvent) {
     noteTouch();
+    prolongGuard(nativeEvent.pageX, nativeEvent.pageY);
     return false;
   }
   return (

@@ -11,10 +11,12 @@ export function Txt({ kind = 'body', color = colour.ink, centred, style, ...prop
   return (
     <Text
       {...props}
-      style={[styles.text, textStyles[kind], { color }, centred && styles.centred, style]}
+      style={[styles.text, kinds[kind], { color }, centred && styles.centred, style]}
     />
   );
 }
+
+const kinds = StyleSheet.create(textStyles);
 
 const styles = StyleSheet.create({
   // Long words wrap inside their row or card instead of pushing past it.

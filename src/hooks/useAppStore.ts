@@ -1,10 +1,12 @@
+import isEqual from 'fast-deep-equal';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { useStoreWithEqualityFn } from 'zustand/traditional';
 import { childOf } from '@/rules/family/children';
 import { streakOf, type Streak } from '@/rules/streak/streak';
 import type { AppStore } from '@/store/createAppStore';
 import type { AppState } from '@/store/state';
-import type { Child, DateKey, Family } from '@/types/family';
+import type { Child, DateKey, Family, Moment } from '@/types/family';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
 
@@ -21,19 +23,34 @@ export const useAppState = <Value>(select: (state: AppState) => Value): Value =>
 
 export const useToday = (): DateKey => useAppState((state) => state.now.today);
 
-/** For screens that exist only after onboarding. */
-export function useFamily(): Family {
-  const family = useAppState((state) => state.family);
+function familyIn({ family }: AppState): Family {
   if (!family) throw new Error('This screen needs a family');
   return family;
 }
 
-export const useChild = (childId: string): Child => childOf(useFamily(), childId);
+/** For screens that exist only after onboarding. It redraws at any change, so prefer the next three. */
+export const useFamily = (): Family => useAppState(familyIn);
+
+export const useChild = (childId: string): Child =>
+  useAppState((state) => childOf(familyIn(state), childId));
+
+/** Plain data worked out from the family. It redraws only when the result reads differently. */
+export const useFromFamily = <Value>(select: (family: Family, now: Moment) => Value): Value =>
+  useStoreWithEqualityFn(
+    useAppStore().state,
+    (state) => select(familyIn(state), state.now),
+    isEqual,
+  );
+
+export const useFromChild = <Value>(
+  childId: string,
+  select: (child: Child, today: DateKey) => Value,
+): Value => useFromFamily((family, { today }) => select(childOf(family, childId), today));
 
 // Shared by every screen, so opening one walks no history that another has walked.
 const streaks = new WeakMap<Child, { today: DateKey; streak: Streak }>();
 
-function knownStreak(child: Child, today: DateKey): Streak {
+export function knownStreak(child: Child, today: DateKey): Streak {
   const known = streaks.get(child);
   if (known?.today === today) return known.streak;
   const streak = streakOf(child, today);

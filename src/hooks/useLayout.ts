@@ -8,6 +8,8 @@ export function useLayout() {
     height,
     fontScale,
     isTablet: Math.min(width, height) >= size.tablet,
+    /** There is room for little besides the tasks. */
+    isShort: height / fontScale < size.short,
     hasTwoColumns: width > height && width >= size.tablet,
   };
 }

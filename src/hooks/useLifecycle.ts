@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, AppState, Platform, type AppStateStatus } from 'react-native';
 import type { AppStore } from '@/store/createAppStore';
 
 const MINUTE_MS = 60_000;
@@ -7,6 +7,17 @@ const IDLE_CHECK_MS = 1000;
 
 /** Keeps the store told of the date, of time with no touch and of trips to the background. */
 export function useLifecycle({ actions, state }: AppStore): void {
+  useEffect(() => {
+    // A browser cannot tell, and always answers yes.
+    if (Platform.OS === 'web') return;
+    AccessibilityInfo.isScreenReaderEnabled().then(actions.noteScreenReader, console.warn);
+    const subscription = AccessibilityInfo.addEventListener(
+      'screenReaderChanged',
+      actions.noteScreenReader,
+    );
+    return () => subscription.remove();
+  }, [actions]);
+
   useEffect(() => {
     let minute: ReturnType<typeof setTimeout> | undefined;
     let idle: ReturnType<typeof setInterval> | undefined;

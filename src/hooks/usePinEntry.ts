@@ -49,5 +49,7 @@ export function usePinEntry(onEnter: (pin: string) => Promise<Outcome>, isLocked
     if (digits.current.length < PIN_LENGTH) show(digits.current.slice(0, -1));
   }, [show]);
 
-  return { filled, failure, isWrong, addDigit, removeDigit };
+  const typed = useCallback(() => digits.current, []);
+
+  return { typed, filled, failure, isWrong, addDigit, removeDigit };
 }

@@ -1,16 +1,25 @@
-import { DATE } from '@/components/labels';
-import { formatDate } from '@/rules/calendar/dates';
+import { clockText, DATE } from '@/components/labels';
+import { formatDate, onTheWall } from '@/rules/calendar/dates';
+import type { AppStore } from '@/store/createAppStore';
 import type { Instant } from '@/types/family';
 import { useAppState, useAppStore } from './useAppStore';
 
-/** Writes instants in the zone that the device is in now, which Hermes's Date does not follow. */
+/** Writes instants as the device does: in its present zone, unless an offset from UTC is given. */
 export function useTimeText() {
   const { clock } = useAppStore();
-  // Each refresh renders again, and so picks up a new zone.
+  // Each refresh renders again, and so picks up a new zone or habit.
   useAppState((state) => state.refreshes);
-  const write = clock.timeWriter();
-  const timeText = (instant: Instant) => write(Date.parse(instant));
+  return timeWriter(clock);
+}
+
+function timeWriter(clock: AppStore['clock']) {
+  const is24Hours = clock.uses24Hours();
+  let offsetAt: ((ms: number) => number) | undefined;
+  const wallOf = (instant: Instant, utcOffset?: number) =>
+    onTheWall(instant, utcOffset ?? (offsetAt ??= clock.offsetReader())(Date.parse(instant)));
+  const timeText = (instant: Instant, utcOffset?: number) =>
+    clockText(wallOf(instant, utcOffset).time, is24Hours);
   const momentText = (instant: Instant, pattern: string = DATE.long) =>
-    `${formatDate(clock.dateAt(Date.parse(instant)), pattern)} at ${timeText(instant)}`;
+    `${formatDate(wallOf(instant).date, pattern)} at ${timeText(instant)}`;
   return { timeText, momentText };
 }

@@ -8,19 +8,21 @@ import { ChildPin } from '@/screens/home/ChildPin';
 import { Home } from '@/screens/home/Home';
 import { ParentPin } from '@/screens/home/ParentPin';
 import { Onboarding } from '@/screens/onboarding/Onboarding';
-import { ChildDetail } from '@/screens/parent/profile/ChildDetail';
-import { ChildEditor } from '@/screens/parent/profile/ChildEditor';
 import { CoinAdjust } from '@/screens/parent/coins/CoinAdjust';
+import { GoalEditor } from '@/screens/parent/coins/GoalEditor';
 import { DayDetail } from '@/screens/parent/days/DayDetail';
 import { DaysOff } from '@/screens/parent/daysOff/DaysOff';
 import { History } from '@/screens/parent/history/History';
 import { ParentPanel } from '@/screens/parent/panel/ParentPanel';
+import { ChildDetail } from '@/screens/parent/profile/ChildDetail';
+import { ChildEditor } from '@/screens/parent/profile/ChildEditor';
 import { Review } from '@/screens/parent/review/Review';
 import { Settings } from '@/screens/parent/settings/Settings';
 import { AddTasks } from '@/screens/parent/tasks/AddTasks';
 import { TaskEditor } from '@/screens/parent/tasks/TaskEditor';
 import { colour } from '@/theme/tokens';
 import type { Routes } from './routes';
+import { WhileOnTop } from './WhileOnTop';
 
 const Stack = createStackNavigator<Routes>();
 
@@ -68,6 +70,7 @@ function screensFor(session: Session) {
           <Stack.Screen name="ChildEditor" getComponent={() => ChildEditor} />
           <Stack.Screen name="TaskEditor" getComponent={() => TaskEditor} />
           <Stack.Screen name="CoinAdjust" getComponent={() => CoinAdjust} />
+          <Stack.Screen name="GoalEditor" getComponent={() => GoalEditor} />
           <Stack.Screen name="AddTasks" getComponent={() => AddTasks} />
           <Stack.Screen name="Day" getComponent={() => DayDetail} />
           <Stack.Screen name="History" getComponent={() => History} />
@@ -88,7 +91,7 @@ export function Navigation() {
   const isOnboarded = useAppState((state) => state.family !== null);
   return (
     <NavigationContainer key={String(isOnboarded)} theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={(props) => <WhileOnTop {...props} />}>
         {isOnboarded ? (
           screensFor(session)
         ) : (

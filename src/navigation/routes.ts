@@ -12,6 +12,7 @@ export type Routes = {
   ChildEditor: { childId: string };
   TaskEditor: { childId: string; taskId: string };
   CoinAdjust: { childId: string };
+  GoalEditor: { childId: string };
   AddTasks: { childId: string; source: 'common' | 'sibling' };
   Day: { childId: string; date: string };
   History: { childId: string };

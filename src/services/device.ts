@@ -9,7 +9,7 @@ import type { Services } from './types';
 
 export const device: Services = {
   storage: deviceStorage,
-  spare: deviceSpare,
+  spareStorage: deviceSpare,
   claim: claimData,
   secrets: deviceSecrets,
   files: deviceFiles,

@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { Files } from './types';
 
 // Android's code is ERR_PICKER_CANCELLED, and iOS's is ERR_FILE_PICKING_CANCELLED.
@@ -23,5 +24,17 @@ export const deviceFiles: Files = {
   },
 
   // Any type is offered, since a backup may have been renamed.
-  pick: async () => (await File.pickFileAsync()).result,
+  async pick() {
+    const file = (await File.pickFileAsync()).result;
+    return (
+      file && {
+        size: file.size,
+        bytes: () => file.bytes(),
+        // iOS hands over a copy, which would outlive an erase. Android hands over the file itself.
+        release() {
+          if (Platform.OS === 'ios' && file.exists) file.delete();
+        },
+      }
+    );
+  },
 };

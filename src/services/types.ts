@@ -1,5 +1,3 @@
-import type { DateKey } from '@/types/family';
-
 /** Text by key. Only a single `save` is taken to be atomic. */
 export interface Storage {
   load(key: string): Promise<string | null>;
@@ -19,6 +17,8 @@ export interface Secrets {
 export interface PickedFile {
   size: number;
   bytes(): Promise<Uint8Array>;
+  /** Removes a copy that the picker made. */
+  release?(): void;
 }
 
 /** Files in a place that the parent picks. */
@@ -36,16 +36,18 @@ export interface Crypto {
 
 export interface Clock {
   nowMs(): number;
-  dateAt(ms: number): DateKey;
-  /** Writes times of day in the device's present zone and its 12- or 24-hour habit. */
-  timeWriter(): (ms: number) => string;
+  /** Reads how many minutes the device's present zone is ahead of UTC at an instant. */
+  offsetReader(): (ms: number) => number;
+  uses24Hours(): boolean;
+  /** Comes between saying that long work has begun and doing it, which holds the thread. */
+  letScreenDraw(): Promise<void>;
   later(work: () => void, ms: number): void;
 }
 
 export interface Services {
   storage: Storage;
   /** Outside the database, so that it outlives the loss of it. */
-  spare: Storage;
+  spareStorage: Storage;
   /** False if another copy of the app, such as a second browser tab, is using the data. */
   claim(): Promise<boolean>;
   secrets: Secrets;

@@ -1,7 +1,9 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { failureOf, Refusal, type Outcome } from '@/rules/input/refusal';
+import { shallow } from 'zustand/vanilla/shallow';
 import { NOBODY, type Session } from '@/rules/access/session';
+import { onTheWall } from '@/rules/calendar/dates';
+import { failureOf, Refusal, type Outcome } from '@/rules/input/refusal';
 import type { Clock, Services } from '@/services/types';
 import type { Family, Moment } from '@/types/family';
 import { SAVE_ERROR, saving } from './saving';
@@ -11,7 +13,8 @@ import { Writer } from './storage/Writer';
 
 function readClock(clock: Clock): Moment {
   const ms = Math.floor(clock.nowMs() / 1000) * 1000;
-  return { today: clock.dateAt(ms), instant: new Date(ms).toISOString() };
+  const [instant, utcOffset] = [new Date(ms).toISOString(), clock.offsetReader()(ms)];
+  return { today: onTheWall(instant, utcOffset).date, instant, utcOffset };
 }
 
 const ROLE_REFUSALS = {
@@ -36,7 +39,11 @@ export function createEngine(services: Services) {
   const state = createStore<AppState>(() => ({
     isLoaded: false,
     fault: null,
-    spare: null,
+    rescue: null,
+    hasRetried: false,
+    isSpareUnread: false,
+    isSpareFailing: false,
+    earlierFamily: null,
     family: null,
     session: NOBODY,
     isInBackground: false,
@@ -44,9 +51,18 @@ export function createEngine(services: Services) {
     refreshes: 0,
     attempts: {},
     pickerResult: null,
+    fileWork: null,
+    savedAfterWait: null,
   }));
+
+  /** Every subscriber runs at each update, so one that changes nothing is dropped. */
+  function publish(patch: Partial<AppState>) {
+    const current = state.getState();
+    if (!shallow(current, { ...current, ...patch })) state.setState(patch);
+  }
+
   const writer = new Writer(services.storage);
-  const spare = createSpareCopy(services);
+  const spareCopy = createSpareCopy(services, publish);
   const queue = pLimit(1);
   let erasing = Promise.resolve();
 
@@ -55,10 +71,10 @@ export function createEngine(services: Services) {
     const ifStillErasing = (work: () => Promise<void>) =>
       queue(() => (writer.isErasing ? work() : undefined));
     await ifStillErasing(async () => {
-      spare.follow(null);
+      spareCopy.follow(null, state.getState().now.today);
       await services.secrets.clear();
     });
-    if (await spare.catchUp()) await ifStillErasing(() => writer.clear());
+    if (await spareCopy.catchUp()) await ifStillErasing(() => writer.clear());
   }
 
   /** Every action answers with an outcome, and never throws. */
@@ -95,9 +111,9 @@ export function createEngine(services: Services) {
 
   async function commit(family: Family | null): Promise<void> {
     await saving(writer.commit(family));
-    const signedOut = !family && { session: NOBODY, attempts: {} };
-    state.setState({ family, fault: null, spare: null, ...signedOut });
-    spare.follow(family);
+    const signedOut = !family && { session: NOBODY, attempts: {}, earlierFamily: null };
+    state.setState({ family, fault: null, rescue: null, isSpareUnread: false, ...signedOut });
+    spareCopy.follow(family, state.getState().now.today);
   }
 
   /** Applies a rule and saves its result. A rule that changes nothing writes nothing. */
@@ -111,10 +127,10 @@ export function createEngine(services: Services) {
   async function settle(): Promise<void> {
     await queue(() => {});
     await erasing;
-    await spare.catchUp();
+    await spareCopy.catchUp();
   }
 
-  return { services, state, writer, spare, run, withFamily, commit, change, settle };
+  return { services, state, writer, spareCopy, run, withFamily, commit, change, settle };
 }
 
 export type Engine = ReturnType<typeof createEngine>;

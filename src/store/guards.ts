@@ -1,5 +1,5 @@
-import { eraseAllInput, eraseInput, parseInput, type EraseAllDraft } from '@/rules/input/inputs';
 import { PARENT } from '@/rules/access/pins';
+import { eraseAllInput, eraseInput, parseInput, type EraseAllDraft } from '@/rules/input/inputs';
 import { Refusal } from '@/rules/input/refusal';
 import type { Family } from '@/types/family';
 import type { Engine } from './engine';
@@ -13,8 +13,14 @@ export function requireKnownFamily({ state }: Engine): Family {
   return family;
 }
 
+/** While the spare copy can mend a fault, nothing else may be done about it. */
+export function assertNoRescue({ state }: Engine): void {
+  if (state.getState().rescue) throw new Refusal('Use the spare copy first');
+}
+
 /** What stands before anything that drops this device's data: erasing and restoring alike. */
 export async function checkEraseGuard(engine: Engine, draft: EraseAllDraft): Promise<void> {
+  assertNoRescue(engine);
   const current = engine.state.getState();
   const family = knownFamily(current);
   if (family) return checkPin(engine, family, PARENT, parseInput(eraseAllInput, draft).currentPin);

@@ -13,3 +13,8 @@ export const saving = (write: Promise<void>): Promise<void> =>
   write.catch((error: unknown) => {
     throw new Refusal(isFull(error) ? FULL_ERROR : SAVE_ERROR);
   });
+
+const MOST_BYTES_PER_UNIT = 3;
+
+export const isLargerThan = (bytes: number, text: string): boolean =>
+  text.length * MOST_BYTES_PER_UNIT > bytes && new TextEncoder().encode(text).length > bytes;

@@ -45,6 +45,7 @@ export const size = {
   wideColumn: 1040,
   /** A device whose shorter side is at least this is a tablet. */
   tablet: 600,
+  short: 700,
 } as const;
 
 export const raised = {

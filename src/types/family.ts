@@ -9,6 +9,8 @@ export type Instant = string;
 export interface Moment {
   today: DateKey;
   instant: Instant;
+  /** Minutes by which the device's time of day is ahead of UTC. */
+  utcOffset: number;
 }
 
 /** Both ends are included. */
@@ -40,13 +42,37 @@ export interface Household {
   /** When "Forgot PIN?" started its wait. */
   eraseRequestedAt: Instant | null;
   lastBackupAt: Instant | null;
+  /** When a parent last put off the reminder to save a backup. */
+  backupPutOffAt: Instant | null;
+  /** It was set up while the spare copy would not open, so that may hold an earlier family. */
+  isSpareUnread: boolean;
   createdAt: Instant;
 }
 
-/** From this date on, these weekdays (0 = Sunday) had tasks. */
+/** From this date on, these weekdays (0 = Sunday) had tasks: at all, and in each half of the day. */
 export interface SchedulePeriod {
   from: DateKey;
   weekdays: number[];
+  mornings: number[];
+  evenings: number[];
+}
+
+/** What a break covers. With nothing set, that is whole days. */
+export interface BreakShape {
+  /** The only tasks that it covers. */
+  taskIds: string[] | null;
+  /** On this date it covers only the evening. */
+  leavesOn: DateKey | null;
+  /** On this date it covers only the morning. */
+  returnsOn: DateKey | null;
+  /** The first turn, which comes again, halves and all, every so many weeks. */
+  repeat: (DateRange & { weeks: 1 | 2 }) | null;
+}
+
+export interface Break {
+  shape: BreakShape;
+  /** When it is in force, oldest first. Cancelling takes dates out. */
+  dates: DateRange[];
 }
 
 export interface TaskLabel {
@@ -63,10 +89,25 @@ export interface Task extends TaskLabel {
 /** A day's own copy of a task, so that no later edit can change the past. */
 export interface ListedTask extends TaskLabel {
   tickedAt: Instant | null;
+  /** As in `Moment`, at the tick. Ticks from before format 3 have none. */
+  utcOffset?: number;
 }
 
-/** `empty` is an open day whose list has no tasks. `counted` is a missed day that a parent counted. */
-export type DayState = 'empty' | 'open' | 'completed' | 'verified' | 'counted' | 'rejected';
+/**
+ * `empty` is an open day whose list has no tasks. `unseen` is one that a parent's action opened, and
+ * the child has not looked at since. `counted` is a day that a parent counted.
+ * Positions in this list are stored, so add to the end only.
+ */
+export const DAY_STATES = [
+  'open',
+  'completed',
+  'verified',
+  'rejected',
+  'empty',
+  'counted',
+  'unseen',
+] as const;
+export type DayState = (typeof DAY_STATES)[number];
 
 export interface DayRecord {
   date: DateKey;
@@ -81,6 +122,10 @@ export interface DayRecord {
   paid: boolean;
   celebrated: boolean;
   sentBack: boolean;
+  /** It was `unseen` when a parent counted it, which Undo brings back. */
+  wasUnseen: boolean;
+  /** Whatever it earned was carried over from a lost page, so counting it pays nothing. */
+  settled: boolean;
   /** The nearest later date that was already finished when this one was. */
   finishedAfter: DateKey | null;
 }
@@ -110,26 +155,30 @@ export interface Month {
 
 export type History = Record<MonthKey, Month>;
 
-export const NEWS_KINDS = [
-  'rejected',
-  'cleared',
-  'sentBack',
-  'counted',
-  'rejectionUndone',
-  'verificationUndone',
-  'countUndone',
-  'daysOff',
-  'daysOffCancelled',
-  'coins',
-] as const;
+/** `day` is a day that began or ceased to count. The words come from how it stands when read. */
+export const NEWS_KINDS = ['day', 'coins', 'spent'] as const;
 
-/** Something that a parent did, which the child has not been told yet. */
-export interface News extends DateRange {
+/** Something that a parent did, which the child has not dismissed yet. */
+export interface News {
   kind: (typeof NEWS_KINDS)[number];
+  date: DateKey;
   /** How the balance moved. */
   coins: number;
   /** The parent's own words. */
   note: string | null;
+}
+
+/** What a child is saving for. */
+export interface Goal {
+  icon: string;
+  title: string;
+  price: number;
+}
+
+/** What it takes to undo an adjustment of coins. */
+export interface Adjustment {
+  news: News;
+  boughtGoal: Goal | null;
 }
 
 export interface Child {
@@ -147,14 +196,24 @@ export interface Child {
   tasks: Task[];
   /** Oldest first. */
   schedule: SchedulePeriod[];
-  /** Oldest first. No two touch. */
-  daysOff: DateRange[];
+  /** Unseen days that have no record to say so, as none was kept before format 3. */
+  unseenDates: DateKey[];
+  /** No two have the same shape. */
+  breaks: Break[];
   news: News[];
+  /** Reached when a parent counted this date, and not celebrated yet. */
+  milestone: { date: DateKey; days: number } | null;
+  goal: Goal | null;
+  /** The reason of the latest spending that was not on a goal. */
+  lastSpentOn: string | null;
+  /** The latest adjustment, until it is undone. */
+  lastAdjustment: Adjustment | null;
   history: History;
   // The last three follow from the history, and are kept beside it to outlive a lost month.
   coinBalance: number;
   coinsWaiting: number;
-  lastFinishedOn: DateKey | null;
+  /** The day that the child finished most recently. Under a wrong clock, others can be later. */
+  justFinishedOn: DateKey | null;
 }
 
 export interface MonthRef {

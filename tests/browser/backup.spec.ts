@@ -38,9 +38,11 @@ test('a family saves a file, erases, restores and finds everything', async ({ ap
   await app.relaunch();
   await app.signInParent('4321');
   await app.tile('Ava').click();
-  await app.see('Counted by a parent', '7:00 pm');
+  await app.see('Counted by a parent');
   await expect(app.text('2 of 2 done · 5 coins')).toHaveCount(5);
-  await app.tap('Back', 'Lock');
+  await app.tap(/^Today/);
+  await app.see('7:00 pm');
+  await app.tap('Back', 'Back', 'Lock');
   await app.signInChild('Ava', '2222');
 });
 
@@ -69,7 +71,8 @@ test('a restore over a family needs the PIN and the word, and outlives the lock'
   await app.see('Enter exactly 4 digits', 'Type ERASE in capitals');
   await app.fill({ 'Parent PIN': '1234', 'Type ERASE to confirm': 'ERASE' });
   await app.tap('Restore');
-  await app.see('Who are you?', '25 coins');
+  await app.see('Backup restored', 'Who are you?', '25 coins');
+  await app.tap('OK');
   await app.signInChild();
 });
 
@@ -91,7 +94,7 @@ test('a bad file is named, and changes nothing', async ({ app }) => {
     [backup.slice(0, 300), /cut short/],
     ['{"hello":1}', /not a backup/],
     [backup.replace('"coinBalance":25', '"coinBalance":99'), /Ava's coins do not add up/],
-    [backup.replace('"format":2', '"format":3'), /newer version/],
+    [backup.replace('"format":3', '"format":4'), /newer version/],
   ]) {
     await app.pickBackup(text);
     await app.see('Nothing was restored', message);
@@ -100,9 +103,10 @@ test('a bad file is named, and changes nothing', async ({ app }) => {
   expect(await app.stored()).toEqual(before);
 });
 
-test('damaged data is replaced by a backup', async ({ app, page }) => {
+test('damaged data with no spare copy is replaced by a backup', async ({ app, page }) => {
+  await app.loseSpare();
   await page.evaluate((key) => localStorage.setItem(key, '{'), ROOT_KEY);
-  await app.relaunch();
+  await page.goto('/');
   await app.pickBackup(backup);
   await app.fill({ ...NEW_PINS, 'Type ERASE to confirm': 'ERASE' });
   await app.tap('Restore');

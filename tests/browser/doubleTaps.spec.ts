@@ -123,3 +123,29 @@ test('a stray digit costs one try, and the message stays through the next', asyn
   await type('4');
   await app.see('Parent Panel');
 });
+
+for (const pin of ['0000', '1231']) {
+  test(`${pin} typed twice at an even pace sets the parent PIN`, async ({ app }) => {
+    await app.open();
+    await app.tap('Get started');
+    const keys = [];
+    for (const digit of pin) keys.push(await app.centreOf(app.button(digit)));
+    await app.touch([...keys, ...keys], 250);
+    await app.see('Add your first child');
+  });
+}
+
+test('a swipe from the task that was just ticked scrolls', async ({ app, page, context }) => {
+  await app.openAfter(addAva(TEN));
+  await app.signInChild();
+  const devTools = await context.newCDPSession(page);
+  const { x, y } = await app.centreOf(app.checkbox('D'));
+  const send = (type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await app.touch([{ x, y }], 50);
+  await send('touchStart', { x, y });
+  for (let moved = 20; moved <= 240; moved += 20) await send('touchMove', { x, y: y - moved });
+  await send('touchEnd');
+  await expect(app.checkbox('A')).not.toBeInViewport();
+  await app.see('1 of 10 done');
+});

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { AppPage, fillStorage, valuesOf } from '@tools/browser/AppPage';
 import { SetClock } from '@tools/fakes/clock';
 import { addAva, playerAfter, ZONE } from '../histories';
@@ -65,6 +65,17 @@ class TestApp extends AppPage {
       database.close();
       return values.join();
     });
+
+  /** Leaves the app first, which would rebuild it. */
+  async loseSpare() {
+    await this.page.goto('/metadata.json');
+    await this.page.evaluate(
+      () =>
+        new Promise(
+          (resolve) => (indexedDB.deleteDatabase('keyval-store').onsuccess = () => resolve()),
+        ),
+    );
+  }
 
   /** The taps and keystrokes that reach the page while `work` runs. */
   async countInput(work) {

@@ -41,6 +41,41 @@ function findLayoutFaults() {
   return faults;
 }
 
+/** Names each ordinary word that is split over two lines, and any scrolling area left with no room. */
+function findLargeTextFaults() {
+  const faults = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    for (const { 0: word, index } of texts.currentNode.data.matchAll(/[A-Za-z\d]+/g)) {
+      const range = new Range();
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      if (range.getClientRects().length > 1) faults.push(`Broken: ${word}`);
+    }
+  }
+  const heights = [...document.querySelectorAll('div')]
+    .filter((node) => getComputedStyle(node).overflowY === 'auto')
+    .map((node) => node.clientHeight);
+  return [
+    ...new Set(faults),
+    ...(Math.max(...heights) < innerHeight / 4 ? ['No room to scroll'] : []),
+  ];
+}
+
+/** As a phone's setting would: the text grows, pictures do not, and the app is told. */
+async function doubleText(page) {
+  await page.route('**/_expo/**/*.js', async (route) => {
+    const code = await (await route.fetch()).text();
+    expect(code).toContain('fontScale:1');
+    const style = '[dir=auto]:not([aria-hidden] > [style*=font-size]) { zoom: 2 }';
+    const addStyle = `document.head.insertAdjacentHTML('beforeend', '<style>${style}</style>');`;
+    await route.fulfill({
+      contentType: 'text/javascript; charset=utf-8',
+      body: addStyle + code.replaceAll('fontScale:1', 'fontScale:2'),
+    });
+  });
+}
+
 function inspector(page, folder) {
   return async (name) => {
     // Text that is still scaling would be measured wrongly.
@@ -49,6 +84,8 @@ function inspector(page, folder) {
     );
     await page.screenshot({ path: `test-results/screens/${folder}/${name}.png` });
     expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
+    if (folder === 'doubled')
+      expect.soft(await page.evaluate(findLargeTextFaults), name).toEqual([]);
     const { violations } = await new AxeBuilder({ page }).analyze();
     const serious = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -90,12 +127,15 @@ async function tourParent(app, inspect, name) {
   await app.enterPin('1234');
   await app.see('Parent Panel');
   await inspect('parent-panel');
-  await visit(/^Give today off/, 'day-off', 'Cancel');
+  await visit(/^Give today off/, 'day-off');
+  await visit('Only some tasks', 'tasks-off', 'Cancel');
   await visit('Days off', 'days-off');
   await app.tick('Everyone', 'Thu 11 Mar 2027', 'Tue 16 Mar 2027');
   await inspect('days-off-range');
+  await app.tick('Leaves in the evening', 'Every second week');
+  await inspect('days-off-options');
   await app.tap('Give these days off');
-  await visit(/^Cancel days off for/, 'days-off-cancel', 'Keep them');
+  await visit(/^Skip the next one/, 'days-off-cancel', 'Keep them');
   await inspect('days-off-planned');
   await app.tap('Back');
   await visit('Add child', 'child-editor', 'Back');
@@ -105,6 +145,9 @@ async function tourParent(app, inspect, name) {
   await visit('Adjust coins', 'coin-adjust');
   await app.fill({ Amount: '2', Reason: 'Helped' });
   await app.tap('Save', 'Back');
+  await visit('Savings goal', 'goal');
+  await app.fill({ Title: 'Roller skates', 'Price in coins': '120' });
+  await app.tap('Save');
   await visit('History', 'history');
   await visit(/^Tue 9 Mar 2027/, 'day', 'Back', 'Back');
   await visit('Add common tasks', 'common-tasks', 'Back');
@@ -135,6 +178,31 @@ async function tourParent(app, inspect, name) {
   await inspect('checklist-news');
   await app.tap('OK');
   await inspect('checklist-rejected');
+}
+
+async function tourStart(app, folder) {
+  const { page } = app;
+  const inspect = inspector(page, folder);
+  await app.open();
+  await app.see('Get started');
+  await inspect('onboarding-welcome');
+  await app.tap('Get started');
+  await inspect('onboarding-pin');
+  await app.enterPin('12341234');
+  await app.fill({ Name: 'Ava', PIN: '1111' });
+  await app.choose('Yellow');
+  await inspect('onboarding-child');
+  await app.tap('Next');
+  await expect(app.button('No verse')).toBeEnabled();
+  await inspect('onboarding-verse');
+  await app.tap('No verse');
+  await app.signInChild();
+  await inspect('checklist-empty');
+  await expect.poll(app.spare).toContain('Ava');
+  await page.evaluate((key) => localStorage.setItem(key, '{'), ROOT_KEY);
+  await app.relaunch();
+  await app.see('Your data is damaged');
+  await inspect('load-fault');
 }
 
 async function tour(app, folder, shape) {
@@ -182,29 +250,8 @@ for (const [size, viewport] of Object.entries(SIZES)) {
       });
     }
 
-    test('onboarding and the error screen fit and are accessible', async ({ app, page }) => {
-      const inspect = inspector(page, size);
-      await app.open();
-      await app.see('Get started');
-      await inspect('onboarding-welcome');
-      await app.tap('Get started');
-      await inspect('onboarding-pin');
-      await app.enterPin('12341234');
-      await app.fill({ Name: 'Ava', PIN: '1111' });
-      await app.choose('Yellow');
-      await inspect('onboarding-child');
-      await app.tap('Next');
-      await expect(app.button('No verse')).toBeEnabled();
-      await inspect('onboarding-verse');
-      await app.tap('No verse');
-      await app.signInChild();
-      await inspect('checklist-empty');
-      await expect.poll(app.spare).toContain('Ava');
-      await page.evaluate((key) => localStorage.setItem(key, '{'), ROOT_KEY);
-      await app.relaunch();
-      await app.see('Your data is damaged');
-      await inspect('load-fault');
-    });
+    test('onboarding and the error screen fit and are accessible', ({ app }) =>
+      tourStart(app, size));
   });
 }
 
@@ -221,4 +268,17 @@ test.describe('the longest content on the smallest phone', () => {
       titleOf: (index) => ` ${index + 1}`.padStart(40, 'W'),
     });
   });
+});
+
+test.describe('text at twice its size', () => {
+  test.use({ viewport: { width: 360, height: 740 } });
+  test.beforeEach(({ page }) => doubleText(page));
+
+  test('breaks no word, and leaves each main control in reach', async ({ app }) => {
+    test.slow();
+    await tour(app, 'doubled', { children: 3, tasks: 8, days: 15, seed: 7 });
+  });
+
+  test('does the same in onboarding and on the error screen', ({ app }) =>
+    tourStart(app, 'doubled'));
 });

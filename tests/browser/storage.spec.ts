@@ -34,7 +34,7 @@ test('a second tab is told that the app is open, until the first closes', async 
 });
 
 test('data from a newer version is left alone', async ({ app }) => {
-  const before = await openWith(app, ROOT_KEY, (text) => text.replace('"format":2', '"format":3'));
+  const before = await openWith(app, ROOT_KEY, (text) => text.replace('"format":3', '"format":4'));
   await app.tap('Retry');
   await app.see('This app needs an update');
   expect(await app.stored()).toEqual(before);
@@ -66,6 +66,7 @@ test('with the PIN forgotten, a damaged month still leads to a backup and erasin
   await app.tap('Forgot PIN?', 'Start the wait', 'OK');
   await app.relaunch(`${march(5)}T07:00`);
   await app.tap('Forgot PIN?');
+  await expect(app.button('Erase')).toHaveCount(0);
   expect(await app.saveBackup()).toContain('"coinBalance":5');
   await app.fill({ 'Type ERASE to confirm': 'ERASE' });
   await app.tap('Erase');
@@ -82,7 +83,12 @@ test('the family comes back from the spare copy after local storage is emptied',
   await expect.poll(app.spare).toContain('"coinBalance":10');
   await page.evaluate(() => localStorage.clear());
   await app.relaunch();
-  await app.see('Some of your data is missing', '10 coins, Streak 2');
+  await app.see(
+    'Some of your data is missing',
+    '10 coins, Streak 2',
+    'With the spare copy of Tue 2 Mar 2027',
+  );
+  await expect(page.getByRole('button')).toHaveText(['Use the spare copy', 'Retry']);
   await app.tap('Use the spare copy');
   await app.see('10 coins', 'Streak 2');
   await app.relaunch();
@@ -91,7 +97,13 @@ test('the family comes back from the spare copy after local storage is emptied',
 });
 
 test('a full storage is named, and deleting a child makes room at once', async ({ app, page }) => {
-  const shape = { children: 20, tasks: 100, days: 0, today: march(1), titleOf: (n) => `Task ${n}` };
+  const shape = {
+    children: 20,
+    tasks: 100,
+    days: 0,
+    today: '2027-02-28',
+    titleOf: (n) => `Task ${n}`,
+  };
   await app.open(MONDAY, (await generateFamily(shape)).device);
   await app.see('Who are you?');
   await page.evaluate(() => {
@@ -129,4 +141,43 @@ test("seven years of eight children fit in the browser's storage", async ({ app 
   await app.signInChild();
   for (const row of await app.page.getByRole('checkbox').all()) await row.click();
   await app.see('+5 coins', 'Streak 2558');
+});
+
+test('a device whose spare never works sets up after Retry, and Settings says so', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new Error('Refused');
+    };
+  });
+  await app.open();
+  await app.see("Couldn't read your data");
+  await expect(page.getByRole('button')).toHaveText(['Retry']);
+  await app.tap('Retry', 'Go on without the spare copy', 'Go on');
+  await app.onboard();
+  await app.signInParent();
+  await app.tap('Settings');
+  await app.see('The spare copy is failing');
+});
+
+test('a backup is prompted after two weeks, put off for a month, and saved in one tap', async ({
+  app,
+}) => {
+  await app.openAfter([...addAva(), ...finishOn(1)], `${march(15)}T07:00`);
+  await app.signInParent();
+  await app.tap('In a month');
+  await expect(app.button('Save a backup')).toHaveCount(0);
+  await app.relaunch('2027-04-16T21:00');
+  await app.signInParent();
+  await app.tap('Save a backup');
+  await app.see(
+    'Check your downloads',
+    /habit-tracker-2027-04-16-210\d+\.json.*still on this device/,
+  );
+  await app.tap('OK');
+  await expect(app.button('Save a backup')).toHaveCount(0);
+  await app.tap('Settings', 'Erase all data', 'Save a backup first');
+  await app.see('Check your downloads');
 });

@@ -1,7 +1,12 @@
 const DAY_MS = 86_400_000;
-const MONTH = 31;
+
 const shift = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 const weekdayOf = (date) => new Date(date).getUTCDay();
+
+const isHalf = (part) => typeof part === 'string';
+const partsIn = (off, date) => (off.get(date) ?? []).flatMap(({ parts }) => parts);
+// Past the end of any history.
+const REPEATED_WEEKS = 110;
 
 function datesIn({ from, to }) {
   const dates = [];
@@ -13,11 +18,13 @@ function datesIn({ from, to }) {
 export class NaiveChild {
   tasks = new Map();
   days = new Map();
-  daysOff = new Set();
+  /** By date, an entry for each break: the halves or the task ids that are off, or none for all day. */
+  off = new Map();
   /** The coins that each date has put into the balance. They outlast a cleared day. */
   holds = new Map();
-  /** The tasks in force from each date on. */
-  schedule = new Map();
+  /** Every edit and visit, in the order in which they were made. */
+  edits = [];
+  lastId = 0;
   coins = 0;
   bestBeforeRejection = 0;
   rate = 5;
@@ -27,16 +34,26 @@ export class NaiveChild {
     this.today = this.start = today;
   }
 
-  due(tasks = this.tasks, date = this.today) {
-    return [...tasks.keys()].filter((title) => tasks.get(title).includes(weekdayOf(date)));
+  due(tasks = this.tasks, date = this.today, off = partsIn(this.off, date)) {
+    return [...tasks]
+      .filter(
+        ([, { id, slot, weekdays }]) =>
+          weekdays.includes(weekdayOf(date)) && !off.includes(slot) && !off.includes(id),
+      )
+      .map(([title]) => title);
   }
 
-  tasksAsOf(date) {
-    const from = [...this.schedule.keys()].sort().findLast((one) => one <= date);
-    return this.schedule.get(from) ?? new Map();
+  hadTasks(date) {
+    const halves = partsIn(this.off, date).filter(isHalf);
+    for (const { from, tasks, off, ahead, excused } of [...this.edits].reverse()) {
+      const isBetween = date >= ahead[0] && date < ahead.at(-1);
+      if (date < from || (isBetween && !(date >= excused?.from && date <= excused?.to))) continue;
+      const chosen = partsIn(off, date).filter((part) => !isHalf(part));
+      if (this.due(tasks, date, [...halves, ...chosen]).length === 0) return false;
+      if (ahead.length === 0) return true;
+    }
+    return false;
   }
-
-  hadTasks = (date, asOf) => this.due(this.tasksAsOf(asOf), date).length > 0;
 
   finishedDates() {
     return [...this.days.keys()].filter((date) => this.days.get(date).state !== 'open').sort();
@@ -45,13 +62,14 @@ export class NaiveChild {
   verdict(date, isToday = date === this.today) {
     const day = this.days.get(date);
     if (day?.state === 'C' || day?.state === 'V') return day.state;
-    if (this.daysOff.has(date) && date >= this.start) return 'O';
+    if (this.off.get(date)?.some(({ parts }) => parts.length === 0) && date >= this.start)
+      return 'O';
     if (day?.state === 'X') return 'X';
     if (isToday && this.due().length > 0) return 'P';
     if (date < this.start) return '-';
     if (isToday) return 'R';
-    const asked = day ? day.list.length > 0 : this.hadTasks(date, shift(date, -1));
-    return asked && this.hadTasks(date, date) ? 'M' : 'R';
+    const asked = !day || (day.list.length > 0 && !day.isUnseen);
+    return asked && this.hadTasks(date) ? 'M' : 'R';
   }
 
   runBackFrom(last, verdictOf) {
@@ -104,42 +122,17 @@ export class NaiveChild {
     this.move(day, -Math.min(this.held(day), this.coins));
   }
 
-  isFinishedWithinMonth() {
-    return this.finishedDates().some(
-      (date) => date > this.today && date <= shift(this.today, MONTH),
-    );
-  }
+  ahead = () => this.finishedDates().filter((date) => date > this.today);
 
-  recordSchedule() {
-    if (this.today < this.start || this.isFinishedWithinMonth()) return;
-    const later = this.finishedDates().filter((date) => date > this.today);
-    if (later.length > 1 && later.length > this.finishedDates().length / 2) {
-      this.schedule.set(later[0], this.tasksAsOf(later[0]));
-    }
-    if (later.length === 0) {
-      for (const from of this.schedule.keys()) if (from > this.today) this.schedule.delete(from);
-    }
-    this.setScheduleFrom(this.today);
-  }
-
-  /** Only a change in the weekdays that have tasks begins a period. */
-  setScheduleFrom(date) {
-    const weekdaysOf = (tasks) => [...new Set([...tasks.values()].flat())].sort().join();
-    this.schedule.delete(date);
-    if (weekdaysOf(this.tasksAsOf(date)) === weekdaysOf(this.tasks)) return;
-    this.schedule.set(date, new Map(this.tasks));
-  }
-
-  moveStartBack() {
-    if (this.today >= this.start) return;
-    const finished = this.finishedDates();
-    const before = finished.filter((date) => date < this.start);
-    const since = finished.length - before.length;
-    const isFarAhead = this.start > shift(this.today, MONTH);
-    if (since > 0 && !(isFarAhead && before.length > since)) return;
-    [this.start] = [...before, this.today].sort();
-    if (since === 0) this.schedule.clear();
-    this.setScheduleFrom(this.start);
+  recordSchedule(excused) {
+    if (this.today < '2020') return;
+    this.edits.push({
+      from: this.today,
+      tasks: new Map(this.tasks),
+      off: new Map(this.off),
+      ahead: this.ahead(),
+      excused,
+    });
   }
 
   followTasks(day) {
@@ -157,10 +150,17 @@ export class NaiveChild {
   }
 
   open() {
-    this.moveStartBack();
+    if (this.today < this.start && this.today >= '2020') this.start = this.today;
     this.recordSchedule();
-    const wouldAsk = !this.days.get(this.today)?.list.length && this.due().length > 0;
-    if (!(wouldAsk && this.isFinishedWithinMonth())) this.followTasks(this.recordOf(this.today));
+    const day = this.days.get(this.today);
+    const wouldAsk = (!day?.list.length || day.isUnseen) && this.due().length > 0;
+    if (!(wouldAsk && this.ahead().length > 0)) this.showList(false);
+  }
+
+  showList(isUnseen) {
+    const day = this.recordOf(this.today);
+    if (day.state === 'open') day.isUnseen = isUnseen;
+    this.followTasks(day);
   }
 
   toggle({ task }) {
@@ -170,7 +170,7 @@ export class NaiveChild {
     if (day.state !== 'open') return;
     const others = day.ticks.filter((title) => title !== task);
     day.ticks = day.ticks.includes(task) ? others : [...others, task];
-    this.followTasks(day);
+    this.showList(false);
   }
 
   finish() {
@@ -181,13 +181,17 @@ export class NaiveChild {
 
   edited() {
     this.recordSchedule();
+    this.followToday();
+  }
+
+  followToday() {
     const day = this.days.get(this.today);
     if (day?.list.length > 0) this.followTasks(day);
   }
 
-  saveTask({ task, weekdays }) {
+  saveTask({ task, weekdays, slot = 'morning' }) {
     if (weekdays.length === 0) return;
-    this.tasks.set(task, weekdays);
+    this.tasks.set(task, { id: this.tasks.get(task)?.id ?? ++this.lastId, slot, weekdays });
     this.edited();
   }
 
@@ -221,7 +225,9 @@ export class NaiveChild {
   }
 
   credit({ date }) {
-    if (date >= this.today || this.verdict(date) !== 'M') return;
+    const { isUnseen, isSentBack, list } = this.days.get(date) ?? {};
+    const isPassedOver = this.verdict(date) === 'R' && isUnseen && isSentBack && list.length > 0;
+    if (date >= this.today || (this.verdict(date) !== 'M' && !isPassedOver)) return;
     const hadRecord = this.days.has(date);
     const day = this.recordOf(date);
     Object.assign(day, { state: 'V', reward: this.rate, counted: { hadRecord } });
@@ -232,7 +238,11 @@ export class NaiveChild {
     const day = this.days.get(this.today);
     if (day?.state !== 'C' || !day.list.includes(task) || !this.due().includes(task)) return;
     this.takeBack(day);
-    Object.assign(day, { state: 'open', ticks: day.ticks.filter((title) => title !== task) });
+    Object.assign(day, {
+      state: 'open',
+      isSentBack: true,
+      ticks: day.ticks.filter((title) => title !== task),
+    });
     this.followTasks(day);
   }
 
@@ -249,14 +259,70 @@ export class NaiveChild {
     day.state = 'C';
   }
 
-  dayOff(range) {
-    if (range.to > this.today.replace(/\d+/, (year) => Number(year) + 1)) return;
-    for (const date of datesIn(range)) if (date >= this.start) this.daysOff.add(date);
+  dayOff({ from, to, leaves, returns, everyWeeks, tasks }) {
+    const dates = datesIn({ from, to });
+    const halves = 2 * dates.length - Boolean(leaves) - Boolean(returns);
+    const ids = tasks?.flatMap((title) => this.tasks.get(title)?.id ?? []);
+    if (to > this.today.replace(/\d+/, (year) => Number(year) + 1)) return;
+    if (halves <= 0 || halves >= 14 * everyWeeks || ids?.length === 0) return;
+
+    const partsOn = (date) =>
+      ids ?? (leaves && date === from ? ['evening'] : returns && date === to ? ['morning'] : []);
+    const turns = everyWeeks ? REPEATED_WEEKS / everyWeeks : 1;
+    for (let turn = 0; turn < turns; turn++) {
+      for (const first of dates) {
+        const date = shift(first, turn * 7 * (everyWeeks ?? 0));
+        const isExcused = date < this.today && (ids || leaves || returns);
+        const entry = isExcused ? { parts: [] } : { parts: partsOn(first), everyWeeks };
+        if (date >= this.start) this.off.set(date, [...(this.off.get(date) ?? []), entry]);
+      }
+    }
+    const last = everyWeeks ? '9999' : to;
+    if ((ids || leaves || returns) && last >= this.today && last >= this.start)
+      this.recordSchedule({ from, to: last });
   }
 
-  cancelDayOff(range) {
-    for (const date of datesIn(range)) this.daysOff.delete(date);
+  removeOff(isRemoved) {
+    const before = this.off;
+    this.off = new Map(
+      [...before].map(([date, all]) => [date, all.filter((one) => !isRemoved(date, one))]),
+    );
+    const forTasks = (off) =>
+      [...off.values()].flat().filter(({ parts }) => !parts.every(isHalf)).length;
+    if (forTasks(this.off) < forTasks(before)) this.recordSchedule();
   }
+
+  cancelDayOff({ from, to }) {
+    this.removeOff(
+      (date, { parts }) => date >= from && date <= to && (date >= this.today || parts.length === 0),
+    );
+  }
+
+  stopRepeats() {
+    this.removeOff((date, { everyWeeks }) => everyWeeks && date > this.today);
+  }
+
+  saveBackup() {
+    const fields = Object.entries(this).filter(
+      ([name, value]) => name !== 'backup' && typeof value !== 'function',
+    );
+    this.backup = structuredClone(Object.fromEntries(fields));
+  }
+
+  restore() {
+    if (!this.backup) return;
+    const { today } = this;
+    const savedOn = this.backup.today;
+    Object.assign(this, structuredClone(this.backup), { today });
+    if (savedOn >= today) return;
+    this.dayOff({
+      from: shift(savedOn, Number(this.finishedDates().includes(savedOn))),
+      to: shift(today, -1),
+    });
+    if (this.hasTasksToDo()) this.showList(true);
+  }
+
+  hasTasksToDo = () => !this.finishedDates().includes(this.today) && this.due().length > 0;
 
   adjust({ amount }) {
     if (this.coins + amount >= 0) this.coins += amount;
@@ -270,6 +336,12 @@ export class NaiveChild {
   play(step) {
     if (step.at) this.today = step.at.slice(0, 10);
     if (step.savesFail || ['addChild', 'look', 'relaunch', 'moveDevice'].includes(step.do)) return;
+    const standing = () => [this.hasTasksToDo(), this.verdict(this.today, false) === 'M'];
+    const [was, wasDue] = [standing(), this.due().join()];
     this[step.do](step);
+    if (['open', 'toggle', 'finish', 'restore'].includes(step.do)) return;
+    if (this.due().join() !== wasDue) this.followToday();
+    if (this.hasTasksToDo() && standing().some((is, index) => is && !was[index]))
+      this.showList(true);
   }
 }

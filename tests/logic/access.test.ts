@@ -1,5 +1,5 @@
-import { DECISIONS } from '@/rules/days/dayEvents';
 import { PARENT } from '@/rules/access/pins';
+import { DECISIONS } from '@/rules/days/dayEvents';
 import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
 
@@ -58,7 +58,7 @@ test.each(['parent', 'nobody'])("the store refuses a child's actions from %s", a
     actions.openToday(),
     actions.toggleTask(player.taskIdOf('Bed'), march(1)),
     actions.markCelebrated(march(1)),
-    actions.markNewsRead(),
+    actions.dismissNews({}),
   ]);
   expect(outcomes.map(({ message }) => message)).toEqual(Array(4).fill('Enter your PIN first'));
 });
@@ -115,6 +115,7 @@ describe('the lock', () => {
   ])('after four wrong tries and %i ms, a fifth locks for %i seconds', async (ms, seconds) => {
     await guess(4);
     player.clock.ms += ms;
+
     await guess(1);
     expect(actions.lockSecondsLeft(PARENT)).toBe(seconds);
   });
@@ -196,6 +197,7 @@ describe('a forgotten parent PIN', () => {
     player.clock.ms += ms;
     await player.play({ do: 'relaunch' });
     expect(player.look().coins).toBe(5);
+    await player.store.actions.saveBackupAfterWait();
     return (await player.store.actions.eraseAfterWait({ word: 'ERASE' })).ok;
   };
 

@@ -12,8 +12,8 @@ import {
   BROWSER_BYTES,
   clockAt,
   ERASE,
-  failWhen,
   expectSame,
+  failWhen,
   familyOf,
   finishAt,
   keyOfMonth,
@@ -32,7 +32,11 @@ describe('with a backup of two children', () => {
   let actions;
   let saved;
   beforeEach(async () => {
-    player = await playerAfter([...addAva(), ...finishOn(30, 31)]);
+    player = await playerAfter([
+      ...addAva(),
+      ...finishOn(30, 31),
+      { do: 'look', at: '2027-04-01T07:00' },
+    ]);
     ({ device, clock } = player);
     actions = await player.asParent();
     await actions.saveChild('ben', { ...CHILD, name: 'Ben', pin: '1112' });

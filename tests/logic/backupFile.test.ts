@@ -12,6 +12,7 @@ import {
   watchWrites,
   withoutSecrets,
 } from './devices';
+import { FORMAT_2_FAMILY } from './format2Fixture';
 
 const TEXT = readFileSync(`${__dirname}/../fixtures/backup-2.json`, 'utf8');
 const { empty, cut, foreign, newer, tooLarge, inconsistent } = BACKUP_PROBLEMS;
@@ -50,7 +51,7 @@ test.each([
   ['in ASCII with escapes', TEXT.replace(/[^ -~\n]/g, escapeUnit)],
 ])('a backup saved again %s reads the same', async (_name, text) => {
   const { backup } = await open(text);
-  expect(withoutSecrets(unpacked(backup))).toEqual(withoutSecrets(format2.family));
+  expect(withoutSecrets(unpacked(backup))).toEqual(withoutSecrets(FORMAT_2_FAMILY));
 });
 
 test.each([
@@ -60,12 +61,14 @@ test.each([
   ['plain text', 'Milk, eggs', foreign],
   ['a picture', Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0, 0xff), foreign],
   ['null', 'null', foreign],
+  ['nested brackets', TEXT.replace('[', '['.repeat(1e6)), foreign],
+  ['endless empty lists', TEXT.replace('[', `[${'[],'.repeat(1e6)}`), foreign],
   ["another app's JSON", '{"app":"notes","format":2}', foreign],
   ['a stored value', format1.values['habits/family'], foreign],
-  ['a newer backup', edited((json) => (json.format = 3)), newer],
+  ['a newer backup', edited((json) => (json.format = 4)), newer],
   ['an unknown older format', edited((json) => (json.format = 1)), /inconsistent: its format/],
   ['a format that is no number', edited((json) => (json.format = '2')), /its format/],
-  ['a missing field', edited((_, ava) => delete ava.name), /children.0.name is missing/],
+  ['a missing field', edited((_, ava) => delete ava.name), /part of a child's profile is missing/],
   ['a raised balance', edited((_, ava) => ava.coinBalance++), /Ava's coins do not add up/],
   ['a dropped month', edited((_, ava) => ava.months.shift()), /coins do not add up/],
   ['a child twice', edited((json, ava) => json.children.push(ava)), /a child is in it twice/],
@@ -112,9 +115,9 @@ test('a file whose checksum holds is still checked against the rules', () => {
   expect(() => decodeBackup(Buffer.from(text))).toThrow('coins do not add up');
 });
 
-test('a file over 50 MB is refused without being read', async () => {
+test('a file over 32 MB is refused without being read', async () => {
   const bytes = jest.fn();
-  jest.spyOn(device.files, 'pick').mockResolvedValue({ size: 50_000_001, bytes });
+  jest.spyOn(device.files, 'pick').mockResolvedValue({ size: 32_000_001, bytes });
   expect(await open(null)).toEqual({ kind: 'notOpened', message: tooLarge });
   expect(bytes).not.toHaveBeenCalled();
 });
@@ -127,7 +130,7 @@ test('a file that cannot be read says so', async () => {
 
 test('a backup holds no PIN, hash or salt', async () => {
   await store.actions.saveBackup();
-  const { household, children } = format2.family;
+  const { household, children } = FORMAT_2_FAMILY;
   const secrets = [household.pinSalt, household.parentPinHash, ...children.map((c) => c.pinHash)];
   expect(device.file).toContain('Ava');
   expect(secrets.filter((secret) => device.file.includes(secret))).toEqual([]);

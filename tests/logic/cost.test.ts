@@ -21,7 +21,7 @@ async function liveToday({ device, family }) {
     for (const task of tasks) await actions.toggleTask(task.id, TODAY);
     await actions.markCelebrated(TODAY);
   }
-  expect(familyOf(store).children.filter((child) => child.lastFinishedOn !== TODAY)).toEqual([]);
+  expect(familyOf(store).children.filter((child) => child.justFinishedOn !== TODAY)).toEqual([]);
   return device.bytesWritten;
 }
 

@@ -49,7 +49,7 @@ describe('the root', () => {
     await store.settle();
     if (writes.length > 0) return 'the launch wrote';
     if (faultOf(store)) {
-      await store.actions.takeSpareCopy();
+      await store.actions.takeSpareCopy(ERASE);
       if (text && copy.values.get(ROOT_ASIDE_KEY)?.trimEnd() !== text.trimEnd()) return 'not kept';
     }
     const found = familyOf(await launch(copy, clock));
@@ -57,9 +57,6 @@ describe('the root', () => {
   }
 
   async function problemsWith(texts) {
-    // Working out the date takes longer than the rest of a launch.
-    const { today } = player;
-    clock.dateAt = () => today;
     const problems = [];
     for (const text of texts) {
       const problem = await problemWith(text);
@@ -100,14 +97,14 @@ describe('the root', () => {
     await store.actions.load();
     await store.settle();
     expect(faultOf(store).cause).toBe(cause);
-    expect(unpacked(store.state.getState().spare)).toEqual(whole);
+    expect(unpacked(store.state.getState().rescue.family)).toEqual(whole);
     expect(writes).toEqual([]);
   });
 
   test('opens at Retry once storage answers', async () => {
     jest.spyOn(device.storage, 'load').mockRejectedValueOnce(new Error('Busy'));
     const store = await launch(device, clock);
-    expect(store.state.getState()).toMatchObject({ fault: { cause: 'unreadable' }, spare: null });
+    expect(store.state.getState()).toMatchObject({ fault: { cause: 'unreadable' }, rescue: null });
     await store.actions.load();
     expect(familyOf(store)).toEqual(whole);
   });
@@ -118,7 +115,8 @@ describe('the root', () => {
     device.values.clear();
     await store.actions.load();
     expect(faultOf(store).cause).toBe('unreadable');
-    await store.actions.takeSpareCopy();
+    expect((await store.actions.takeSpareCopy()).ok).toBe(false);
+    await store.actions.takeSpareCopy(ERASE);
     expect(familyOf(await launch(device, clock))).toEqual(whole);
   });
 
@@ -143,7 +141,7 @@ describe('the root', () => {
 
 describe.each([
   ['never reads', (key) => failWhen(device, (op, k) => op === 'load' && k === key), 'unreadable'],
-  ['says format 3', (key) => rewrite(device, key, asNewer), 'newer'],
+  ['says format 4', (key) => rewrite(device, key, asNewer), 'newer'],
   ['is cut off', (key) => rewrite(device, key, (text) => text.slice(0, 99)), 'damaged'],
   [
     'has a changed digit',
@@ -167,7 +165,10 @@ describe.each([
     await relaunch();
   });
 
-  test('is named, and can be skipped with the parent PIN', async () => {
+  test('is named, and can be skipped with the parent PIN where there is no spare', async () => {
+    expect((await player.store.actions.continueWithoutLostPages(ERASE)).ok).toBe(false);
+    device.spare.values.clear();
+    await relaunch();
     const { actions } = player.store;
     expect(faultOf(player.store).lost).toEqual([{ childId: CHILD_ID, month: '2027-03', harm }]);
     expect((await actions.continueWithoutLostPages({ currentPin: '1111' })).ok).toBe(false);
@@ -178,7 +179,9 @@ describe.each([
   });
 
   test('is mended from the spare, and its text is set aside', async () => {
-    await player.store.actions.takeSpareCopy();
+    const { takeSpareCopy } = player.store.actions;
+    expect((await takeSpareCopy()).ok).toBe(harm === 'damaged' || harm === 'missing');
+    await takeSpareCopy(ERASE);
     await relaunch();
     expect(unpacked(player.family)).toEqual(whole);
     await player.play({ do: 'reject', date: march(30) });
@@ -198,6 +201,7 @@ describe('with the present month damaged', () => {
   }
 
   test('going on keeps the coins, those waiting and the best, and makes days off', async () => {
+    device.spare.values.clear();
     const actions = await damageAfter([
       { do: 'set', requireVerification: true },
       finishAt('2027-04-02'),
@@ -212,6 +216,7 @@ describe('with the present month damaged', () => {
   });
 
   test.each([false, true])('a finished today is not paid again (verification %s)', async (isOn) => {
+    device.spare.values.clear();
     const actions = await damageAfter([
       { do: 'set', requireVerification: isOn },
       finishAt('2027-04-02'),
@@ -241,7 +246,7 @@ describe('with the present month damaged', () => {
   test('a spare without that month is not offered', async () => {
     device.spare.values.delete(keyOfMonth(device.spare, '2027-04'));
     const actions = await damageAfter([]);
-    expect(player.store.state.getState().spare).toBeNull();
+    expect(player.store.state.getState().rescue).toBeNull();
     expect((await actions.takeSpareCopy()).ok).toBe(false);
   });
 

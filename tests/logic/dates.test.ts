@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import verses from '@assets/verses.json';
+import { clockText } from '@/components/labels';
 import { rangeOfMonth, shiftDate, shiftMonth, weekdayOf } from '@/rules/calendar/dates';
 import { verseFor } from '@/rules/calendar/verse';
-import { localTimeWriter } from '@/services/clock';
+import verses from '@assets/verses.json';
 
 // Jest cannot change its own time zone, so each of these runs in a process of its own.
 function runScript(script, settings) {
@@ -12,12 +12,12 @@ function runScript(script, settings) {
 
 function readDeviceAt(zone, instants) {
   const script = `
-    const { deviceClock } = require('./src/services/clock');
-    const { formatDate } = require('./src/rules/dates');
-    const { verseFor } = require('./src/rules/verse');
+    const { offsetReader } = require('./src/services/zone');
+    const { formatDate, onTheWall } = require('./src/rules/calendar/dates');
+    const { verseFor } = require('./src/rules/calendar/verse');
     const numbers = [...Array(100000).keys()];
     console.log(JSON.stringify(${JSON.stringify(instants)}.map((instant) => {
-      const today = deviceClock.dateAt(Date.parse(instant));
+      const today = onTheWall(instant, offsetReader()(Date.parse(instant))).date;
       return [today, formatDate(today, 'EEE d'), verseFor(numbers, today)];
     })));`;
   return runScript(script, { TZ: zone });
@@ -55,26 +55,25 @@ test('dates step over month ends, leap days and 1970', () => {
 });
 
 test.each([
-  ['de-DE', ['19:05', '00:05', '07:05']],
-  ['ar-EG', ['7:05 pm', '12:05 am', '7:05 am']],
-  ['en-US', ['7:05 pm', '12:05 am', '7:05 am']],
-])('times follow the 12- or 24-hour habit of %s, in English', (locale, expected) => {
-  const write = localTimeWriter('Europe/Berlin', locale);
-  const instants = ['18:05', '23:05', '06:05'].map((time) => Date.parse(`2027-03-01T${time}Z`));
-  expect(instants.map(write)).toEqual(expected);
+  [true, ['19:05', '00:05', '07:05', '12:00']],
+  [false, ['7:05 pm', '12:05 am', '7:05 am', '12:00 pm']],
+])('times are written for a 24-hour switch that is %s', (is24Hours, expected) => {
+  const times = ['19:05:00', '00:05:59', '07:05:00', '12:00:00'];
+  expect(times.map((time) => clockText(time, is24Hours))).toEqual(expected);
 });
 
 test("times and dates follow a change of the device's zone while the app runs", () => {
   const script = `
-    const { deviceClock } = require('./src/services/clock');
-    const ms = Date.parse('2027-03-01T18:05Z');
+    const { offsetReader } = require('./src/services/zone');
+    const { onTheWall } = require('./src/rules/calendar/dates');
+    const instant = '2027-03-01T18:05Z';
     console.log(JSON.stringify(['Europe/Berlin', 'Asia/Tokyo'].map((zone) => {
       process.env.TZ = zone;
-      return [deviceClock.dateAt(ms), deviceClock.timeWriter()(ms)];
+      return Object.values(onTheWall(instant, offsetReader()(Date.parse(instant))));
     })));`;
   expect(runScript(script, { LC_ALL: 'de_DE.UTF-8' })).toEqual([
-    ['2027-03-01', '19:05'],
-    ['2027-03-02', '03:05'],
+    ['2027-03-01', '19:05:00'],
+    ['2027-03-02', '03:05:00'],
   ]);
 });
 

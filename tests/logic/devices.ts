@@ -50,7 +50,7 @@ export async function launchAsParent(device, clock) {
 export async function familyInSpare(device, clock) {
   const copy = device.copy();
   copy.values.clear();
-  return unpacked((await launch(copy, clock)).state.getState().spare);
+  return unpacked((await launch(copy, clock)).state.getState().rescue?.family ?? null);
 }
 
 /** The key that a month is stored under at present. */
@@ -64,7 +64,7 @@ export const pageKeys = ({ values }) => [...values.keys()].filter(ownerOfKey);
 export const textIn = ({ values }) => [...values].join();
 
 export const rewrite = ({ values }, key, change) => values.set(key, change(values.get(key)));
-export const asNewer = (text) => text.replace('"format":2', '"format":3');
+export const asNewer = (text) => text.replace('"format":3', '"format":4');
 
 export function failWhen(storage, isFailing) {
   storage.intercept = (operation, key) => {

@@ -14,6 +14,7 @@ import {
   familyInSpare,
   faultOf,
   faultRuns,
+  finishAt,
   keyOfMonth,
   rewrite,
   stateOf,
@@ -36,11 +37,14 @@ const HISTORY = [
 const OPENED = { do: 'open' };
 const HALF_DONE = { do: 'toggle', task: 'Teeth' };
 const DONE = { do: 'finish' };
+const GIFT = { do: 'adjust', amount: 3 };
+const KITE = { kind: 'setGoal', draft: { title: 'Kite', icon: '🪁', price: '4' } };
 const ON_BREAK = { do: 'dayOff', ...BREAK };
 
 const asChild = (actions) => actions.signInChild(CHILD_ID, '1111');
 const asParent = (actions) => actions.signInParent('1234');
 const asNobody = () => {};
+const withBackup = (actions) => actions.saveBackupAfterWait();
 const withFile = (signIn) => async (actions) => {
   await signIn(actions);
   await actions.openBackup();
@@ -78,7 +82,7 @@ const WRITES = {
   'an untick': [[HALF_DONE], asChild, tick('Teeth')],
   'the last tick': [[HALF_DONE], asChild, tick('Bed')],
   'seeing the celebration': [[DONE], asChild, (a) => a.markCelebrated(TODAY)],
-  'reading news': [[ON_BREAK], asChild, (a) => a.markNewsRead()],
+  'reading news': [[GIFT], asChild, (a, { child }) => a.dismissNews(child.news[0])],
   'adding a child': [[], asParent, (a) => a.saveChild('ben', BEN)],
   'editing a child': [[], asParent, (a) => a.saveChild(CHILD_ID, { ...CHILD, name: 'Eva' })],
   'deleting a child': [[OPENED], asParent, (a) => a.deleteChild(CHILD_ID, 'Ava')],
@@ -115,24 +119,51 @@ const WRITES = {
   'days off for two children': [
     [addBen],
     asParent,
-    apply({ kind: 'giveDaysOff', range: { from: TODAY, to: '2027-04-09' } }, [CHILD_ID, 'ben']),
+    apply({ kind: 'giveBreak', plan: { from: TODAY, to: '2027-04-09' } }, [CHILD_ID, 'ben']),
   ],
-  'cancelling days off': [[ON_BREAK], asParent, apply({ kind: 'cancelDaysOff', range: BREAK })],
+  'cancelling days off': [[ON_BREAK], asParent, apply({ kind: 'cancelBreaks', range: BREAK })],
   'adjusting coins': [
     [],
     asParent,
     apply({ kind: 'adjustCoins', draft: { direction: 'deduct', amount: '2', reason: 'Sweets' } }),
   ],
+  'mending a gap': [
+    [],
+    asParent,
+    apply({ kind: 'mendGap', dates: [march(31), '2027-04-01'], mend: 'count' }),
+  ],
+  'clearing days ahead': [
+    [finishAt('2027-05-09'), { at: `${TODAY}T08:00`, do: 'look' }],
+    asParent,
+    apply({ kind: 'clearDaysAhead' }),
+  ],
+  'a task off that finishes today': [
+    [HALF_DONE],
+    asParent,
+    ofBed((id) => apply({ kind: 'giveBreak', plan: { from: TODAY, to: TODAY, taskIds: [id] } })),
+  ],
+  'setting a goal': [[], asParent, apply(KITE)],
+  'buying a goal': [
+    [(player) => player.apply(KITE)],
+    asParent,
+    apply({ kind: 'adjustCoins', draft: { direction: 'spend', amount: '4', reason: 'Kite' } }),
+  ],
+  'undoing an adjustment': [[GIFT], asParent, apply({ kind: 'undoAdjustment' })],
+  'putting off a backup': [[], asParent, (a) => a.putOffBackup()],
   'a setting': [[], asParent, (a) => a.setSwitch('verseEnabled', true)],
   'changing the PIN': [[], asParent, (a) => a.changeParentPin({ ...ERASE, ...NEW_PIN })],
   erasing: [[OPENED, catchUp], asParent, (a) => a.eraseAll(ERASE)],
   'starting the erase wait': [[], asNobody, (a) => a.requestErase()],
   'cancelling the erase wait': [[requested(1)], asNobody, asParent],
-  'erasing after the wait': [[requested(4), catchUp], asNobody, (a) => a.eraseAfterWait(ERASE)],
-  'erasing damaged data': [[catchUp, damageRoot], asNobody, (a) => a.eraseBrokenData(ERASE)],
+  'erasing after the wait': [
+    [requested(4), ({ store }) => withBackup(store.actions), catchUp],
+    withBackup,
+    (a) => a.eraseAfterWait(ERASE),
+  ],
+  'erasing damaged data': [[damageRoot], asNobody, (a) => a.eraseBrokenData(ERASE)],
   'erasing with a lost page': [
     [requested(4), damageMarch],
-    asNobody,
+    withBackup,
     (a) => a.eraseAfterWait(ERASE),
   ],
   'going on without a page': [[damageMarch], asNobody, (a) => a.continueWithoutLostPages(ERASE)],
@@ -230,8 +261,8 @@ test('taking an older spare harms no page of a root that may yet open', async ()
   const { device, clock } = player;
   const root = device.values.get(ROOT_KEY);
   rewrite(device, ROOT_KEY, asNewer);
-  const { stops } = await runsOf(player, asNobody, takeSpare);
-  const uncommitted = stops.filter(({ values }) => values.get(ROOT_KEY).includes('"format":3'));
+  const { stops } = await runsOf(player, asNobody, (a) => a.takeSpareCopy(ERASE));
+  const uncommitted = stops.filter(({ values }) => values.get(ROOT_KEY).includes('"format":4'));
   expect(uncommitted.at(-1).values.size).toBeGreaterThan(device.values.size);
   for (const stop of uncommitted) {
     stop.values.set(ROOT_KEY, root);

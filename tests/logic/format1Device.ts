@@ -1,8 +1,9 @@
 import { str as crc32 } from 'crc-32';
 import { DAY_COMPLETE_REASON } from '@/rules/coins/coins';
-import { datesWhere, isClosed } from '@/rules/days/history';
+import { buildMonth, datesWhere, isClosed } from '@/rules/days/history';
 import { bestOf } from '@/rules/streak/streak';
 import { deviceHolding } from './devices';
+import { addedByFormat3 } from './format2Fixture';
 
 // Format 1's writer, for generated families: they have no renamed task, day off or counted day.
 
@@ -68,6 +69,19 @@ function encodeRoot({ household: { lastBackupAt: _lastBackupAt, ...household }, 
   return JSON.stringify({ format: 1, family, owed: {} });
 }
 
+function withoutOffsets(history) {
+  const bare = (day) => ({
+    ...day,
+    tasks: day.tasks.map(({ utcOffset: _utcOffset, ...task }) => task),
+  });
+  return Object.fromEntries(
+    Object.entries(history).map(([key, month]) => [
+      key,
+      buildMonth(month.days().map(bare), month.entries()),
+    ]),
+  );
+}
+
 /** A device that holds the family in format 1, and the family that it should open as. */
 export function inFormat1(family) {
   const values = { 'habits/family': encodeRoot(family).padEnd(1025) };
@@ -78,8 +92,11 @@ export function inFormat1(family) {
   }
   const children = family.children.map((child) => ({
     ...child,
+    ...addedByFormat3(child),
+    unseenDates: [child.addedOn],
+    history: withoutOffsets(child.history),
     bestFloor: bestOf(child),
-    lastFinishedOn: datesWhere(child, isClosed).at(-1) ?? null,
+    justFinishedOn: datesWhere(child, isClosed).at(-1) ?? null,
   }));
   const device = deviceHolding({ values, salt: family.household.pinSalt });
   return { device, family: { ...family, children } };

@@ -1,13 +1,14 @@
 import { SLOTS } from '@/types/family';
 import format1 from '../fixtures/format-1.json';
+import { addedByFormat3 } from './format2Fixture';
 
 // The fixture's `family` is in format 1's own shape. This says what each part of it means now.
 
 const { household, children, tasks, histories } = format1.family;
 
 const TOTALS = {
-  child: { coinsWaiting: 14, lastFinishedOn: '2027-04-02' },
-  second: { coinsWaiting: 0, lastFinishedOn: null },
+  child: { unseenDates: ['2027-03-01'], coinsWaiting: 14, justFinishedOn: '2027-04-02' },
+  second: { unseenDates: ['2027-03-27'], coinsWaiting: 0, justFinishedOn: null },
 };
 const FINISHED_AFTER = { '2027-03-30': '2027-03-31' };
 
@@ -29,6 +30,8 @@ const asDay = (day) => ({
   paid: day.paid,
   celebrated: day.celebrated,
   sentBack: false,
+  wasUnseen: false,
+  settled: false,
   finishedAfter: day.outOfOrder ? FINISHED_AFTER[day.date] : null,
 });
 
@@ -51,12 +54,12 @@ const asChild = ({ theme, bestStreak, ...child }) => ({
       .sort((a, b) => a.order - b.order)
       .map(({ id, weekdays }) => ({ ...labelOf(id), weekdays })),
   ),
-  daysOff: [],
+  ...addedByFormat3(child),
   news: [],
   history: histories[child.id].map(asMonth),
 });
 
 export const FORMAT_1_FAMILY = {
-  household: { ...household, lastBackupAt: null },
+  household: { ...household, lastBackupAt: null, backupPutOffAt: null, isSpareUnread: false },
   children: children.map(asChild),
 };

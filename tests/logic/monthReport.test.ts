@@ -12,7 +12,7 @@ const tickOn = (day, ...titles) =>
 //   4        not opened                             1
 //   5        finished, then rejected                1            5 - 5
 //   8        only Teeth and Bed ticked              1                   Bag
-//   9        only Teeth ticked, counted on the 10th 1      1     8
+//   9        only Teeth ticked, counted on the 10th 1      1     8      Bed, Bag
 //   10       finished, and 20 coins added by hand   1      1     8
 //   11       day off, only Teeth ticked
 //   12       day off, finished anyway               1      1     8
@@ -52,14 +52,14 @@ test('a month under way', async () => {
     asked: 10,
     coins: 34,
     undone: [
-      ['Bag', 2],
-      ['Bed', 1],
+      ['Bag', 3],
+      ['Bed', 2],
     ],
   });
   const { days } = monthReport(player.child, '2027-03', player.today);
   expect(days.map(({ verdict }) => verdict)).toEqual([
     ...['completed', 'completed', 'missed', 'missed', 'rejected', 'rest', 'rest'],
-    ...['missed', 'verified', 'completed', 'off', 'completed', 'rest', 'rest'],
+    ...['missed', 'counted', 'completed', 'off', 'completed', 'rest', 'rest'],
     ...['completed', 'pending', ...Array(15).fill('ahead')],
   ]);
 });
@@ -77,8 +77,8 @@ test('the same month once it is over, and its neighbours', async () => {
     asked: 22,
     coins: 42,
     undone: [
-      ['Bag', 3],
-      ['Bed', 2],
+      ['Bag', 4],
+      ['Bed', 3],
     ],
   });
   expect(figuresOf(player, '2027-04')).toEqual({ done: 0, asked: 1, coins: 0, undone: [] });

@@ -18,10 +18,12 @@ const named = (name, fields = {}) => fc.record({ do: fc.constant(name), ...field
 const often = (weight, arbitrary) => ({ weight, arbitrary });
 const task = fc.constantFrom('teeth', 'bed', 'bag');
 const weekdays = fc.oneof(fc.constantFrom(DAILY, SCHOOL_DAYS), fc.subarray(DAILY));
+const slot = fc.constantFrom('morning', 'evening');
+const half = fc.constantFrom(undefined, 'evening');
 const length = fc.constantFrom(0, 0, 0, 1, 2, 6, 45, 400);
 
 export const edit = fc.oneof(
-  often(3, named('saveTask', { task, weekdays })),
+  often(3, named('saveTask', { task, weekdays, slot })),
   named('deleteTask', { task }),
 );
 
@@ -36,7 +38,18 @@ const action = fc.oneof(
   often(3, named('undo')),
   often(3, named('sendBack', { task })),
   often(2, named('dayOff', { length })),
-  named('cancelDayOff', { length }),
+  often(
+    3,
+    named('dayOff', {
+      length: fc.nat(7),
+      leaves: half,
+      returns: half,
+      everyWeeks: fc.constantFrom(undefined, 1, 2),
+    }),
+  ),
+  often(2, named('dayOff', { length, tasks: fc.uniqueArray(task) })),
+  often(2, named('cancelDayOff', { length })),
+  named('stopRepeats'),
   often(2, named('adjust', { amount: fc.integer({ min: -12, max: 6 }).filter(Boolean) })),
   often(2, named('set', { coinsPerDay: fc.nat(9), requireVerification: fc.boolean() })),
   named('relaunch'),
@@ -96,7 +109,9 @@ export async function playHistory(history, around = (player, step) => player.pla
     const recorded = datesWhere(player.child, Boolean).reverse();
     const date = recorded[target.nth] ?? shiftDate(shown, -(target.back ?? 0));
     const range = { from: date, to: shiftDate(date, fields.length ?? 0) };
-    await around(player, { ...fields, ...range, date, at, savesFail });
+    // The naive model writes a repeat out date by date, and could not from 1970.
+    const everyWeeks = range.from < '2020' ? undefined : fields.everyWeeks;
+    await around(player, { ...fields, ...range, everyWeeks, date, at, savesFail });
   }
   return { player, today };
 }

@@ -4,13 +4,17 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseCases } from '@tools/replay/cases';
 import { replayCase } from '@tools/replay/replayCase';
+import breakCases from '../fixtures/break-cases.json';
 import edgeCases from '../fixtures/edge-cases.json';
+import fairnessCases from '../fixtures/fairness-cases.json';
 import mendingCases from '../fixtures/mending-cases.json';
 import streakCases from '../fixtures/streak-cases.json';
 import { addAva, finishOn, playerAfter, ZONE } from '../histories';
 import { NaiveChild } from './NaiveChild';
 
-describe.each(parseCases([...streakCases, ...mendingCases, ...edgeCases]))('$name', (oneCase) => {
+describe.each(
+  parseCases([...streakCases, ...mendingCases, ...fairnessCases, ...breakCases, ...edgeCases]),
+)('$name', (oneCase) => {
   const expected = oneCase.steps.filter((step) => step.do === 'look').map((step) => step.expect);
 
   test('as written', async () => {

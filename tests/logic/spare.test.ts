@@ -19,6 +19,8 @@ import {
 const TODAY = '2027-04-02';
 const FRESH = { family: null, fault: undefined };
 
+const DATE_STAMP = 1;
+
 let player;
 let device;
 let clock;
@@ -87,7 +89,7 @@ test.each([
     expect([before, after]).toContainEqual(await spared(stop));
     await (await launch(stop, clock)).settle();
     expect(await spared(stop)).toEqual(after);
-    expect(stop.spare.values.size).toBe(stop.values.size);
+    expect(stop.spare.values.size).toBe(stop.values.size + DATE_STAMP);
   }
   for (const { outcome, store, device: copy } of failures) {
     expect(outcome.ok).toBe(true);
@@ -96,7 +98,7 @@ test.each([
     await store.actions.refresh();
     await runTimers();
     expect(await spared(copy)).toEqual(after);
-    expect(copy.spare.values.size).toBe(copy.values.size);
+    expect(copy.spare.values.size).toBe(copy.values.size + DATE_STAMP);
   }
 });
 
@@ -121,7 +123,7 @@ test.each([
   await launch(device, clock);
   await runTimers();
   expect(await spared()).toEqual(unpacked(player.family));
-  expect(device.spare.values.size).toBe(device.values.size);
+  expect(device.spare.values.size).toBe(device.values.size + DATE_STAMP);
 });
 
 test('one that is emptied while the app runs is rebuilt with no launch or change', async () => {
@@ -153,7 +155,10 @@ test('one that never answers holds up no save, and a fresh install only for a wh
   const launching = launch(fresh, clock);
   await new Promise(setImmediate);
   await runTimers();
-  expect((await launching).state.getState()).toMatchObject({ isLoaded: true, fault: null });
+  expect((await launching).state.getState()).toMatchObject({
+    isLoaded: true,
+    fault: { cause: 'spareUnread' },
+  });
 });
 
 test("deleting a child removes the child's data from it", async () => {
@@ -169,7 +174,7 @@ test('an erase empties it, and one that fails or is cut there never brings it ba
   expect(stops[0].spare.values.size).toBeGreaterThan(0);
   for (const left of [...stops, ...failures.map((run) => run.device)]) {
     const store = await launch(left, clock);
-    expect(store.state.getState()).toMatchObject({ family: null, fault: null, spare: null });
+    expect(store.state.getState()).toMatchObject({ family: null, fault: null, rescue: null });
     await store.settle();
     expect([left.values.size, left.spare.values.size, left.salt]).toEqual([0, 0, null]);
   }

@@ -1,5 +1,6 @@
 import { shiftDate } from '@/rules/calendar/dates';
-import { isFlameLit, isMilestone, isNewBest, recentBreakOf, streakOf } from '@/rules/streak/streak';
+import { gapToMend } from '@/rules/streak/gap';
+import { isFlameLit, isMilestone, isNewBest, streakOf } from '@/rules/streak/streak';
 import { addAva, DAILY, finishOn, march, playerAfter, SCHOOL_DAYS } from '../histories';
 
 const lookOn = (day) => ({ at: `${march(day)}T07:00`, do: 'look' });
@@ -45,16 +46,25 @@ test('a run begins on its first counted day, and a streak of 0 has no beginning'
 });
 
 test.each([
-  ['was yesterday', [lookOn(4)], march(3)],
-  ['has a new run after it', finishOn(4, 5), march(3)],
-  ['was a week ago', [lookOn(10)], march(3)],
-  ['was eight days ago', [lookOn(11)], null],
-  ['has been counted', [lookOn(4), { do: 'credit', date: march(3) }], null],
-  ['has been given off', [lookOn(4), dayOff(3)], null],
-  ['was a rejection', [...finishOn(3, 4), reject(3)], null],
+  ['was yesterday', [lookOn(4)], [3]],
+  ['has a new run after it', finishOn(4, 5), [3]],
+  ['lasted two days', finishOn(5), [3, 4]],
+  ['goes on after nine days away', [lookOn(12)], [3, 4, 5, 6, 7, 8, 9, 10, 11]],
+  ['ended a week ago', finishOn(5, 6, 7, 8, 9, 10, 11, 12), [3, 4]],
+  ['ended eight days ago', finishOn(5, 6, 7, 8, 9, 10, 11, 12, 13), []],
+  [
+    'goes on after eight visits',
+    [3, 4, 5, 6, 7, 8, 9, 10, 11].map((day) => ({ ...lookOn(day), do: 'open' })),
+    [],
+  ],
+  ['has a day off in it', [lookOn(6), dayOff(4)], [3, 5]],
+  ['has been counted', [lookOn(4), { do: 'credit', date: march(3) }], []],
+  ['has been given off', [lookOn(4), dayOff(3)], []],
+  ['was a rejection', [...finishOn(3, 4), reject(3)], []],
+  ['has a rejection in it', [...finishOn(4, 5), reject(4)], []],
 ])('a break that %s is offered for mending, or not', async (_name, steps, expected) => {
   const { child, today } = await playerAfter([...addAva(), ...finishOn(1, 2), ...steps]);
-  expect(recentBreakOf(streakOf(child, today), today)).toBe(expected);
+  expect(gapToMend(child, streakOf(child, today), today)).toEqual(expected.map(march));
 });
 
 test.each([
@@ -72,7 +82,14 @@ test('the milestones are 3, 7, 14, 30, 100 and 365 days', () => {
 });
 
 test.each([
-  ['the first day ever', finishOn(1), true],
+  ['the first day ever', finishOn(1), false],
+  ['the second day ever', finishOn(1, 2), false],
+  ['the day after passing the best', finishOn(1, 2, 4, 5, 6, 7), false],
+  [
+    'the day after a rejection is undone',
+    [...finishOn(1, 2), reject(2), { do: 'undo', date: march(2) }, ...finishOn(3)],
+    false,
+  ],
   ['falling short of the best', finishOn(1, 2, 4), false],
   ['equalling the best', finishOn(1, 2, 4, 5), false],
   ['passing the best', finishOn(1, 2, 4, 5, 6), true],
@@ -105,8 +122,8 @@ describe('a child added under a 1970 clock', () => {
   }
 
   test.each([
-    ['missed', [], 2],
-    ['missed after one finished day', [finishIn1970], 2],
+    ['never asked', [], 2],
+    ['never asked, after one finished day', [finishIn1970], 3],
     ['without tasks', [finishIn1970, { do: 'deleteTask', task: 'Teeth' }], 3],
     ['given off', [finishIn1970, longBreak], 3],
   ])('is judged without walking 57 years that were %s', async (_name, steps, current) => {

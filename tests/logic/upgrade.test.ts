@@ -9,8 +9,8 @@ import {
   clockAt,
   deviceHolding,
   ERASE,
-  failWhen,
   expectSame,
+  failWhen,
   familyOf,
   faultOf,
   faultRuns,
@@ -99,7 +99,7 @@ test('a damaged format 1 page is named, and the rest is upgraded without it', as
   await store.actions.continueWithoutLostPages(ERASE);
   const [ava] = familyOf(await launch(device, fixtureClock)).children;
   expect(ava).toMatchObject({ coinBalance: 15, coinsWaiting: 14, bestFloor: 5 });
-  expect(ava.history[0].days).toEqual(FORMAT_1_FAMILY.children[0].history[1].days);
+  expect(ava.history.at(-1).days).toEqual(FORMAT_1_FAMILY.children[0].history[1].days);
 });
 
 test('eight children, 12 tasks and seven years upgrade within 5 MB', async () => {

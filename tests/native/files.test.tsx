@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { deviceSpare } from '@/services/spare';
+import { COPIED_KEY, ownerOfKey, ROOT_KEY } from '@/store/format/keys';
 import { addAva, finishOn } from '../histories';
 import { launch, launchAfter, moveTo, pass, tap, type } from './phone';
 
@@ -53,7 +55,10 @@ test('a backup is saved and restored through pickers that lock the panel', async
   await pickFile({ result: file, canceled: false });
   type('Parent PIN', '1234');
   type('Type ERASE to confirm', 'ERASE');
+  expect(file.exists).toBe(Platform.OS === 'android');
   await tap('Restore');
+  expect(screen.getByText('Backup restored')).toBeOnTheScreen();
+  await tap('OK');
   expect(screen.getByText('Who are you?')).toBeOnTheScreen();
   expect(screen.getByText('5 coins')).toBeOnTheScreen();
 });
@@ -98,4 +103,21 @@ test('the spare is in a folder that reaches no cloud, and outlives the database'
   await launch();
   await tap('Use the spare copy');
   expect(screen.getByRole('button', { name: /^Ava, 5 coins, Streak 1/ })).toBeOnTheScreen();
+});
+
+test("a lost page comes back from the spare's files, and a deleted child leaves them", async () => {
+  screen.unmount();
+  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter(ownerOfKey));
+  await launch();
+  await tap(
+    'Use the spare copy',
+    'Parent panel',
+    ...'1234',
+    /^Ava, Completed, 5 coins/,
+    'Delete child',
+  );
+  type("Type the child's name", 'Ava');
+  await tap('Delete');
+  await pass(2000);
+  expect((await deviceSpare.keys()).sort()).toEqual([COPIED_KEY, ROOT_KEY]);
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, BackHandler, Dimensions } from 'react-native';
 import { deviceSpare } from '@/services/spare';
 import { startApp } from '../../App';
 import { addAva, playerAfter } from '../histories';
@@ -36,6 +36,15 @@ export async function launchAfter(steps = addAva()) {
   return launch();
 }
 
+const backHandlers = new Set();
+
+/** Whether the app took the press. */
+export async function pressBack() {
+  let isHandled;
+  await act(async () => (isHandled = [...backHandlers].reverse().some((handler) => handler())));
+  return isHandled;
+}
+
 const listeners = new Set();
 
 export async function moveTo(status) {
@@ -50,6 +59,10 @@ beforeEach(async () => {
   AppState.addEventListener.mockImplementation((_event, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
+  });
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler) => {
+    backHandlers.add(handler);
+    return { remove: () => backHandlers.delete(handler) };
   });
   await AsyncStorage.clear();
   await deviceSpare.clear();

@@ -1,6 +1,9 @@
 import { TZDate } from '@date-fns/tz';
-import { localDate, localTimeWriter } from '@/services/clock';
 import type { Clock } from '@/services/types';
+import { offsetReader } from '@/services/zone';
+
+// Making one takes longer than most actions.
+const readers: Record<string, (ms: number) => number> = {};
 
 /** A clock that stands still until it is set, in any IANA zone. */
 export class SetClock implements Clock {
@@ -19,7 +22,8 @@ export class SetClock implements Clock {
   }
 
   nowMs = () => this.ms;
-  dateAt = (ms: number) => localDate(ms, this.zone);
-  timeWriter = () => localTimeWriter(this.zone);
+  offsetReader = () => (readers[this.zone] ??= offsetReader(this.zone));
+  uses24Hours = () => false;
+  letScreenDraw = async () => {};
   later = (work: () => void, ms: number) => void this.timers.push({ work, ms });
 }

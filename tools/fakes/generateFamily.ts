@@ -1,12 +1,12 @@
+import { ALL_WEEKDAYS, shiftDate } from '@/rules/calendar/dates';
+import { adjustCoins } from '@/rules/coins/adjustments';
 import { applyDayEvent } from '@/rules/days/applyDayEvent';
 import { markCelebrated, openChecklist } from '@/rules/days/checklist';
-import { addChild } from '@/rules/family/children';
-import { adjustCoins } from '@/rules/coins/coins';
-import { ALL_WEEKDAYS, shiftDate } from '@/rules/calendar/dates';
 import { findRecord, withRecord } from '@/rules/days/history';
+import { changeChild } from '@/rules/family/changes';
+import { addChild } from '@/rules/family/children';
 import { newFamily } from '@/rules/family/household';
-import { markNewsRead } from '@/rules/family/news';
-import { deleteTask, saveTasks } from '@/rules/tasks/tasks';
+import { dismissNews } from '@/rules/family/news';
 import { hashPin } from '@/store/pinCheck';
 import { Writer } from '@/store/storage/Writer';
 import { CHILD_COLOURS, type Child, type DateKey, type Family } from '@/types/family';
@@ -39,6 +39,7 @@ const HOUR = 3600;
 const momentAt = (today: DateKey, second: number) => ({
   today,
   instant: new Date(Date.parse(today) + Math.floor(second) * 1000).toISOString(),
+  utcOffset: 0,
   requireVerification: false,
 });
 
@@ -75,7 +76,12 @@ export async function generateFamily(shape: FamilyShape) {
     const now = momentAt(date, 21 * HOUR);
     const task = draftOf(index);
     const order = child.tasks.map(({ id }, place) => (place === index ? task.id : id));
-    return saveTasks(deleteTask(child, child.tasks[index]?.id ?? '', now), [task], order, now);
+    const without = changeChild(
+      child,
+      { kind: 'deleteTask', taskId: child.tasks[index]?.id ?? '' },
+      now,
+    );
+    return changeChild(without, { kind: 'saveTasks', tasks: [task], order }, now);
   }
 
   function doTasks(child: Child, date: DateKey, skipped: number): Child {
@@ -86,10 +92,12 @@ export async function generateFamily(shape: FamilyShape) {
     // All of the ticks at once, which is many times quicker than an event for each.
     const tasks = record.tasks.map((task, index) => {
       const hour = (task.slot === 'morning' ? 7 : 18.5) + random();
-      return index === skipped ? task : { ...task, tickedAt: momentAt(date, hour * HOUR).instant };
+      return index === skipped
+        ? task
+        : { ...task, tickedAt: momentAt(date, hour * HOUR).instant, utcOffset: 0 };
     });
     const ticked = withRecord(opened, date, { ...record, tasks });
-    return markCelebrated(applyDayEvent(ticked, date, { type: 'list' }, now), date, now);
+    return markCelebrated(applyDayEvent(ticked, date, { type: 'visit' }, now), date, now);
   }
 
   function liveDay(before: Child, isPerfect: boolean, day: number): Child {
@@ -111,12 +119,15 @@ export async function generateFamily(shape: FamilyShape) {
     for (let count = 0; count < replaced; count++) {
       child = replaceTask(child, Math.floor(random() * shape.tasks), date);
     }
-    return markNewsRead(child);
+    return child.news.reduce(dismissNews, child);
   }
 
   const pinSalt = nodeCrypto.uuid();
   const parentPinHash = await hashPin(nodeCrypto, pinSalt, PARENT_PIN);
-  let family = newFamily({ parentPinHash, pinSalt, verseEnabled: true }, start);
+  let family = newFamily(
+    { parentPinHash, pinSalt, verseEnabled: true, isSpareUnread: false },
+    start,
+  );
   for (let index = 0; index < shape.children; index++) {
     const name = (shape.names ?? NAMES)[index] ?? `Child ${index + 1}`;
     const colour = CHILD_COLOURS[(index * 3 + 4) % CHILD_COLOURS.length] ?? 'teal';
@@ -126,7 +137,7 @@ export async function generateFamily(shape: FamilyShape) {
   }
   const children = family.children.map((added, index) => {
     const drafts = Array.from({ length: shape.tasks }, (_, task) => draftOf(task));
-    let child = saveTasks(added, drafts, [], start);
+    let child = changeChild(added, { kind: 'saveTasks', tasks: drafts }, start);
     for (let day = 0; day < shape.days; day++) child = liveDay(child, index % 2 === 0, day);
     return child;
   });

@@ -15,7 +15,7 @@ export async function launch(device: MemoryDevice, clock: Clock): Promise<AppSto
   const { storage, spare, secrets, files } = device;
   const store = createAppStore({
     storage,
-    spare: spare.storage,
+    spareStorage: spare.storage,
     claim: async () => true,
     secrets,
     files,

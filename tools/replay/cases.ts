@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { isRealDate } from '@/rules/calendar/dates';
+import { SLOTS } from '@/types/family';
 
 function isZone(timeZone: string): boolean {
   try {
@@ -41,12 +42,36 @@ const lookSchema = v.object({
 });
 
 const stepSchema = v.variant('do', [
-  stepOf(['addChild', 'open', 'finish', 'relaunch', 'moveDevice'], {}),
-  stepOf(['saveTask'], { task: v.string(), weekdays: v.array(v.number()) }),
+  stepOf(
+    [
+      'addChild',
+      'open',
+      'finish',
+      'relaunch',
+      'moveDevice',
+      'saveBackup',
+      'restore',
+      'stopRepeats',
+    ],
+    {},
+  ),
+  stepOf(['saveTask'], {
+    task: v.string(),
+    weekdays: v.array(v.number()),
+    slot: v.optional(v.picklist(SLOTS)),
+  }),
   stepOf(['deleteTask', 'toggle', 'sendBack'], { task: v.string() }),
   stepOf(['verify', 'reject'], { date }),
   stepOf(['credit', 'undo'], { date: realDate }),
-  stepOf(['dayOff', 'cancelDayOff'], { from: realDate, to: realDate }),
+  stepOf(['dayOff'], {
+    from: realDate,
+    to: realDate,
+    leaves: v.optional(v.literal('evening')),
+    returns: v.optional(v.literal('evening')),
+    everyWeeks: v.optional(v.picklist([1, 2])),
+    tasks: v.optional(v.array(v.string())),
+  }),
+  stepOf(['cancelDayOff'], { from: realDate, to: realDate }),
   stepOf(['adjust'], { amount: v.number() }),
   stepOf(['set'], {
     coinsPerDay: v.optional(v.number()),

@@ -1,10 +1,11 @@
-import type { Change } from '@/rules/family/changes';
-import { childOf, findChild } from '@/rules/family/children';
+import { afterToday } from '@/rules/breaks/planned';
 import { dayOf, tasksOf } from '@/rules/days/day';
 import type { Decision } from '@/rules/days/dayEvents';
+import type { Change } from '@/rules/family/changes';
+import { childOf, findChild } from '@/rules/family/children';
 import { DEFAULT_COINS_PER_DAY } from '@/rules/input/inputs';
-import { streakOf } from '@/rules/streak/streak';
 import { tidyText } from '@/rules/input/text';
+import { streakOf } from '@/rules/streak/streak';
 import { recentVerdicts, type Verdict } from '@/rules/streak/verdict';
 import type { AppStore } from '@/store/createAppStore';
 import type { Child, DateKey, Family } from '@/types/family';
@@ -24,6 +25,7 @@ export const CHILD = {
 const LETTERS: Record<Verdict, string> = {
   completed: 'C',
   verified: 'V',
+  counted: 'V',
   off: 'O',
   rejected: 'X',
   missed: 'M',
@@ -35,6 +37,9 @@ const LETTERS: Record<Verdict, string> = {
 
 /** Performs steps on the real store, as the screens would. It holds no rules of its own. */
 export class Player {
+  /** The file of the last `saveBackup` step. */
+  private kept: MemoryDevice['file'] = null;
+
   constructor(
     public device: MemoryDevice,
     readonly clock: SetClock,
@@ -104,34 +109,42 @@ export class Player {
 
   decide = (date: DateKey, decision: Decision) => this.apply({ kind: 'decide', date, decision });
 
-  /** If the restore fails, the family stays on the device that it has. */
-  private async moveDevice(savesFail: boolean) {
+  private async saveBackup() {
     await (await this.asParent()).saveBackup();
+    return this.device.file;
+  }
+
+  /** On an empty device. If the restore fails, the family stays on the one that it has. */
+  private async restore(file: MemoryDevice['file'], savesFail = false) {
     const device = new MemoryDevice();
-    device.file = this.device.file;
+    device.file = file;
     device.failSaves(savesFail);
     const store = await launch(device, this.clock);
     await store.actions.openBackup();
-    const { ok } = await store.actions.restoreBackup(restoreDraftFor(this.family.children));
+    const { ok } = await store.actions.restoreBackup(restoreDraftFor([{ id: CHILD_ID }]));
     if (ok) Object.assign(this, { device, store });
   }
 
   private async perform(step: Step): Promise<unknown> {
+    if (step.do === 'relaunch') return (this.store = await launch(this.device, this.clock));
     const child = findChild(this.family, CHILD_ID);
     const taskId = 'task' in step ? this.taskIdOf(step.task) : undefined;
     switch (step.do) {
       case 'look':
         return;
-      case 'relaunch':
-        return (this.store = await launch(this.device, this.clock));
+
       case 'moveDevice':
-        return this.moveDevice(step.savesFail ?? false);
+        return this.restore(await this.saveBackup(), step.savesFail);
+      case 'saveBackup':
+        return (this.kept = await this.saveBackup());
+      case 'restore':
+        return this.restore(this.kept, step.savesFail);
       case 'addChild':
         return child ?? (await this.asParent()).saveChild(CHILD_ID, CHILD);
       case 'saveTask': {
         const id = taskId ?? this.store.actions.newId();
-        const { task: title, weekdays } = step;
-        const task = { id, title, icon: '⭐', slot: 'morning', weekdays } as const;
+        const { task: title, weekdays, slot = 'morning' } = step;
+        const task = { id, title, icon: '⭐', slot, weekdays };
         return this.apply({ kind: 'saveTasks', tasks: [task] });
       }
       case 'deleteTask':
@@ -155,11 +168,25 @@ export class Player {
         return this.decide(step.date, { type: 'count' });
       case 'sendBack':
         return taskId && this.decide(this.today, { type: 'sendBack', taskIds: [taskId] });
-      case 'dayOff':
-      case 'cancelDayOff': {
-        const kind = step.do === 'dayOff' ? 'giveDaysOff' : 'cancelDaysOff';
-        return this.apply({ kind, range: { from: step.from, to: step.to } });
+      case 'dayOff': {
+        const plan = {
+          from: step.from,
+          to: step.to,
+          leavesInEvening: step.leaves === 'evening',
+          returnsForEvening: step.returns === 'evening',
+          everyWeeks: step.everyWeeks,
+          taskIds: step.tasks?.flatMap((title) => this.taskIdOf(title) ?? []),
+        };
+        return this.apply({ kind: 'giveBreak', plan });
       }
+      case 'cancelDayOff':
+        return this.apply({ kind: 'cancelBreaks', range: { from: step.from, to: step.to } });
+      case 'stopRepeats':
+        for (const { shape } of child?.breaks ?? []) {
+          if (shape.repeat)
+            await this.apply({ kind: 'cancelBreaks', range: afterToday(this.today), only: shape });
+        }
+        return;
       case 'adjust': {
         const direction = step.amount < 0 ? 'deduct' : 'add';
         const amount = String(Math.abs(step.amount));

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 const FOLDER = 'dist/native';
 
-export const LIMIT_MB = 5.1;
+export const LIMIT_MB = 4.75;
 
 const metadataSchema = v.object({
   fileMetadata: v.object({
@@ -13,7 +13,7 @@ const metadataSchema = v.object({
 
 const megabytes = (path: string) => statSync(`${FOLDER}/${path}`).size / 1e6;
 
-/** The Android part of the last `npm run export:native`, in MB. */
+/** The Android part of the last `npm run export:native`, in MB. Its source maps do not ship. */
 export function androidSize(): { bytecode: number; assets: number } {
   const metadata: unknown = JSON.parse(readFileSync(`${FOLDER}/metadata.json`, 'utf8'));
   const { android } = v.parse(metadataSchema, metadata).fileMetadata;

@@ -1,5 +1,5 @@
-import type { Family } from '@/types/family';
 import { fieldRefusal } from '@/rules/input/refusal';
+import type { Family } from '@/types/family';
 
 /** The owner of the parent PIN. A child's PIN is owned by the child's id. */
 export const PARENT = 'parent';
@@ -34,9 +34,9 @@ export function lockSecondsLeft(attempt: PinAttempt, nowMs: number): number {
 }
 
 /** `owner` is whose PIN this is to become. */
-export function assertPinFree(family: Family, pinHash: string, owner: string): void {
+export function assertPinFree(family: Family, pinHash: string, owner: string, field = 'pin'): void {
   const parent = { id: PARENT, pinHash: family.household.parentPinHash };
   if ([parent, ...family.children].some((one) => one.id !== owner && one.pinHash === pinHash)) {
-    throw fieldRefusal('pin', PIN_IN_USE);
+    throw fieldRefusal(field, PIN_IN_USE);
   }
 }

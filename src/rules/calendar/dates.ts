@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { DateKey, DateRange, MonthKey } from '@/types/family';
+import type { DateKey, DateRange, Instant, MonthKey } from '@/types/family';
 
 // Day numbers count calendar dates from 1970-01-01. They are worked out in UTC, which has
 // no short, long or skipped days, so the device's zone never enters the arithmetic.
@@ -43,7 +43,7 @@ export const rangeOfMonth = (month: MonthKey): DateRange => ({
 export const isWithin = (date: DateKey, { from, to }: DateRange): boolean =>
   from <= date && date <= to;
 
-const daysIn = ({ from, to }: DateRange): number => dayNumber(to) - dayNumber(from) + 1;
+export const daysIn = ({ from, to }: DateRange): number => dayNumber(to) - dayNumber(from) + 1;
 
 export const datesIn = (range: DateRange): DateKey[] =>
   Array.from({ length: daysIn(range) }, (_, offset) => shiftDate(range.from, offset));
@@ -59,3 +59,12 @@ export const isRealDate = (text: string): boolean =>
 /** Formats a date or a month with a date-fns pattern. */
 export const formatDate = (dateOrMonth: string, pattern: string): string =>
   format(parseISO(dateOrMonth), pattern);
+
+/** A flat battery resets a clock to such a date, and the app is younger than all of them. */
+export const isSurelyWrong = (today: DateKey): boolean => today < '2020';
+
+/** What the calendar and the clock on the wall said. The time is `HH:mm:ss`. */
+export function onTheWall(instant: Instant, utcOffset: number): { date: DateKey; time: string } {
+  const text = new Date(Date.parse(instant) + utcOffset * 60_000).toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 19) };
+}

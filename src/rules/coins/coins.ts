@@ -1,9 +1,6 @@
-import type { Child, CoinEntry, DateKey, DayRecord, Moment } from '@/types/family';
 import { monthAt, withEntry, type NewEntry } from '@/rules/days/history';
-import { adjustmentInput, parseInput, type AdjustmentDraft } from '@/rules/input/inputs';
-import { tell } from '@/rules/family/news';
-import { fieldRefusal } from '@/rules/input/refusal';
-import { isolate, plural } from '@/rules/input/text';
+import { plural } from '@/rules/input/text';
+import type { Child, CoinEntry, DateKey, DayRecord, Moment } from '@/types/family';
 
 export const DAY_COMPLETE_REASON = 'Day completed';
 
@@ -58,16 +55,4 @@ export function takeBack(child: Child, date: DateKey, reason: string, now: Momen
     date,
     createdAt: now.instant,
   });
-}
-
-export function adjustCoins(child: Child, draft: AdjustmentDraft, now: Moment): Child {
-  const { direction, amount: size, reason } = parseInput(adjustmentInput, draft);
-  const amount = direction === 'deduct' ? -size : size;
-  if (child.coinBalance + amount < 0) {
-    const has = plural(child.coinBalance, 'coin');
-    throw fieldRefusal('amount', `${isolate(child.name)} has ${has}. The balance can't go below 0`);
-  }
-  const date = now.today;
-  const posted = post(child, { amount, kind: 'manual', reason, date, createdAt: now.instant });
-  return tell(posted, 'coins', { from: date, to: date }, { coins: amount, note: reason });
 }

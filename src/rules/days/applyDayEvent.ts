@@ -1,11 +1,20 @@
-import type { Child, DateKey, DayRecord, Moment } from '@/types/family';
+import { cancelBreaks, giveBreak } from '@/rules/breaks/breaks';
+import { onlyOn } from '@/rules/calendar/ranges';
 import { coinsOwed, payDay, takeBack } from '@/rules/coins/coins';
+import { forgetNewsOf, tell } from '@/rules/family/news';
+import { bestOf, noteMilestone } from '@/rules/streak/streak';
+import { isDone } from '@/rules/streak/verdict';
+import type { Child, DateKey, DayRecord, Moment } from '@/types/family';
 import { dayOf } from './day';
-import { nextDay, noteOf, type DayEvent } from './dayEvents';
-import { cancelDaysOff, giveDaysOff } from '@/rules/breaks/daysOff';
-import { datesWhere, findRecord, firstClosedAfter, isClosed, withRecord } from './history';
-import { tell } from '@/rules/family/news';
-import { bestOf } from '@/rules/streak/streak';
+import { allows, nextDay, noteOf, type DayEvent } from './dayEvents';
+import {
+  datesWhere,
+  findRecord,
+  firstClosedAfter,
+  isClosed,
+  isWaiting,
+  withRecord,
+} from './history';
 
 /** What a rule for one child needs to know of the world. */
 export interface Context extends Moment {
@@ -20,39 +29,48 @@ const forgetStray = (child: Child, stray: DateKey): Child =>
     return withRecord(next, date, { ...record, finishedAfter: null });
   }, child);
 
-function lastFinishedOn(child: Child, date: DateKey, before?: DayRecord, after?: DayRecord) {
-  if (after?.state === 'completed' && !isClosed(before?.state)) return date;
-  const isWithdrawn = child.lastFinishedOn === date && !isClosed(after?.state);
-  return isWithdrawn ? null : child.lastFinishedOn;
+const isCompletion = (before?: DayRecord, after?: DayRecord) =>
+  isWaiting(after?.state) && !isClosed(before?.state);
+
+function justFinishedOn(child: Child, date: DateKey, before?: DayRecord, after?: DayRecord) {
+  if (isCompletion(before, after)) return date;
+  const isWithdrawn = child.justFinishedOn === date && !isClosed(after?.state);
+  return isWithdrawn ? null : child.justFinishedOn;
 }
 
 /** Writes what `nextDay` decides into the child's history, ledger, totals and news. */
 export function applyDayEvent(child: Child, date: DateKey, event: DayEvent, now: Context): Child {
   const day = dayOf(child, date, now.today);
   const { record, ...result } = nextDay(day, event, {
-    instant: now.instant,
+    ...now,
     coinsPerDay: child.coinsPerDay,
-    requireVerification: now.requireVerification,
     nextFinishedDate: event.type === 'verify' ? null : (firstClosedAfter(child, date) ?? null),
   });
-  const range = { from: date, to: date };
   if (result.isOff !== undefined) {
-    return result.isOff ? giveDaysOff(child, range, now.today) : cancelDaysOff(child, range);
+    return (result.isOff ? giveBreak : cancelBreaks)(child, onlyOn(date), now.today);
   }
   if (record === day.record) return child;
 
   let next = withRecord(child, date, record);
   if (result.pay && record) next = payDay(next, record, result.pay, now);
   if (result.takeBack) next = takeBack(next, date, result.takeBack, now);
-  if (result.news === 'cleared') next = forgetStray(next, date);
-  if (result.news) {
+  if (result.isCleared) next = forgetStray(next, date);
+  if (event.type === 'count') next = noteMilestone(next, date, now.today);
+  if (isCompletion(day.record, record)) next = forgetNewsOf(next, date);
+  else if (isDone(day.record?.state) !== isDone(record?.state)) {
     const note = 'note' in event ? noteOf(event) : null;
-    next = tell(next, result.news, range, { coins: next.coinBalance - child.coinBalance, note });
+    next = tell(next, { kind: 'day', date, coins: next.coinBalance - child.coinBalance, note });
   }
   return {
     ...next,
     bestFloor: record?.state === 'rejected' ? bestOf(child) : child.bestFloor,
     coinsWaiting: child.coinsWaiting - coinsOwed(child, day.record) + coinsOwed(next, record),
-    lastFinishedOn: lastFinishedOn(child, date, day.record, record),
+    justFinishedOn: justFinishedOn(child, date, day.record, record),
   };
 }
+
+/** An event that does not apply, such as a child's late tap, does nothing and needs no message. */
+export const ifAllowed = (child: Child, date: DateKey, event: DayEvent, now: Context): Child =>
+  allows(dayOf(child, date, now.today), event.type)
+    ? applyDayEvent(child, date, event, now)
+    : child;

@@ -1,3 +1,6 @@
+import { coverOn, halvesOffOn, tasksDueOn } from '@/rules/breaks/cover';
+import { dayNumber } from '@/rules/calendar/dates';
+import { isDone, judgeOf, type Verdict } from '@/rules/streak/verdict';
 import {
   SLOTS,
   type Child,
@@ -7,11 +10,7 @@ import {
   type Slot,
   type Task,
 } from '@/types/family';
-import { dayNumber } from '@/rules/calendar/dates';
-import { isDayOff } from '@/rules/breaks/daysOff';
 import { findRecord, isClosed } from './history';
-import { tasksDueOn } from '@/rules/streak/schedule';
-import { isDone, judgeOf, type Verdict } from '@/rules/streak/verdict';
 
 /** One date of one child, as it stands today. */
 export interface Day {
@@ -21,8 +20,10 @@ export interface Day {
   verdict: Verdict;
   /** Given off, although a finished day's verdict says that it is done. */
   isOff: boolean;
-  /** The live tasks of its weekday. */
+  /** The live tasks of its weekday that no break covers. */
   due: Task[];
+  /** The halves that a break has emptied. */
+  halvesOff: Slot[];
 }
 
 export const dayOf = (child: Child, date: DateKey, today: DateKey): Day => ({
@@ -30,8 +31,9 @@ export const dayOf = (child: Child, date: DateKey, today: DateKey): Day => ({
   when: date === today ? 'today' : date < today ? 'past' : 'future',
   record: findRecord(child, date),
   verdict: judgeOf(child, today).verdictOn(dayNumber(date)),
-  isOff: isDayOff(child, date),
+  isOff: coverOn(child, date).day,
   due: tasksDueOn(child, date),
+  halvesOff: halvesOffOn(child, date),
 });
 
 export const blankRecord = (date: DateKey): DayRecord => ({
@@ -44,6 +46,8 @@ export const blankRecord = (date: DateKey): DayRecord => ({
   paid: false,
   celebrated: false,
   sentBack: false,
+  wasUnseen: false,
+  settled: false,
   finishedAfter: null,
 });
 
@@ -52,7 +56,7 @@ export function followTasks(listed: ListedTask[], due: Task[]): ListedTask[] {
   const tasks = due.map(({ id, title, icon, slot }) => {
     const old = listed.find((task) => task.id === id);
     const isSame = old?.title === title && old.icon === icon && old.slot === slot;
-    return isSame ? old : { id, title, icon, slot, tickedAt: old?.tickedAt ?? null };
+    return isSame ? old : { tickedAt: null, ...old, id, title, icon, slot };
   });
   const isUnchanged = tasks.length === listed.length && tasks.every((t, n) => t === listed[n]);
   return isUnchanged ? listed : tasks;
@@ -67,6 +71,10 @@ export function tasksOf({ when, record, due }: Day): ListedTask[] {
 /** The listed tasks that a parent could ask for again. */
 export const tasksStillDue = ({ record, due }: Day): ListedTask[] =>
   record?.tasks.filter((task) => due.some(({ id }) => id === task.id)) ?? [];
+
+/** A past day that asked for tasks which the child never saw. */
+export const wasPassedOver = ({ when, verdict, record }: Day): boolean =>
+  when === 'past' && verdict === 'rest' && record?.state === 'unseen';
 
 export const awaitsCelebration = ({ record }: Day): boolean =>
   isDone(record?.state) && !record?.celebrated;
@@ -93,3 +101,6 @@ export const progressBySlot = (tasks: ListedTask[]) =>
 
 export const isBetweenRoutines = (tasks: ListedTask[]): boolean =>
   isAllTicked(inSlot(tasks, 'morning')) && !isAllTicked(tasks);
+
+export const untickedIds = (tasks: ListedTask[]): string[] =>
+  tasks.flatMap(({ id, tickedAt }) => (tickedAt ? [] : id));

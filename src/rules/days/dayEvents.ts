@@ -1,5 +1,7 @@
-import type { DateKey, DayRecord, Instant, ListedTask, News } from '@/types/family';
 import { DAY_COMPLETE_REASON } from '@/rules/coins/coins';
+import { CHOOSE_A_TASK, noteInput, parseInput } from '@/rules/input/inputs';
+import { Refusal } from '@/rules/input/refusal';
+import type { DateKey, DayRecord, ListedTask, Moment } from '@/types/family';
 import {
   awaitsCelebration,
   blankRecord,
@@ -7,11 +9,10 @@ import {
   isAllTicked,
   tasksOf,
   tasksStillDue,
+  wasPassedOver,
   type Day,
 } from './day';
-import { isClosed } from './history';
-import { noteInput, parseInput } from '@/rules/input/inputs';
-import { fieldRefusal, Refusal } from '@/rules/input/refusal';
+import { isClosed, isWaiting } from './history';
 
 /** What a parent can do to a day, in the order in which screens offer it. */
 export const DECISIONS = [
@@ -32,23 +33,32 @@ export interface Decision {
   taskIds?: string[];
 }
 
-/** `list` brings today's record up to date with the live tasks. */
-export type DayEvent = Decision | { type: 'list' | 'celebrate' } | { type: 'tick'; taskId: string };
+/**
+ * `visit` is the child's look at today's list, and `follow` brings it up to date with the live tasks
+ * with nobody looking. `ask` makes it wait for such a look. `clear` removes a day done ahead of time.
+ */
+export type DayEvent =
+  | Decision
+  | { type: 'visit' | 'follow' | 'ask' | 'celebrate' | 'clear' }
+  | { type: 'tick'; taskId: string };
 
 const isUnderWay = (day: Day) => day.when === 'today' && !isClosed(day.record?.state);
-const isWaiting = (day: Day) => day.record?.state === 'completed';
+const awaitsDecision = (day: Day) => isWaiting(day.record?.state);
 
 const ALLOWS: Record<DayEvent['type'], (day: Day) => boolean> = {
-  list: isUnderWay,
+  visit: isUnderWay,
+  follow: (day) => isUnderWay(day) && Boolean(day.record?.tasks.length),
+  ask: (day) => isUnderWay(day) && day.due.length > 0,
+  clear: (day) => day.when === 'future' && isClosed(day.record?.state),
   tick: isUnderWay,
   celebrate: awaitsCelebration,
-  verify: isWaiting,
-  reject: isWaiting,
-  sendBack: (day) => isWaiting(day) && day.when === 'today' && tasksStillDue(day).length > 0,
-  count: (day) => day.verdict === 'missed',
+  verify: awaitsDecision,
+  reject: awaitsDecision,
+  sendBack: (day) => awaitsDecision(day) && day.when === 'today' && tasksStillDue(day).length > 0,
+  count: (day) => day.verdict === 'missed' || (wasPassedOver(day) && Boolean(day.record?.sentBack)),
   dayOff: (day) => day.when !== 'future' && ['pending', 'missed', 'rejected'].includes(day.verdict),
   cancelDayOff: (day) => day.isOff,
-  undo: (day) => isClosed(day.record?.state) && !isWaiting(day),
+  undo: (day) => isClosed(day.record?.state) && !awaitsDecision(day),
 };
 
 export const allows = (day: Day, type: DayEvent['type']): boolean => ALLOWS[type](day);
@@ -57,8 +67,7 @@ export const decisionsFor = (day: Day): DecisionType[] =>
   DECISIONS.filter((type) => allows(day, type));
 
 /** What an event needs to know besides the day. */
-export interface Terms {
-  instant: Instant;
+export interface Terms extends Moment {
   coinsPerDay: number;
   requireVerification: boolean;
   nextFinishedDate: DateKey | null;
@@ -70,13 +79,14 @@ export interface NextDay {
   pay?: string;
   takeBack?: string;
   isOff?: boolean;
-  news?: News['kind'];
+  /** A day done ahead of time is gone, as if it had never been. */
+  isCleared?: boolean;
 }
 
 /** An unfinished day with this list, which completes if every task is ticked. */
-function withList(record: DayRecord, tasks: ListedTask[], terms: Terms): NextDay {
+function withList(record: DayRecord, tasks: ListedTask[], terms: Terms, isSeen: boolean): NextDay {
   if (!isAllTicked(tasks)) {
-    const state = tasks.length > 0 ? 'open' : 'empty';
+    const state = tasks.length === 0 ? 'empty' : isSeen ? 'open' : 'unseen';
     const isSame = tasks === record.tasks && state === record.state;
     return { record: isSame ? record : { ...record, state, tasks } };
   }
@@ -102,60 +112,74 @@ function sendBack(day: Day, decision: Decision, terms: Terms): NextDay {
   const { taskIds = [] } = decision;
   const stillDue = tasksStillDue(day);
   const kept = stillDue.filter(({ id }) => !taskIds.includes(id));
-  if (kept.length === stillDue.length) throw fieldRefusal('taskIds', 'Choose at least one task');
+  if (kept.length === stillDue.length) throw new Refusal(CHOOSE_A_TASK);
   const reopened = { ...blankRecord(day.date), sentBack: true, note: noteOf(decision) };
   return {
-    ...withList(reopened, followTasks(kept, day.due), terms),
+    ...withList(reopened, followTasks(kept, day.due), terms, true),
     takeBack: 'Day sent back',
-    news: 'sentBack',
   };
 }
 
 function undo(record: DayRecord): NextDay {
   if (record.state === 'verified') {
-    return { record: { ...record, state: 'completed' }, news: 'verificationUndone' };
+    return { record: { ...record, state: 'completed' } };
   }
   if (record.state === 'rejected') {
     return {
       record: { ...record, state: 'completed', note: null },
       pay: record.paid ? 'Rejection undone' : undefined,
-      news: 'rejectionUndone',
     };
   }
   // An empty record is never missed, so a counted day with no tasks had no record at all.
-  const missed = { ...record, state: 'open', reward: 0, paid: false, celebrated: false } as const;
+  const state = record.wasUnseen ? 'unseen' : 'open';
+  const uncounted = {
+    ...record,
+    state,
+    reward: 0,
+    paid: false,
+    celebrated: false,
+    wasUnseen: false,
+  } as const;
   return {
-    record: record.tasks.length > 0 ? missed : undefined,
+    record: record.tasks.length > 0 || record.settled ? uncounted : undefined,
     takeBack: 'Counting undone',
-    news: 'countUndone',
   };
 }
+
+// So that the child can do the day when it comes.
+const CLEARED: NextDay = { record: undefined, takeBack: 'Day done ahead of time', isCleared: true };
 
 /** The one place where a day changes: from a day and an event to the next day and its coins. */
 export function nextDay(day: Day, event: DayEvent, terms: Terms): NextDay {
   if (!allows(day, event.type)) throw new Refusal('That no longer applies to this day');
   const record = day.record ?? blankRecord(day.date);
   switch (event.type) {
-    case 'list':
-      return withList(record, tasksOf(day), terms);
+    case 'visit':
+      return withList(record, tasksOf(day), terms, true);
+    case 'follow':
+      return withList(record, tasksOf(day), terms, record.state === 'open');
+    case 'ask':
+      return withList(record, tasksOf(day), terms, false);
+    case 'clear':
+      return CLEARED;
     case 'tick': {
-      const toggle = (task: ListedTask) =>
-        task.id === event.taskId
-          ? { ...task, tickedAt: task.tickedAt ? null : terms.instant }
-          : task;
-      return withList(record, tasksOf(day).map(toggle), terms);
+      const toggle = ({ utcOffset: _utcOffset, ...task }: ListedTask): ListedTask =>
+        task.tickedAt
+          ? { ...task, tickedAt: null }
+          : { ...task, tickedAt: terms.instant, utcOffset: terms.utcOffset };
+      const tasks = tasksOf(day).map((task) => (task.id === event.taskId ? toggle(task) : task));
+      return withList(record, tasks, terms, true);
     }
     case 'celebrate':
       return { record: { ...record, celebrated: true } };
     case 'verify':
       return { record: { ...record, state: 'verified', paid: true }, pay: DAY_COMPLETE_REASON };
-    case 'reject': {
-      const rejected = { ...record, state: 'rejected', note: noteOf(event) } as const;
-      // A day done under a wrong clock is cleared, so that the child can do it when it comes.
-      return day.when === 'future'
-        ? { record: undefined, takeBack: 'Day rejected', news: 'cleared' }
-        : { record: rejected, takeBack: 'Day rejected', news: 'rejected' };
-    }
+    case 'reject':
+      if (day.when === 'future') return CLEARED;
+      return {
+        record: { ...record, state: 'rejected', note: noteOf(event) },
+        takeBack: 'Day rejected',
+      };
     case 'sendBack':
       return sendBack(day, event, terms);
     case 'count':
@@ -163,12 +187,12 @@ export function nextDay(day: Day, event: DayEvent, terms: Terms): NextDay {
         record: {
           ...record,
           state: 'counted',
-          reward: terms.coinsPerDay,
+          reward: record.settled ? 0 : terms.coinsPerDay,
           paid: true,
           celebrated: true,
+          wasUnseen: record.state === 'unseen',
         },
         pay: 'Day counted by a parent',
-        news: 'counted',
       };
     case 'dayOff':
     case 'cancelDayOff':

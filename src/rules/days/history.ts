@@ -1,17 +1,21 @@
-import type {
-  Child,
-  CoinEntry,
-  DateKey,
-  DayRecord,
-  DayState,
-  History,
-  Month,
-} from '@/types/family';
 import { dateInMonth, dayOfMonth, monthOf } from '@/rules/calendar/dates';
+import {
+  DAY_STATES,
+  type Child,
+  type CoinEntry,
+  type DateKey,
+  type DayRecord,
+  type DayState,
+  type History,
+  type Month,
+} from '@/types/family';
 
-/** The child ticked every task, or a parent counted the day. It may have been rejected since. */
+/** Its list can no longer change: the day is done, or was done and has been rejected. */
 export const isClosed = (state: DayState | null | undefined): boolean =>
-  Boolean(state) && state !== 'open' && state !== 'empty';
+  Boolean(state) && state !== 'open' && state !== 'empty' && state !== 'unseen';
+
+/** Completed, with no decision from a parent yet. */
+export const isWaiting = (state: DayState | null | undefined): boolean => state === 'completed';
 
 /** `days` are in date order. */
 export function buildMonth(days: DayRecord[], entries: CoinEntry[]): Month {
@@ -79,15 +83,18 @@ export function datesWhere(
   passes: (state: DayState) => boolean,
   after: DateKey = '',
 ): DateKey[] {
+  const wanted = DAY_STATES.filter(passes);
   const dates: DateKey[] = [];
   const firstMonth = monthOf(after);
-  for (const [month, { states }] of Object.entries(history)) {
+  for (const [month, page] of Object.entries(history)) {
     if (month < firstMonth) continue;
-    states.forEach((state, index) => {
-      if (state && passes(state)) dates.push(dateInMonth(month, index + 1));
-    });
+    const { states } = page;
+    for (let index = month === firstMonth ? dayOfMonth(after) : 0; index < states.length; index++) {
+      const state = states[index];
+      if (state && wanted.includes(state)) dates.push(dateInMonth(month, index + 1));
+    }
   }
-  return dates.filter((date) => date > after).sort();
+  return dates.sort();
 }
 
 export const firstClosedAfter = (child: Child, date: DateKey): DateKey | undefined =>

@@ -1,8 +1,9 @@
-import type { Child, DateKey, MonthKey, TaskLabel } from '@/types/family';
-import { isForDay, sumOf } from '@/rules/coins/coins';
 import { rangeOfMonth } from '@/rules/calendar/dates';
-import { findRecord, monthAt } from './history';
-import { isDone, verdictsIn, type JudgedDate } from '@/rules/streak/verdict';
+import { isForDay, sumOf } from '@/rules/coins/coins';
+import { isDone, verdictsIn, type JudgedDate, type Verdict } from '@/rules/streak/verdict';
+import type { Child, DateKey, MonthKey } from '@/types/family';
+import { tallyTasks, tasksLeftOn, type TaskTally } from './effort';
+import { monthAt } from './history';
 
 const TASKS_NAMED = 5;
 
@@ -11,30 +12,29 @@ export interface MonthReport {
   done: number;
   /** Done, missed or rejected. A today that is still to do is not counted against the child. */
   asked: number;
-  /** What the month's days hold. Coins added or deducted by hand are left out. */
+  /** What the month's done days hold. Coins added or deducted by hand are left out. */
   coins: number;
-  /** On missed days whose list was opened, most often first. */
-  leftUndone: { task: TaskLabel; times: number }[];
+  /** On missed and counted days whose list was opened: the top few, and all that tie with them. */
+  leftUndone: TaskTally[];
 }
 
 export function monthReport(child: Child, month: MonthKey, today: DateKey): MonthReport {
   const range = rangeOfMonth(month);
   const days = verdictsIn(child, range, today);
   const lived = days.filter(({ date }) => date <= today);
-  const missed = lived.filter(({ verdict }) => verdict === 'missed');
-  const done = lived.filter(({ verdict }) => isDone(verdict)).length;
-
-  const undone = new Map<string, MonthReport['leftUndone'][number]>();
-  for (const task of missed.flatMap(({ date }) => findRecord(child, date)?.tasks ?? [])) {
-    if (!task.tickedAt) undone.set(task.id, { task, times: (undone.get(task.id)?.times ?? 0) + 1 });
-  }
+  const datesThatWere = (...verdicts: Verdict[]) =>
+    lived.filter(({ verdict }) => verdicts.includes(verdict)).map(({ date }) => date);
+  const done = lived.filter(({ verdict }) => isDone(verdict)).map(({ date }) => date);
+  const undone = tallyTasks(
+    datesThatWere('missed', 'counted').flatMap((date) => tasksLeftOn(child, date)),
+  );
+  const fewestNamed = undone[TASKS_NAMED - 1]?.times ?? 0;
+  const dayEntries = monthAt(child, range.from).entries().filter(isForDay);
   return {
     days,
-    done,
-    asked: done + missed.length + lived.filter(({ verdict }) => verdict === 'rejected').length,
-    coins: sumOf(monthAt(child, range.from).entries().filter(isForDay)),
-    leftUndone: Array.from(undone.values())
-      .sort((a, b) => b.times - a.times)
-      .slice(0, TASKS_NAMED),
+    done: done.length,
+    asked: done.length + datesThatWere('missed', 'rejected').length,
+    coins: sumOf(dayEntries.filter(({ date }) => done.includes(date))),
+    leftUndone: undone.filter(({ times }) => times >= fewestNamed),
   };
 }

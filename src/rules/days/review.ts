@@ -1,9 +1,7 @@
-import type { Child, DateKey, DayRef } from '@/types/family';
 import { coinsOwed } from '@/rules/coins/coins';
+import type { Child, DateKey, DayRef, Month } from '@/types/family';
 import type { Day } from './day';
-import { datesWhere, findRecord } from './history';
-
-const isWaiting = (state: string | null) => state === 'completed';
+import { datesWhere, findRecord, isWaiting } from './history';
 
 /** Completed days that have no decision yet, oldest first. */
 export const waitingDates = (child: Child): DateKey[] => datesWhere(child, isWaiting);
@@ -12,10 +10,18 @@ export const waitingDates = (child: Child): DateKey[] => datesWhere(child, isWai
 export const verifiableDates = (child: Child, today: DateKey): DateKey[] =>
   waitingDates(child).filter((date) => date <= today);
 
-export const waitingCount = (children: Child[]): number =>
-  children
-    .flatMap(({ history }) => Object.values(history))
-    .reduce((sum, { states }) => sum + states.filter(isWaiting).length, 0);
+// Review is optional, so years of days can wait, and the Parent Panel counts them at every change.
+const waitingIn = new WeakMap<Month, number>();
+
+export function waitingCount(children: Child[]): number {
+  let total = 0;
+  for (const month of children.flatMap(({ history }) => Object.values(history))) {
+    const count = waitingIn.get(month) ?? month.states.filter(isWaiting).length;
+    waitingIn.set(month, count);
+    total += count;
+  }
+  return total;
+}
 
 /** Newest first. */
 export const waitingDays = (children: Child[]): DayRef[] =>

@@ -1,8 +1,8 @@
-import type { Child, Family, Moment } from '@/types/family';
-import type { Context } from '@/rules/days/applyDayEvent';
 import { assertPinFree } from '@/rules/access/pins';
+import type { Context } from '@/rules/days/applyDayEvent';
 import { fieldRefusal, Refusal } from '@/rules/input/refusal';
 import { isolate, isSameName, spellsName } from '@/rules/input/text';
+import type { Child, Family, Moment } from '@/types/family';
 
 export const MOST_CHILDREN = 20;
 
@@ -56,12 +56,17 @@ export function addChild(family: Family, profile: Profile, now: Moment): Family 
     createdAt: now.instant,
     tasks: [],
     schedule: [],
-    daysOff: [],
+    unseenDates: [],
+    breaks: [],
     news: [],
+    milestone: null,
+    goal: null,
+    lastSpentOn: null,
+    lastAdjustment: null,
     history: {},
     coinBalance: 0,
     coinsWaiting: 0,
-    lastFinishedOn: null,
+    justFinishedOn: null,
   };
   return { ...family, children: [...family.children, child] };
 }

@@ -1,9 +1,9 @@
-import type { Family, Household, Moment } from '@/types/family';
 import { assertPinFree, PARENT } from '@/rules/access/pins';
 import { fieldRefusal } from '@/rules/input/refusal';
+import type { Family, Household, Moment } from '@/types/family';
 
 export function newFamily(
-  settings: Pick<Household, 'parentPinHash' | 'pinSalt' | 'verseEnabled'>,
+  settings: Pick<Household, 'parentPinHash' | 'pinSalt' | 'verseEnabled' | 'isSpareUnread'>,
   now: Moment,
 ): Family {
   return {
@@ -12,6 +12,7 @@ export function newFamily(
       requireVerification: false,
       eraseRequestedAt: null,
       lastBackupAt: null,
+      backupPutOffAt: null,
       createdAt: now.instant,
     },
     children: [],

@@ -1,27 +1,29 @@
-import type { Child, DateRange, News } from '@/types/family';
+import isEqual from 'fast-deep-equal';
+import type { Child, DateKey, News } from '@/types/family';
 
 // The list sits in the root, so it must not grow while a child stays away.
 const MOST_NEWS = 30;
 
-const subjectOf = ({ kind }: News) =>
-  kind === 'coins' ? null : kind === 'daysOff' || kind === 'daysOffCancelled' ? 'break' : 'day';
+const newsOfDay = ({ news }: Child, date: DateKey) =>
+  news.find((item) => item.kind === 'day' && item.date === date);
 
-/** Unread news of the same dates is replaced, so a child never reads a rejection that was undone. */
-export function tell(
-  child: Child,
-  kind: News['kind'],
-  { from, to }: DateRange,
-  { coins = 0, note = null }: Partial<Pick<News, 'coins' | 'note'>> = {},
-): Child {
-  const item = { kind, from, to, coins, note };
-  const subject = subjectOf(item);
-  const isReplaced = (old: News) =>
-    subject !== null && subjectOf(old) === subject && old.from >= from && old.to <= to;
-  const replaced = child.news.filter(isReplaced);
-  const kept = child.news.filter((old) => !isReplaced(old));
-  const net = replaced.reduce((sum, old) => sum + old.coins, coins);
-  return { ...child, news: [...kept, { ...item, coins: net }].slice(-MOST_NEWS) };
+export function dismissNews(child: Child, item: News | undefined): Child {
+  const index = child.news.findLastIndex((other) => isEqual(other, item));
+  return index < 0 ? child : { ...child, news: child.news.filter((_, place) => place !== index) };
 }
 
-export const markNewsRead = (child: Child): Child =>
-  child.news.length === 0 ? child : { ...child, news: [] };
+export const forgetNewsOf = (child: Child, date: DateKey): Child =>
+  dismissNews(child, newsOfDay(child, date));
+
+/** A day has one message. A decision that is taken back before the child has read it leaves none. */
+export function tell(child: Child, item: News): Child {
+  const unread = item.kind === 'day' ? newsOfDay(child, item.date) : undefined;
+  const rest = dismissNews(child, unread);
+  const coins = item.coins + (unread?.coins ?? 0);
+  if (unread && coins === 0 && item.note === null) return rest;
+  return { ...rest, news: [...rest.news, { ...item, coins }].slice(-MOST_NEWS) };
+}
+
+/** Today's comes first, since it may ask for something. The rest come in the order they happened. */
+export const nextNews = (child: Child, today: DateKey): News | undefined =>
+  newsOfDay(child, today) ?? child.news[0];

@@ -1,13 +1,15 @@
 import * as v from 'valibot';
-import { SLOTS, CHILD_COLOURS } from '@/types/family';
-import { ALL_WEEKDAYS } from '@/rules/calendar/dates';
 import { PIN_IN_USE } from '@/rules/access/pins';
+import { ALL_WEEKDAYS } from '@/rules/calendar/dates';
+import { CHILD_COLOURS, SLOTS } from '@/types/family';
 import { fieldRefusal, Refusal, type FieldErrors } from './refusal';
 import { isOneEmoji, tidyText, toAsciiDigits, visibleLength } from './text';
 
 export const PIN_LENGTH = 4;
 export const DEFAULT_COINS_PER_DAY = 5;
 export const ERASE_WORD = 'ERASE';
+export const MOST_COINS_AT_ONCE = 1000;
+export const CHOOSE_A_TASK = 'Choose at least one task';
 
 const optionalText = (most: number) =>
   v.pipe(
@@ -53,9 +55,15 @@ export const editedChildInput = v.object({
   ),
 });
 
+const title = requiredText(40, 'Enter a title');
+const icon = v.pipe(v.string(), v.transform(tidyText), v.check(isOneEmoji, 'Choose one emoji'));
+
+export const goalInput = v.object({ title, price: wholeNumber(1, MOST_COINS_AT_ONCE), icon });
+export type GoalDraft = v.InferInput<typeof goalInput>;
+
 export const taskInput = v.object({
-  title: requiredText(40, 'Enter a title'),
-  icon: v.pipe(v.string(), v.transform(tidyText), v.check(isOneEmoji, 'Choose one emoji')),
+  title,
+  icon,
   slot: v.picklist(SLOTS),
   weekdays: v.pipe(
     v.array(v.number()),
@@ -67,8 +75,8 @@ export const taskInput = v.object({
 export type TaskDraft = v.InferInput<typeof taskInput>;
 
 export const adjustmentInput = v.object({
-  direction: v.picklist(['add', 'deduct']),
-  amount: wholeNumber(1, 1000),
+  direction: v.picklist(['add', 'deduct', 'spend']),
+  amount: wholeNumber(1, MOST_COINS_AT_ONCE),
   reason: requiredText(60, 'Enter a reason'),
 });
 export type AdjustmentDraft = v.InferInput<typeof adjustmentInput>;

@@ -42,7 +42,7 @@ export function initialOf(name: string): string {
 export const isOneEmoji = (text: string): boolean => visibleLength(text) === 1 && EMOJI.test(text);
 
 // Upper case first, so that "ß" matches "SS". Keyboards differ in their apostrophes and dashes.
-const fold = (name: string) =>
+export const foldName = (name: string) =>
   tidyText(name)
     .toUpperCase()
     .toLowerCase()
@@ -50,10 +50,10 @@ const fold = (name: string) =>
     .replace(/[‐-―]/g, '-');
 
 /** Whether two names read the same. */
-export const isSameName = (a: string, b: string): boolean => fold(a) === fold(b);
+export const isSameName = (a: string, b: string): boolean => foldName(a) === foldName(b);
 
 const lettersOf = (name: string) =>
-  Array.from(splitGraphemes(fold(name).normalize('NFD')))
+  Array.from(splitGraphemes(foldName(name).normalize('NFD')))
     .filter((character) => !EMOJI.test(character) && VISIBLE.test(character))
     .join('')
     .replace(/['".,\-\u0300-\u036f\u200c\u200d]/g, '');

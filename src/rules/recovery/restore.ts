@@ -1,11 +1,15 @@
-import type { Child, Family, Household, Moment } from '@/types/family';
-import { findChild } from '@/rules/family/children';
-import { PARENT, PIN_IN_USE } from '@/rules/access/pins';
-import { fieldRefusal } from '@/rules/input/refusal';
+import { assertPinFree, PARENT } from '@/rules/access/pins';
+import { withDaysOff } from '@/rules/breaks/breaks';
+import { shiftDate } from '@/rules/calendar/dates';
+import { clipRanges, FOREVER } from '@/rules/calendar/ranges';
+import { awaitVisit } from '@/rules/days/asking';
+import { findRecord, isClosed } from '@/rules/days/history';
+import { findChild, updateChild, type ChildRule } from '@/rules/family/children';
+import type { Child, DateKey, DateRange, Family, Household, Moment } from '@/types/family';
 
 /** What a backup file holds: a family without its PINs. */
 export interface Backup {
-  saved: Moment;
+  saved: Pick<Moment, 'today' | 'instant'>;
   household: Pick<Household, 'verseEnabled' | 'requireVerification' | 'createdAt'>;
   /** Each `pinHash` is blank. */
   children: Child[];
@@ -25,27 +29,44 @@ export const ownersNeedingPins = (backup: Backup, current: Family | null): strin
 /** The form field for an owner's new PIN. */
 export const pinFieldOf = (owner: string): string => (owner === PARENT ? 'pin' : `pin:${owner}`);
 
-/** `newHashes` has a hash, made with `pinSalt`, for each owner who needs one. */
+/** `newHashes` has a hash, made with the device's salt, for each owner who needs one. */
 export function restoreFamily(
   backup: Backup,
   current: Family | null,
-  pinSalt: string,
+  device: Pick<Household, 'pinSalt' | 'isSpareUnread'>,
   newHashes: Record<string, string>,
 ): Family {
   const hashOf = (owner: string) => hashOnDevice(current, owner) ?? newHashes[owner] ?? '';
-  const taken = new Set(ownersOf(backup).map((owner) => hashOnDevice(current, owner)));
-  for (const owner of ownersNeedingPins(backup, current)) {
-    if (taken.has(hashOf(owner))) throw fieldRefusal(pinFieldOf(owner), PIN_IN_USE);
-    taken.add(hashOf(owner));
-  }
-  return {
+  const family = {
     household: {
       ...backup.household,
       parentPinHash: hashOf(PARENT),
-      pinSalt,
+      ...device,
       eraseRequestedAt: null,
+      backupPutOffAt: null,
       lastBackupAt: backup.saved.instant,
     },
     children: backup.children.map((child) => ({ ...child, pinHash: hashOf(child.id) })),
   };
+  // From the last, so that of two equal PINs the later field is the one at fault.
+  for (const owner of ownersNeedingPins(backup, current).reverse()) {
+    assertPinFree(family, hashOf(owner), owner, pinFieldOf(owner));
+  }
+  return family;
+}
+
+/** The past dates of which a copy saved on this date knows nothing. */
+export function datesSince(child: Child, savedOn: DateKey, today: DateKey): DateRange | undefined {
+  const from = isClosed(findRecord(child, savedOn)?.state) ? shiftDate(savedOn, 1) : savedOn;
+  return clipRanges([{ from, to: shiftDate(today, -1) }], { from: child.addedOn, to: FOREVER })[0];
+}
+
+/** Goes on from an older copy. Nobody knows what happened since, so none of it costs a streak. */
+export function resume(family: Family, savedOn: DateKey, now: Moment): Family {
+  if (savedOn >= now.today) return family;
+  const excuse: ChildRule = (child, context) => {
+    const unknown = datesSince(child, savedOn, now.today);
+    return awaitVisit(unknown ? withDaysOff(child, unknown) : child, context);
+  };
+  return family.children.reduce((next, { id }) => updateChild(next, id, excuse, now), family);
 }

@@ -1,12 +1,14 @@
-import type { Child, DateKey, Family, Moment, MonthKey, MonthRef } from '@/types/family';
-import { findChild } from '@/rules/family/children';
-import { ledgerTotal, post } from '@/rules/coins/coins';
+import { withDaysOff } from '@/rules/breaks/breaks';
+import { tasksDueOn } from '@/rules/breaks/cover';
 import { earlierOf, laterOf, monthOf, rangeOfMonth, shiftDate } from '@/rules/calendar/dates';
+import { coinsHeld, ledgerTotal, post } from '@/rules/coins/coins';
 import { blankRecord, followTasks } from '@/rules/days/day';
-import { withDaysOff } from '@/rules/breaks/daysOff';
 import { datesWhere, findRecord, isClosed, withEntry, withRecord } from '@/rules/days/history';
 import { countCoinsWaiting } from '@/rules/days/review';
-import { tasksDueOn } from '@/rules/streak/schedule';
+import { findChild } from '@/rules/family/children';
+import { verdictsIn } from '@/rules/streak/verdict';
+import type { Child, DateKey, Family, Moment, MonthKey, MonthRef } from '@/types/family';
+import { coinsAddUp } from './consistency';
 
 /** A family that was read without some of its months. */
 export interface Remains {
@@ -21,6 +23,18 @@ function excuse(child: Child, month: MonthKey, since: DateKey, now: Moment): Chi
   const { from, to } = rangeOfMonth(month);
   const yesterday = shiftDate(now.today, -1);
   return withDaysOff(child, { from: laterOf(from, since), to: earlierOf(to, yesterday) });
+}
+
+/** Any day of a lost page may have been paid there, and the balance holds that. None pays again. */
+function settleMonth(child: Child, month: MonthKey, { today }: Moment): Child {
+  return verdictsIn(child, rangeOfMonth(month), today).reduce((next, { date, verdict }) => {
+    const record =
+      findRecord(child, date) ??
+      (verdict === 'missed' ? { ...blankRecord(date), state: 'open' as const } : undefined);
+    if (!record || (date >= today && !isClosed(record.state))) return next;
+    const paidUp = isClosed(record.state) && { paid: true, reward: coinsHeld(child, date) };
+    return withRecord(next, date, { ...record, ...paidUp, settled: true });
+  }, child);
 }
 
 /** A finished today stays finished, or it could be done and paid a second time. */
@@ -53,20 +67,18 @@ function carryCoins(child: Child, now: Moment): Child {
 }
 
 const hasLostToday = (child: Child, { today }: Moment) =>
-  child.lastFinishedOn === today && !isClosed(findRecord(child, today)?.state);
+  child.justFinishedOn === today && !isClosed(findRecord(child, today)?.state);
 
 /** Whether the history, with these months filled in, bears out all that is kept beside it. */
 function isWhole(child: Child, months: MonthKey[]): boolean {
-  const last = child.lastFinishedOn;
+  const last = child.justFinishedOn;
   const isBehind =
     last !== null && months.includes(monthOf(last)) && !isClosed(findRecord(child, last)?.state);
-  const addsUp =
-    ledgerTotal(child) === child.coinBalance && countCoinsWaiting(child) === child.coinsWaiting;
-  return addsUp && !isBehind;
+  return coinsAddUp(child) && !isBehind;
 }
 
 /** Takes what another copy has of the lost months, and makes up for what it lacks. */
-function mend(
+export function mendChild(
   child: Child,
   months: MonthKey[],
   copy: Child | undefined,
@@ -81,17 +93,23 @@ function mend(
   const lastKnown = copy && datesWhere(copy, isClosed).at(-1);
   const sinceOf = (month: MonthKey) =>
     lastKnown && copy.history[month] ? shiftDate(lastKnown, 1) : child.addedOn;
-  const excused = months.reduce((next, month) => excuse(next, month, sinceOf(month), now), filled);
+  const excused = months.reduce(
+    (next, month) => excuse(settleMonth(next, month, now), month, sinceOf(month), now),
+    filled,
+  );
   const kept = hasLostToday(filled, now) ? keepToday(excused, now) : excused;
   return { ...carryCoins(kept, now), bestFloor: Math.max(child.bestFloor, best) };
 }
 
+export const monthsLostBy = ({ id }: Child, lost: MonthRef[]): MonthKey[] =>
+  lost.filter(({ childId }) => childId === id).map(({ month }) => month);
+
 function mendFamily({ rest, lost, bests }: Remains, copy: Family | null, now: Moment): Family {
   const children = rest.children.map((child) => {
-    const months = lost.filter(({ childId }) => childId === child.id).map(({ month }) => month);
+    const months = monthsLostBy(child, lost);
     if (months.length === 0) return child;
     const twin = copy ? findChild(copy, child.id) : undefined;
-    return mend(child, months, twin, bests[child.id] ?? 0, now);
+    return mendChild(child, months, twin, bests[child.id] ?? 0, now);
   });
   return { ...rest, children };
 }
@@ -100,10 +118,6 @@ function mendFamily({ rest, lost, bests }: Remains, copy: Family | null, now: Mo
 export const continueWithout = (remains: Remains, now: Moment): Family =>
   mendFamily(remains, null, now);
 
-/** Fills the lost months from another copy of the family. Null if it has none of them. */
-export function fillFrom(remains: Remains, copy: Family, now: Moment): Family | null {
-  const hasAny = remains.lost.some(
-    ({ childId, month }) => findChild(copy, childId)?.history[month],
-  );
-  return hasAny ? mendFamily(remains, copy, now) : null;
-}
+/** Fills the lost months from another copy of the family, as far as it has them. */
+export const fillFrom = (remains: Remains, copy: Family, now: Moment): Family =>
+  mendFamily(remains, copy, now);

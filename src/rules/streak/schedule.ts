@@ -1,67 +1,82 @@
-import type { Child, DateKey, SchedulePeriod, Task } from '@/types/family';
-import { ALL_WEEKDAYS, earlierOf, shiftDate, weekdayOf } from '@/rules/calendar/dates';
+import isEqual from 'fast-deep-equal';
+import { coverOn, dueAmong, type Cover } from '@/rules/breaks/cover';
+import { ALL_WEEKDAYS, isSurelyWrong, isWithin, shiftDate } from '@/rules/calendar/dates';
+import { clipRanges, FOREVER } from '@/rules/calendar/ranges';
 import { datesWhere, firstClosedAfter, isClosed } from '@/rules/days/history';
+import type { Child, DateKey, DateRange, SchedulePeriod } from '@/types/family';
 
-// A finished day this near ahead is taken to mean that the clock is behind. One further off is
-// taken for a stray, done under a clock that was ahead. docs/streak.md gives the reasoning.
-const NEAR_DAYS = 31;
+// The schedule is what the past is judged by, so that no later edit changes it.
 
-export function tasksDueOn({ tasks }: Child, date: DateKey): Task[] {
-  const weekday = weekdayOf(date);
-  return tasks.filter((task) => task.weekdays.includes(weekday));
+type Asked = Omit<SchedulePeriod, 'from'>;
+
+const NOTHING: Asked = { weekdays: [], mornings: [], evenings: [] };
+
+function recordedOn({ schedule }: Child, date: DateKey): Asked {
+  const { weekdays, mornings, evenings } = schedule.findLast(({ from }) => from <= date) ?? NOTHING;
+  return { weekdays, mornings, evenings };
 }
 
-const isNear = (later: DateKey | undefined, today: DateKey): boolean =>
-  later !== undefined && later <= shiftDate(today, NEAR_DAYS);
-
-export const isClockBehind = (child: Child, today: DateKey): boolean =>
-  isNear(firstClosedAfter(child, today), today);
-
-/** The schedule with the live tasks in force from `from`, and with or without later periods. */
-function scheduleFrom(child: Child, from: DateKey, keepsLater: boolean): SchedulePeriod[] {
-  const weekdays = ALL_WEEKDAYS.filter((day) =>
-    child.tasks.some((task) => task.weekdays.includes(day)),
-  );
-  const past = child.schedule.filter((period) => period.from < from);
-  const later = keepsLater ? child.schedule.filter((period) => period.from > from) : [];
-  const isUnchanged = (past.at(-1)?.weekdays ?? []).join() === weekdays.join();
-  return [...past, ...(isUnchanged ? [] : [{ from, weekdays }]), ...later];
+/** Half days can repeat for ever, so they are left to the verdict. Chosen tasks are taken off here. */
+function liveOn(child: Child, date: DateKey): Asked {
+  const { taskIds } = coverOn(child, date);
+  const dueUnder = (cover: Partial<Cover>) =>
+    ALL_WEEKDAYS.filter((weekday) => dueAmong(child.tasks, weekday, cover).length > 0);
+  return {
+    weekdays: dueUnder({ taskIds }),
+    mornings: dueUnder({ taskIds, evening: true }),
+    evenings: dueUnder({ taskIds, morning: true }),
+  };
 }
 
-/** Whether most of the child's life lies after today. One such day could be a stray. */
-function isMostlyAhead(child: Child, today: DateKey): boolean {
-  const finished = datesWhere(child, isClosed);
-  const ahead = finished.filter((date) => date > today).length;
-  return ahead > Math.max(1, finished.length - ahead);
+function inBoth(a: Asked, b: Asked): Asked {
+  const shared = (part: keyof Asked) => a[part].filter((weekday) => b[part].includes(weekday));
+  return {
+    weekdays: shared('weekdays'),
+    mornings: shared('mornings'),
+    evenings: shared('evenings'),
+  };
 }
 
-/** Makes a period begin on `date`, so that no period recorded before it can reach past it. */
-function withPeriodFrom(child: Child, date: DateKey): Child {
-  const earlier = child.schedule.filter(({ from }) => from <= date);
-  const inForce = earlier.at(-1);
-  if (inForce?.from === date) return child;
-  const period = { from: date, weekdays: inForce?.weekdays ?? [] };
-  return { ...child, schedule: [...earlier, period, ...child.schedule.slice(earlier.length)] };
+/** With a finished day after today, either the clock is behind or that day is a stray. */
+export const isDateInDoubt = (child: Child, today: DateKey): boolean =>
+  firstClosedAfter(child, today) !== undefined;
+
+/**
+ * Puts the live tasks in force from today. While the date is in doubt, that may ask less and never
+ * more, and leaves alone the days between those finished ahead, but for any in `excused`.
+ */
+export function recordSchedule(child: Child, today: DateKey, excused?: DateRange): Child {
+  if (isSurelyWrong(today)) return child;
+  const ahead = datesWhere(child, isClosed, today);
+  const reach = [
+    { from: today, to: shiftDate(ahead[0] ?? today, -1) },
+    { from: ahead.at(-1) ?? today, to: FOREVER },
+    ...(excused ? [excused] : []),
+  ];
+  function askedOn(date: DateKey): Asked {
+    const recorded = recordedOn(child, date);
+    if (!reach.some((range) => isWithin(date, range))) return recorded;
+    return ahead.length > 0 ? inBoth(recorded, liveOn(child, date)) : liveOn(child, date);
+  }
+
+  const taskBreaks = child.breaks.flatMap(({ shape, dates }) => (shape.taskIds ? dates : []));
+  const edges = clipRanges([...reach, ...taskBreaks], { from: today, to: FOREVER })
+    .flatMap(({ from, to }) => (to === FOREVER ? [from] : [from, shiftDate(to, 1)]))
+    .concat(child.schedule.map(({ from }) => from).filter((from) => from > today));
+  const schedule = child.schedule.filter(({ from }) => from < today);
+  let inForce = recordedOn(child, shiftDate(today, -1));
+  for (const from of new Set(edges.sort())) {
+    const asked = askedOn(from);
+    if (!isEqual(asked, inForce)) schedule.push({ from, ...asked });
+    inForce = asked;
+  }
+  return isEqual(schedule, child.schedule) ? child : { ...child, schedule };
 }
 
-/** Records the live tasks as the schedule from today on, unless that could change days lived. */
-export function recordSchedule(child: Child, today: DateKey): Child {
-  const laterFinished = firstClosedAfter(child, today);
-  if (today < child.addedOn || isNear(laterFinished, today)) return child;
-  const fenced =
-    laterFinished && isMostlyAhead(child, today) ? withPeriodFrom(child, laterFinished) : child;
-  const schedule = scheduleFrom(fenced, today, laterFinished !== undefined);
-  const isSame = JSON.stringify(schedule) === JSON.stringify(child.schedule);
-  return isSame ? child : { ...child, schedule };
-}
+/** A visit before the date added moves that date back. */
+export const correctStart = (child: Child, today: DateKey): Child =>
+  today < child.addedOn && !isSurelyWrong(today) ? { ...child, addedOn: today } : child;
 
-/** A visit before the date added moves that date back, if it was the profile's clock that erred. */
-export function correctStart(child: Child, today: DateKey): Child {
-  if (today >= child.addedOn) return child;
-  const finished = datesWhere(child, isClosed);
-  const since = finished.filter((date) => date >= child.addedOn).length;
-  const isOutnumbered = finished.length - since > since && !isNear(child.addedOn, today);
-  if (since > 0 && !isOutnumbered) return child;
-  const addedOn = earlierOf(finished[0] ?? today, today);
-  return { ...child, addedOn, schedule: scheduleFrom(child, addedOn, since > 0) };
-}
+/** A flight west can put a finished day one date ahead. Further than that, a clock was wrong. */
+export const hasDayFarAhead = (child: Child, today: DateKey): boolean =>
+  isDateInDoubt(child, shiftDate(today, 1));

@@ -1,7 +1,8 @@
+import { dateOfDay, dayNumber } from '@/rules/calendar/dates';
+import { datesWhere, firstClosedAfter } from '@/rules/days/history';
 import type { Child, DateKey } from '@/types/family';
-import { dateInMonth, dateOfDay, dayNumber, shiftDate } from '@/rules/calendar/dates';
-import { firstClosedAfter, isClosed, monthsOf, withRecord } from '@/rules/days/history';
-import { isDone, judgeOf, type JudgedDate, type Verdict } from './verdict';
+import { walkRuns, type Runs } from './runs';
+import { judgeOf, type JudgedDate, type Verdict } from './verdict';
 
 export interface Streak {
   current: number;
@@ -10,77 +11,65 @@ export interface Streak {
   began: DateKey | null;
   /** The missed or rejected day that ended the run before the current one, if there was one. */
   previousEnd: JudgedDate | null;
+  previousLength: number;
   today: Verdict;
 }
 
 const MILESTONES = [3, 7, 14, 30, 100, 365];
-const RECENT_DAYS = 7;
 
 export const isMilestone = (streak: number): boolean => MILESTONES.includes(streak);
 
 export const isFlameLit = (streak: Streak): boolean =>
   streak.current > 0 && streak.today !== 'pending';
 
-/**
- * Walks forward from one finished day to the next, up to day number `last`. The days between are
- * judged only while a run is alive, so the cost follows the history and not the calendar.
- */
-function walkRuns(child: Child, last: number) {
-  const { verdictOn, nextAtRisk } = judgeOf(child);
-  const run = { length: 0, longest: 0, began: 0, reached: 0, endedOn: null as number | null };
+const bestIn = ({ bestFloor }: Child, { length, longestEnded }: Runs) =>
+  Math.max(bestFloor, length, longestEnded);
 
-  function stopAt(day: number) {
-    const verdict = verdictOn(day);
-    if (verdict === 'off' || verdict === 'rest') return;
-    run.length = 0;
-    run.endedOn = verdict === 'beforeStart' ? null : day;
-  }
-
-  function crossTo(end: number) {
-    for (let day = run.reached + 1; day < end && run.length > 0; day = nextAtRisk(day)) stopAt(day);
-    run.reached = end;
-  }
-
-  for (const [month, { states }] of monthsOf(child.history)) {
-    const firstDay = dayNumber(dateInMonth(month, 1));
-    for (let day = firstDay; day < firstDay + states.length && day <= last; day++) {
-      const state = states[day - firstDay];
-      if (!isClosed(state)) continue;
-      crossTo(day);
-      if (isDone(state)) {
-        if (run.length === 0) run.began = day;
-        run.longest = Math.max(run.longest, ++run.length);
-      } else if (run.length > 0) stopAt(day);
-    }
-  }
-  if (Number.isFinite(last)) crossTo(last);
-  return run;
-}
-
-export const bestOf = (child: Child): number =>
-  Math.max(child.bestFloor, walkRuns(child, Infinity).longest);
+export const bestOf = (child: Child): number => bestIn(child, walkRuns(child));
 
 export function streakOf(child: Child, today: DateKey): Streak {
   const { verdictOn } = judgeOf(child, today);
-  const { length, longest, began, endedOn } = walkRuns(child, dayNumber(today));
+  const runs = walkRuns(child, today);
+  const { length, began, endedOn } = runs;
   const todaysVerdict = verdictOn(dayNumber(today));
   const current = todaysVerdict === 'beforeStart' ? 0 : length;
   return {
     current,
-    best: firstClosedAfter(child, today) ? bestOf(child) : Math.max(child.bestFloor, longest),
+    best: firstClosedAfter(child, today) ? bestOf(child) : bestIn(child, runs),
     began: current > 0 ? dateOfDay(began) : null,
     previousEnd:
       endedOn === null ? null : { date: dateOfDay(endedOn), verdict: verdictOn(endedOn) },
+    previousLength: runs.lastEnded,
     today: todaysVerdict,
   };
 }
 
-/** Whether finishing today took the streak past the best. */
-export const isNewBest = (child: Child, today: DateKey): boolean =>
-  streakOf(child, today).current > bestOf(withRecord(child, today, undefined));
+/** Whether this is the day on which the run passes the best of the earlier ones. */
+export function isNewBest(child: Child, today: DateKey): boolean {
+  const { length, longestEnded } = walkRuns(child, today);
+  // With nothing ended or rejected, a floor can only have come from this very run.
+  const hasEarlierRun =
+    longestEnded > 0 || datesWhere(child, (state) => state === 'rejected').length > 0;
+  return hasEarlierRun && length > 1 && length === Math.max(longestEnded, child.bestFloor) + 1;
+}
 
-/** The missed day of the last week that ended a run, which a parent may want to mend. */
-export const recentBreakOf = ({ previousEnd }: Streak, today: DateKey): DateKey | null =>
-  previousEnd?.verdict === 'missed' && previousEnd.date >= shiftDate(today, -RECENT_DAYS)
-    ? previousEnd.date
-    : null;
+/** Notes a milestone that counting this date reached, and that neither run beside it had. */
+export function noteMilestone(child: Child, date: DateKey, today: DateKey): Child {
+  const upToIt = walkRuns(child, date).length;
+  const { current, began } = streakOf(child, today);
+  const joined = began !== null && began <= date ? current : upToIt;
+  const longerPart = Math.max(upToIt - 1, joined - upToIt);
+  const days = MILESTONES.findLast((milestone) => longerPart < milestone && milestone <= joined);
+  return days ? { ...child, milestone: { date, days } } : child;
+}
+
+/** The noted milestone, if it belongs to the run that is alive. */
+export function milestoneToCelebrate(child: Child, today: DateKey): number | null {
+  if (!child.milestone) return null;
+  const { date, days } = child.milestone;
+  const { current, began } = streakOf(child, today);
+  return began !== null && began <= date && current >= days ? days : null;
+}
+
+export const forgetMilestone = (child: Child): Child =>
+  child.milestone ? { ...child, milestone: null } : child;

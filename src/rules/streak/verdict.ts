@@ -1,4 +1,4 @@
-import type { Child, DateKey, DateRange, DayState } from '@/types/family';
+import { coverOfDay, tasksDueOn, type Cover } from '@/rules/breaks/cover';
 import {
   dateOfDay,
   datesIn,
@@ -8,11 +8,12 @@ import {
   weekdayOfDay,
 } from '@/rules/calendar/dates';
 import { monthAt } from '@/rules/days/history';
-import { tasksDueOn } from './schedule';
+import type { Child, DateKey, DateRange, DayState } from '@/types/family';
 
 export type Verdict =
   | 'completed'
   | 'verified'
+  | 'counted'
   | 'off'
   | 'rejected'
   | 'pending'
@@ -21,7 +22,7 @@ export type Verdict =
   | 'rest'
   | 'ahead';
 
-export const isDone = (day: Verdict | DayState | null | undefined): boolean =>
+export const isDone = (day: Verdict | DayState | null | undefined) =>
   day === 'completed' || day === 'verified' || day === 'counted';
 
 const SHORTEST_MONTH = 28;
@@ -48,33 +49,33 @@ export function judgeOf(child: Child, today?: DateKey) {
   const stateOn = stateReader(child);
   const start = dayNumber(child.addedOn);
   const todayNumber = today ? dayNumber(today) : Infinity;
-  const periods = child.schedule.map(({ from, weekdays }) => ({ from: dayNumber(from), weekdays }));
-  const breaks = child.daysOff.map(({ from, to }) => ({
-    from: dayNumber(from),
-    to: dayNumber(to),
-  }));
+  const periods = child.schedule.map((period) => ({ ...period, from: dayNumber(period.from) }));
+  const unseen = child.unseenDates.map(dayNumber);
+  const periodOn = (day: number) => periods.findLast(({ from }) => from <= day);
 
-  const weekdaysAsOf = (day: number) => periods.findLast(({ from }) => from <= day)?.weekdays ?? [];
-  const breakOn = (day: number) => breaks.find(({ from, to }) => from <= day && day <= to);
+  function hadTasks(day: number, cover: Cover): boolean {
+    if (cover.morning && cover.evening) return false;
+    const left = cover.morning ? 'evenings' : cover.evening ? 'mornings' : 'weekdays';
+    return periodOn(day)?.[left].includes(weekdayOfDay(day)) ?? false;
+  }
 
   function verdictOn(day: number): Verdict {
     const state = stateOn(day);
-    if (isDone(state)) return state === 'completed' ? 'completed' : 'verified';
-    if (day >= start && breakOn(day)) return 'off';
+    if (isDone(state)) return state;
+    const cover = coverOfDay(child, day);
+    if (day >= start && cover.day) return 'off';
     if (state === 'rejected') return 'rejected';
     if (day > todayNumber) return 'ahead';
     if (today && day === todayNumber && tasksDueOn(child, today).length > 0) return 'pending';
     if (day < start) return 'beforeStart';
     if (day === todayNumber) return 'rest';
-    const weekday = weekdayOfDay(day);
-    // With no record, only what stood when the day began can have been asked of the child.
-    const wasAsked = state ? state === 'open' : weekdaysAsOf(day - 1).includes(weekday);
-    return wasAsked && weekdaysAsOf(day).includes(weekday) ? 'missed' : 'rest';
+    const wasAsked = state ? state === 'open' : !unseen.includes(day);
+    return wasAsked && hadTasks(day, cover) ? 'missed' : 'rest';
   }
 
   /** The next day that could be missed. Breaks and times with no tasks pass in one step. */
   function nextAtRisk(day: number): number {
-    if (weekdaysAsOf(day).length > 0) return (breakOn(day)?.to ?? day) + 1;
+    if (periodOn(day)?.weekdays.length) return coverOfDay(child, day).lastsTo + 1;
     return periods.find(({ from }) => from > day)?.from ?? Infinity;
   }
 

@@ -1,11 +1,9 @@
-import { SLOTS, type Child, type Task, type TaskLabel } from '@/types/family';
-import { applyDayEvent, type Context } from '@/rules/days/applyDayEvent';
 import { inSlot } from '@/rules/days/day';
-import { findRecord } from '@/rules/days/history';
 import { parseInput, taskInput, type TaskDraft } from '@/rules/input/inputs';
 import { Refusal } from '@/rules/input/refusal';
+import { foldName } from '@/rules/input/text';
 import { recordSchedule } from '@/rules/streak/schedule';
-import { isSameName } from '@/rules/input/text';
+import { SLOTS, type Child, type DateKey, type Task, type TaskLabel } from '@/types/family';
 
 export const MOST_TASKS = 100;
 
@@ -17,16 +15,26 @@ export const taskLimitProblem = ({ tasks }: Child, count = 1): string | undefine
     ? `A child can have up to ${MOST_TASKS} tasks. Delete one to add another`
     : undefined;
 
-export const hasTaskLike = ({ tasks }: Child, { title, slot }: TaskDraft): boolean =>
-  inSlot(tasks, slot).some((task) => isSameName(task.title, title));
+/** To a family, a task is its title and its time of day, whatever its id and whoever has it. */
+export const likenessOf = ({ slot, title }: Pick<TaskLabel, 'slot' | 'title'>): string =>
+  `${slot} ${foldName(title)}`;
 
-/** Carries a new set of tasks into the schedule and today's open record. */
-function withTasks(child: Child, tasks: Task[], now: Context): Child {
-  const sorted = SLOTS.flatMap((slot) => inSlot(tasks, slot));
-  const next = recordSchedule({ ...child, tasks: sorted }, now.today);
-  // Only the child's own visit fills an empty list: that is the proof that the tasks were seen.
-  const isOpen = findRecord(child, now.today)?.state === 'open';
-  return isOpen ? applyDayEvent(next, now.today, { type: 'list' }, now) : next;
+export const findTaskLike = (
+  tasks: Task[],
+  like: Pick<TaskLabel, 'slot' | 'title'>,
+): Task | undefined => {
+  const likeness = likenessOf(like);
+  return tasks.find((task) => likenessOf(task) === likeness);
+};
+
+/** The first of each set of like tasks. */
+export function distinctTasks<Item extends TaskLabel>(tasks: Item[]): Item[] {
+  const likenesses = tasks.map(likenessOf);
+  return tasks.filter((task, index) => likenesses.indexOf(likenessOf(task)) === index);
+}
+
+function withTasks(child: Child, tasks: Task[], today: DateKey): Child {
+  return recordSchedule({ ...child, tasks: SLOTS.flatMap((slot) => inSlot(tasks, slot)) }, today);
 }
 
 /** The tasks with these replaced or added, sorted by `order`. Ids not in it come last. */
@@ -38,17 +46,22 @@ export function placeTasks<Item extends TaskLabel>(live: Item[], saved: Item[], 
 }
 
 /** Edits the tasks with these ids, and adds those whose id is new. */
-export function saveTasks(child: Child, drafts: IdentifiedDraft[], order: string[], now: Context) {
+export function saveTasks(
+  child: Child,
+  drafts: IdentifiedDraft[],
+  order: string[],
+  today: DateKey,
+) {
   if (drafts.length === 0) throw new Refusal('Tick the tasks to add');
   const saved = drafts.map(({ id, ...draft }) => ({ id, ...parseInput(taskInput, draft) }));
   const tasks = placeTasks(child.tasks, saved, order);
   const problem = taskLimitProblem(child, tasks.length - child.tasks.length);
   if (problem) throw new Refusal(problem);
-  return withTasks(child, tasks, now);
+  return withTasks(child, tasks, today);
 }
 
-export function deleteTask(child: Child, taskId: string, now: Context): Child {
+export function deleteTask(child: Child, taskId: string, today: DateKey): Child {
   const tasks = child.tasks.filter(({ id }) => id !== taskId);
   if (tasks.length === child.tasks.length) throw new Refusal('That task has been deleted');
-  return withTasks(child, tasks, now);
+  return withTasks(child, tasks, today);
 }

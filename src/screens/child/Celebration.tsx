@@ -1,16 +1,18 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { GoalBar } from '@/components/GoalBar';
 import { Tappable } from '@/components/Tappable';
 import { StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
 import { useActions, useChild, useStreak } from '@/hooks/useAppStore';
-import { useHasPainted } from '@/hooks/useAfterPaint';
 import { useHasWaited } from '@/hooks/useHasWaited';
 import type { RouteProps } from '@/navigation/routes';
-import { isMilestone, isNewBest } from '@/rules/streak/streak';
+import { bringsGoalInReach } from '@/rules/coins/goal';
+import { awaitsCelebration, dayOf } from '@/rules/days/day';
 import { isolate } from '@/rules/input/text';
+import { isMilestone, isNewBest, milestoneToCelebrate } from '@/rules/streak/streak';
 import { palettes } from '@/theme/palettes';
 import { colour, radius, raised, space } from '@/theme/tokens';
 import { Confetti } from './components/Confetti';
@@ -26,9 +28,13 @@ export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
   const child = useChild(childId);
   const streak = useStreak(child);
   const canLeave = useHasWaited(IGNORE_TAPS_MS);
-  const hasPainted = useHasPainted();
   const { solid, onSolid, deep } = palettes[child.colour];
-  const hasMilestone = isMilestone(streak.current);
+  // As they were on opening, since being celebrated clears both.
+  const [{ isForDay, reached }] = useState(() => ({
+    isForDay: awaitsCelebration(dayOf(child, date, date)),
+    reached: milestoneToCelebrate(child, date),
+  }));
+  const milestone = isForDay && isMilestone(streak.current) ? streak.current : reached;
 
   useEffect(() => {
     const timer = setTimeout(navigation.goBack, SHOWN_MS);
@@ -36,8 +42,8 @@ export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
   }, [navigation]);
 
   useEffect(() => {
-    if (hasPainted) void markCelebrated(date);
-  }, [hasPainted, markCelebrated, date]);
+    void markCelebrated(date);
+  }, [markCelebrated, date]);
 
   return (
     <SafeAreaView style={[styles.stage, { backgroundColor: solid }]}>
@@ -49,19 +55,27 @@ export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
           style={[styles.grow, styles.content]}
         >
           <Txt kind="giantEmoji" aria-hidden>
-            {hasMilestone ? '🏆' : '🎉'}
+            {milestone ? '🏆' : '🎉'}
           </Txt>
           <Txt kind="title" color={onSolid} centred>{`Well done, ${isolate(child.name)}!`}</Txt>
           <View style={styles.card}>
-            <Reward child={child} date={date} color={deep} />
+            {isForDay && <Reward child={child} date={date} color={deep} />}
             <StreakTotal streak={streak} color={colour.ink} kind="title" />
-            {hasMilestone && (
-              <Txt kind="heading" color={deep} centred>{`${streak.current} days in a row!`}</Txt>
+            {milestone !== null && (
+              <Txt kind="heading" color={deep} centred>{`${milestone} days in a row!`}</Txt>
             )}
-            {isNewBest(child, date) && (
+            {isForDay && isNewBest(child, date) && (
               <Txt kind="heading" color={deep} centred>
                 New best!
               </Txt>
+            )}
+            {child.goal && <GoalBar goal={child.goal} coins={child.coinBalance} color={deep} />}
+            {isForDay && child.goal && bringsGoalInReach(child, date) && (
+              <Txt
+                kind="heading"
+                color={deep}
+                centred
+              >{`${child.goal.icon} You have earned enough!`}</Txt>
             )}
           </View>
           <Txt kind="large" color={onSolid} centred>
@@ -69,7 +83,7 @@ export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
           </Txt>
         </Tappable>
       </ScrollView>
-      {hasPainted && <Confetti />}
+      <Confetti />
     </SafeAreaView>
   );
 }

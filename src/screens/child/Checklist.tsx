@@ -1,92 +1,118 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { EmptyCard } from '@/components/EmptyCard';
 import { Screen } from '@/components/Screen';
-import { Txt } from '@/components/Txt';
-import { useActions, useChild, useToday } from '@/hooks/useAppStore';
+import { createScrollWatch } from '@/components/scrollWatch';
+import { useAppStore, useFromChild, useToday } from '@/hooks/useAppStore';
 import { useFailure } from '@/hooks/useFailure';
 import { useLayout } from '@/hooks/useLayout';
 import type { RouteProps } from '@/navigation/routes';
-import { awaitsCelebration, dayOf, isBetweenRoutines, progressOf, tasksOf } from '@/rules/days/day';
+import { awaitsCelebration, dayOf, tasksOf, untickedIds } from '@/rules/days/day';
 import { allows } from '@/rules/days/dayEvents';
+import { childOf } from '@/rules/family/children';
+import { milestoneToCelebrate } from '@/rules/streak/streak';
 import { palettes } from '@/theme/palettes';
+import type { DateKey } from '@/types/family';
+import { ChecklistFooter } from './components/ChecklistFooter';
 import { ChecklistHeader } from './components/ChecklistHeader';
-import { MorningPraise } from './components/MorningPraise';
 import { NewsCard } from './components/NewsCard';
-import { Progress } from './components/Progress';
-import { SentBackCard } from './components/SentBackCard';
 import { StreakPanel } from './components/StreakPanel';
 import { TaskSections } from './components/TaskSections';
+import { useFromToday } from './components/useFromToday';
 
-export function Checklist({ navigation, route }: RouteProps<'Checklist'>) {
-  const { childId } = route.params;
-  const { openToday, toggleTask } = useActions();
-  const child = useChild(childId);
-  const today = useToday();
-  const { hasTwoColumns } = useLayout();
+interface DayListProps {
+  childId: string;
+  today: DateKey;
+  isNewDay: boolean;
+  onCelebrate: () => void;
+}
+
+function DayList({ childId, today, isNewDay, onCelebrate }: DayListProps) {
+  const { actions, state } = useAppStore();
+  const { hasTwoColumns, isShort } = useLayout();
   const { failure, report } = useFailure();
   const scroller = useRef<ScrollView>(null);
-
-  const day = useMemo(() => dayOf(child, today, today), [child, today]);
-  const tasks = tasksOf(day);
-  const palette = palettes[child.colour];
-  const isRejected = day.record?.state === 'rejected';
-  const shouldCelebrate = awaitsCelebration(day);
-
+  const palette = palettes[useFromChild(childId, ({ colour }) => colour)];
+  const hasMilestone = useFromChild(childId, milestoneToCelebrate) !== null;
+  const { isJustDone, hasTasksLeft, hasTasks } = useFromToday(childId, (tasks, day) => ({
+    isJustDone: awaitsCelebration(day),
+    hasTasks: tasks.length > 0,
+    hasTasksLeft: tasks.length > 0 && allows(day, 'tick'),
+  }));
+  const [watch] = useState(() => {
+    const { family } = state.getState();
+    const tasks = family ? tasksOf(dayOf(childOf(family, childId), today, today)) : [];
+    return createScrollWatch(untickedIds(tasks)[0]);
+  });
   const toggle = useCallback(
-    (taskId: string) => void toggleTask(taskId, today).then(report),
-    [toggleTask, today, report],
+    async (taskId: string) => {
+      const outcome = await actions.toggleTask(taskId, today);
+      watch.keepInView(outcome.ok ? undefined : taskId);
+      report(outcome);
+    },
+    [actions, today, watch, report],
   );
 
   useEffect(() => {
-    void openToday().then(report);
-  }, [openToday, today, report]);
+    void actions.openToday().then(report);
+  }, [actions, report]);
 
+  const shouldCelebrate = isJustDone || hasMilestone;
   useEffect(() => {
     if (!shouldCelebrate) return;
     // Afterwards the child comes back to the lit flame and the week.
-    scroller.current?.scrollTo({ y: 0, animated: false });
-    navigation.navigate('Celebration', { childId, date: today });
-  }, [shouldCelebrate, navigation, childId, today]);
+    if (isJustDone) scroller.current?.scrollTo({ y: 0, animated: false });
+    onCelebrate();
+  }, [shouldCelebrate, isJustDone, onCelebrate]);
 
-  const progress = tasks.length > 0 && (
-    <>
-      <MorningPraise key={today} isDue={isBetweenRoutines(tasks)} palette={palette} />
-      <Progress {...progressOf(tasks)} color={palette.solid} />
-    </>
-  );
-
+  const panel = <StreakPanel childId={childId} palette={palette} />;
+  const areTasksFirst = isShort && hasTasksLeft;
   return (
     <Screen
       wide={hasTwoColumns}
       problem={failure?.message}
       scrollRef={scroller}
-      header={<ChecklistHeader name={child.name} colour={child.colour} coins={child.coinBalance} />}
-      footer={
-        isRejected ? (
-          <Txt kind="largeBold" centred>
-            Today was not counted.
-          </Txt>
-        ) : (
-          progress
-        )
+      watch={watch}
+      header={
+        <>
+          <ChecklistHeader childId={childId} />
+          <NewsCard
+            childId={childId}
+            isNewDay={isNewDay}
+            isHidden={isShort && failure !== null}
+            onOutcome={report}
+          />
+        </>
       }
+      footer={hasTasks && <ChecklistFooter childId={childId} palette={palette} watch={watch} />}
     >
-      <NewsCard news={child.news} />
-      {day.record?.sentBack && allows(day, 'tick') && <SentBackCard note={day.record.note} />}
-      <StreakPanel child={child} />
-      {tasks.length === 0 ? (
-        <EmptyCard emoji="🎈" text="Nothing to do today — enjoy!" />
+      {!areTasksFirst && panel}
+      {hasTasks ? (
+        <TaskSections childId={childId} palette={palette} watch={watch} onToggle={toggle} />
       ) : (
-        <TaskSections
-          key={today}
-          tasks={tasks}
-          isLocked={!allows(day, 'tick')}
-          isRejected={isRejected}
-          palette={palette}
-          onToggle={toggle}
-        />
+        <EmptyCard emoji="🎈" text="Nothing to do today — enjoy!" />
       )}
+      {areTasksFirst && panel}
     </Screen>
+  );
+}
+
+export function Checklist({ navigation, route }: RouteProps<'Checklist'>) {
+  const { childId } = route.params;
+  const today = useToday();
+  const [openedOn] = useState(today);
+  const celebrate = useCallback(
+    () => navigation.navigate('Celebration', { childId, date: today }),
+    [navigation, childId, today],
+  );
+  // Each date has a list of its own, so a new day starts at the top.
+  return (
+    <DayList
+      key={today}
+      childId={childId}
+      today={today}
+      isNewDay={today > openedOn}
+      onCelebrate={celebrate}
+    />
   );
 }

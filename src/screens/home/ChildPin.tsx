@@ -2,13 +2,11 @@ import { Avatar } from '@/components/Avatar';
 import { Header } from '@/components/Header';
 import { PinPad } from '@/components/PinPad';
 import { Screen } from '@/components/Screen';
-import { Txt } from '@/components/Txt';
 import { useActions, useChild } from '@/hooks/useAppStore';
 import { useLockMessage } from '@/hooks/useLockMessage';
 import type { RouteProps } from '@/navigation/routes';
 import { isolate } from '@/rules/input/text';
 import { palettes } from '@/theme/palettes';
-import { colour } from '@/theme/tokens';
 
 export function ChildPin({ navigation, route }: RouteProps<'ChildPin'>) {
   const { signInChild } = useActions();
@@ -21,14 +19,9 @@ export function ChildPin({ navigation, route }: RouteProps<'ChildPin'>) {
         color={palettes[child.colour].deep}
         lockMessage={lockMessage}
         onEnter={(pin) => signInChild(child.id, pin)}
-      >
-        <Txt kind="title" centred>
-          Enter your PIN
-        </Txt>
-        <Txt kind="large" color={colour.softInk} centred>
-          Forgot it? Ask a parent.
-        </Txt>
-      </PinPad>
+        prompt="Enter your PIN"
+        hint="Forgot it? Ask a parent."
+      />
     </Screen>
   );
 }

@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { RoundButton } from '@/components/Button';
 import { EmptyCard } from '@/components/EmptyCard';
 import { Lock } from '@/components/icons';
 import { DATE } from '@/components/labels';
+import { MoreCue } from '@/components/MoreCue';
 import { Fill, Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { createScrollWatch } from '@/components/scrollWatch';
 import { Txt } from '@/components/Txt';
 import { useFamily, useToday } from '@/hooks/useAppStore';
 import type { RouteProps } from '@/navigation/routes';
@@ -18,9 +21,12 @@ export function Home({ navigation }: RouteProps<'Home'>) {
   const { household, children } = useFamily();
   const today = useToday();
   const wait = useEraseWait();
+  const [watch] = useState(() => createScrollWatch());
   return (
     <Screen
       wide
+      watch={watch}
+      cue={children.length > 1 && <MoreCue watch={watch} ids={children.map(({ id }) => id)} />}
       header={
         <Row>
           <Fill>
@@ -39,12 +45,13 @@ export function Home({ navigation }: RouteProps<'Home'>) {
         </Row>
       }
     >
-      {wait && <EraseWaitNotice wait={wait} />}
+      {wait && <EraseWaitNotice wait={wait} path='the lock and then "Forgot PIN?"' />}
       {children.length === 0 ? (
         <EmptyCard emoji="👋" text="No children yet — ask a parent to add one" />
       ) : (
         <TileGrid
           profiles={children}
+          watch={watch}
           onPick={(childId) => navigation.navigate('ChildPin', { childId })}
         />
       )}

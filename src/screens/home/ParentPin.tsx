@@ -37,11 +37,8 @@ export function ParentPin({ navigation }: RouteProps<'ParentPin'>) {
             </Txt>
           </Tappable>
         }
-      >
-        <Txt kind="title" centred>
-          Enter the parent PIN
-        </Txt>
-      </PinPad>
+        prompt="Enter the parent PIN"
+      />
       {hasForgotten && <ForgotPinDialog onClose={close} />}
     </Screen>
   );

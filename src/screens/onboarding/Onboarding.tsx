@@ -5,8 +5,7 @@ import { Intro } from '@/components/Intro';
 import { BLANK_PROFILE, ProfileFields } from '@/components/ProfileFields';
 import { Screen } from '@/components/Screen';
 import { useActions } from '@/hooks/useAppStore';
-import { useForm } from '@/hooks/useForm';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useForm, useProblem } from '@/hooks/useForm';
 import { checkFirstChild } from '@/rules/input/inputs';
 import { attempt } from '@/rules/input/refusal';
 import { ParentPinStep } from './components/ParentPinStep';
@@ -17,15 +16,15 @@ export function Onboarding() {
   const [step, setStep] = useState<'welcome' | 'pin' | 'child' | 'verse'>('welcome');
   const [parent, setParent] = useState({ pin: '', repeatedPin: '' });
   const child = useForm(BLANK_PROFILE);
-  const finishing = useSubmit();
+  const problem = useProblem(child);
 
   const checkChild = () =>
     child.submit(
-      async () => attempt(() => checkFirstChild(parent, child.draft)),
+      async (draft) => attempt(() => checkFirstChild(parent, draft)),
       () => setStep('verse'),
     );
   const finish = (verseEnabled: boolean) =>
-    finishing.submit(() => finishOnboarding(parent, child.draft, verseEnabled));
+    child.submit((draft) => finishOnboarding(parent, draft, verseEnabled));
 
   switch (step) {
     case 'welcome':
@@ -61,7 +60,7 @@ export function Onboarding() {
       return (
         <Screen
           header={<StepBar step={3} onBack={() => setStep('pin')} />}
-          problem={child.problem}
+
           footer={<Button label="Next" onPress={checkChild} />}
         >
           <Intro title="Add your first child" text="You can add more later." />
@@ -72,7 +71,7 @@ export function Onboarding() {
       return (
         <Screen
           header={<StepBar step={4} onBack={() => setStep('child')} />}
-          problem={finishing.failure?.message}
+          problem={problem}
           footer={
             <>
               <Button label="Show a daily verse" onPress={() => finish(true)} />

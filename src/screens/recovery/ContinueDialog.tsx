@@ -19,7 +19,7 @@ export function ContinueDialog({ onClose }: { onClose: () => void }) {
             Those days become days off, so they add nothing to a streak and do not end one. Coins
             are kept, and any that were waiting on those days are paid.
           </Txt>
-          <ParentPinField label="Parent PIN" {...field('currentPin')} />
+          <ParentPinField label="Parent PIN" field={field('currentPin')} />
         </>
       )}
     </ConfirmDialog>

@@ -25,12 +25,13 @@ export function ForgotPinDialog({ onClose }: { onClose: () => void }) {
       onDone={() => {}}
       onClose={onClose}
     >
+      <Txt kind="bold">You will save a backup first, which brings everything back.</Txt>
       <Txt>
         The PIN cannot be recovered. The only way in is to erase the app, and all data will be lost.
       </Txt>
       <Txt>
         So that a child cannot do this unnoticed, there is a three-day wait, shown on the first
-        screen. Afterwards, come back here: you can save a backup and then erase.
+        screen. Afterwards, come back here to save the backup, erase, and restore it with new PINs.
       </Txt>
     </ConfirmDialog>
   );

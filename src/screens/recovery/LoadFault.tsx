@@ -1,18 +1,22 @@
 import { useState } from 'react';
 import { Button, type ButtonProps } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EraseDialog } from '@/components/EraseDialog';
 import { TriangleAlert } from '@/components/icons';
 import { Intro } from '@/components/Intro';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { useActions, useAppState, useToday } from '@/hooks/useAppStore';
+import { Txt } from '@/components/Txt';
+import { useActions, useAppState } from '@/hooks/useAppStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { isBeyondRepair } from '@/store/storage/opening';
 import type { Fault } from '@/store/storage/reading';
+import { needsPin } from '@/store/storage/rescue';
 import { ContinueDialog } from './ContinueDialog';
 import { EraseWaitNotice } from './EraseWaitNotice';
 import { explainFault } from './explainFault';
-import { FamilySummary } from './FamilySummary';
 import { ForgotPinDialog } from './ForgotPinDialog';
+import { SpareButton, SpareSummary } from './SpareOffer';
 import { useEraseWait } from './useEraseWait';
 import { WaitIsOver } from './WaitIsOver';
 
@@ -20,11 +24,12 @@ const Other = (props: ButtonProps) => <Button look="secondary" {...props} />;
 
 export function LoadFault({ fault }: { fault: Fault }) {
   const actions = useActions();
-  const spare = useAppState((state) => state.spare);
-  const today = useToday();
+  const rescue = useAppState((state) => state.rescue);
+  const hasRetried = useAppState((state) => state.hasRetried);
+  const isSpareUnread = useAppState((state) => state.isSpareUnread);
   const wait = useEraseWait();
   const { submit, failure } = useSubmit();
-  const [asking, setAsking] = useState<'continue' | 'erase' | 'forgot' | null>(null);
+  const [asking, setAsking] = useState<'continue' | 'erase' | 'forgot' | 'skip' | null>(null);
   const close = () => setAsking(null);
   const hasLostPages = fault.cause === 'lostPages';
 
@@ -34,27 +39,57 @@ export function LoadFault({ fault }: { fault: Fault }) {
       problem={failure?.message}
       footer={
         <>
-          {spare && (
-            <Button label="Use the spare copy" onPress={() => submit(actions.takeSpareCopy)} />
-          )}
+          {rescue && <SpareButton rescue={rescue} onTake={() => submit(actions.takeSpareCopy)} />}
           <Button
             label="Retry"
-            look={spare ? 'secondary' : 'primary'}
+            look={rescue ? 'secondary' : 'primary'}
             onPress={() => submit(actions.load)}
           />
         </>
       }
     >
-      <Intro icon={TriangleAlert} {...explainFault(fault, spare !== null)} />
+      <Intro icon={TriangleAlert} {...explainFault(fault, rescue !== null)} />
       {wait && <EraseWaitNotice wait={wait} />}
-      {spare && <FamilySummary title="In the spare copy" profiles={spare.children} asOf={today} />}
-      {hasLostPages && <Other label="Continue without it" onPress={() => setAsking('continue')} />}
-      {(hasLostPages || isBeyondRepair(fault)) && (
-        <Other label="Restore from a backup" onPress={actions.openBackup} />
+      {rescue ? (
+        <SpareSummary rescue={rescue} isWholeFamily={!hasLostPages} />
+      ) : (
+        <>
+          {isSpareUnread && hasLostPages && (
+            <Notice text="The spare copy did not answer, and may hold this history. Tap Retry first: any other choice replaces it." />
+          )}
+          {hasLostPages && (
+            <Other label="Continue without it" onPress={() => setAsking('continue')} />
+          )}
+          {(hasLostPages || isBeyondRepair(fault)) && (
+            <Other label="Restore from a backup" onPress={actions.openBackup} />
+          )}
+          {isBeyondRepair(fault) && (
+            <Other
+              label="Erase and start again"
+              look="warning"
+              onPress={() => setAsking('erase')}
+            />
+          )}
+          {fault.cause === 'spareUnread' && hasRetried && (
+            <Other label="Go on without the spare copy" onPress={() => setAsking('skip')} />
+          )}
+        </>
       )}
-      {hasLostPages && <Other label="Forgot PIN?" onPress={() => setAsking('forgot')} />}
-      {isBeyondRepair(fault) && (
-        <Other label="Erase and start again" look="warning" onPress={() => setAsking('erase')} />
+      {hasLostPages && (!rescue || needsPin(rescue)) && (
+        <Other label="Forgot PIN?" onPress={() => setAsking('forgot')} />
+      )}
+      {asking === 'skip' && (
+        <ConfirmDialog
+          title="Go on without it?"
+          confirmLabel="Go on"
+          onConfirm={actions.goOnWithoutSpare}
+          onClose={close}
+        >
+          <Txt>
+            If this device has been used before, ask a parent first. The spare copy is left as it
+            is, and if it opens later with a family in it, Settings offers that family back.
+          </Txt>
+        </ConfirmDialog>
       )}
       {asking === 'continue' && <ContinueDialog onClose={close} />}
       {asking === 'erase' && <EraseDialog onErase={actions.eraseBrokenData} onClose={close} />}

@@ -9,13 +9,14 @@ import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
 import { useActions, useAppState, useToday } from '@/hooks/useAppStore';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useForm } from '@/hooks/useForm';
+import { useForm, useIsBusy, useProblem } from '@/hooks/useForm';
 import { useTimeText } from '@/hooks/useTimeText';
 import { PARENT } from '@/rules/access/pins';
-import { ownersNeedingPins, pinFieldOf, type Backup } from '@/rules/recovery/restore';
 import { isolate } from '@/rules/input/text';
+import { ownersNeedingPins, pinFieldOf, type Backup } from '@/rules/recovery/restore';
 import type { RestoreDraft } from '@/store/actions/backup';
 import { knownFamily } from '@/store/state';
+import { DaysSince } from './DaysSince';
 import { FamilySummary } from './FamilySummary';
 
 /** Stands in place of every other screen, since Android's picker has locked the Parent Panel. */
@@ -26,26 +27,30 @@ export function Restore({ backup }: { backup: Backup }) {
   const today = useToday();
   const { momentText } = useTimeText();
   const owners = ownersNeedingPins(backup, current);
-  const form = useForm<RestoreDraft>(BLANK_GUARD);
+  const form = useForm<RestoreDraft>({
+    ...BLANK_GUARD,
+    repeatedPin: '',
+    ...Object.fromEntries(owners.map((owner) => [pinFieldOf(owner), ''])),
+  });
+  const [isBusy, problem] = [useIsBusy(form), useProblem(form)];
   useBackButton(dismissPickerResult);
   // Picking the file was a touch, however long the search for it took.
   useEffect(noteTouch, [noteTouch]);
 
-  function pinField(label: string, name: string) {
-    const field = form.field(name);
-    return <TextField key={name} label={label} input="pin" {...field} value={field.value ?? ''} />;
-  }
+  const pinField = (label: string, name: string) => (
+    <TextField key={name} label={label} input="pin" field={form.field(name)} />
+  );
 
   return (
     <Screen
       header={<Header title="Restore from a backup" onBack={dismissPickerResult} />}
-      problem={form.problem}
+      problem={problem}
       footer={
         <Button
           label="Restore"
           look={replacesData ? 'destructive' : 'primary'}
-          disabled={form.isBusy}
-          onPress={() => form.submit(() => restoreBackup(form.draft))}
+          disabled={isBusy}
+          onPress={() => form.submit(restoreBackup)}
         />
       }
     >
@@ -54,12 +59,7 @@ export function Restore({ backup }: { backup: Backup }) {
         profiles={backup.children}
         asOf={backup.saved.today}
       />
-      {backup.saved.today < today && (
-        <Txt>
-          Days since then will read as missed. To keep a streak, give them off or count them
-          afterwards.
-        </Txt>
-      )}
+      <DaysSince profiles={backup.children} savedOn={backup.saved.today} />
       {replacesData ? (
         <Notice text="This replaces everything on this device: every child, task, coin, streak and setting." />
       ) : (

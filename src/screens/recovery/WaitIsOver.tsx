@@ -5,38 +5,45 @@ import { Download } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
-import { useActions } from '@/hooks/useAppStore';
+import { useActions, useAppState } from '@/hooks/useAppStore';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useForm } from '@/hooks/useForm';
+import { useForm, useProblem } from '@/hooks/useForm';
+import { isSavedAfterWait } from '@/store/state';
 
 /** A screen and not a dialog, because iOS cannot close a dialog that has opened a picker. */
 export function WaitIsOver({ onBack }: { onBack: () => void }) {
   const { saveBackupAfterWait, eraseAfterWait } = useActions();
   const form = useForm({ word: '' });
+  const problem = useProblem(form);
+  const isSaved = useAppState(isSavedAfterWait);
   useBackButton(onBack);
+  const save = (
+    <Button
+      label="Save a backup"
+      look={isSaved ? 'secondary' : 'primary'}
+      icon={Download}
+      onPress={() => form.submit(saveBackupAfterWait)}
+    />
+  );
   return (
     <Screen
       header={<Header title="Erase all data?" onBack={onBack} />}
-      problem={form.problem}
+      problem={problem}
       footer={
-        <Button
-          label="Erase"
-          look="destructive"
-          onPress={() => form.submit(() => eraseAfterWait(form.draft))}
-        />
+        isSaved ? (
+          <Button label="Erase" look="destructive" onPress={() => form.submit(eraseAfterWait)} />
+        ) : (
+          save
+        )
       }
     >
       <Txt>
         Save a backup first. After erasing, restore it from the welcome page with new PINs, and the
         coins, streaks and history come back.
       </Txt>
-      <Button
-        label="Save a backup"
-        icon={Download}
-        onPress={() => form.submit(saveBackupAfterWait)}
-      />
+      {isSaved && save}
       <Notice text="Without a backup, all data will be lost. This cannot be undone." />
-      <EraseGuardFields pin={null} word={form.field('word')} />
+      {isSaved && <EraseGuardFields pin={null} word={form.field('word')} />}
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
 import { DATE } from '@/components/labels';
-import { childOf } from '@/rules/family/children';
 import { formatDate } from '@/rules/calendar/dates';
+import { childOf } from '@/rules/family/children';
 import { isolate } from '@/rules/input/text';
-import type { Fault, Harm } from '@/store/storage/reading';
+import type { Fault, Harm, LostPage, LostPages } from '@/store/storage/reading';
+import type { Family } from '@/types/family';
 
 const UNCHANGED = 'Nothing has been changed.';
 const ASK = `${UNCHANGED} Please ask a parent.`;
+const RESTART = `${UNCHANGED} If Retry does not help, close the app fully or restart the device.`;
 const MOST_NAMED = 3;
 
 const EXPLANATIONS = {
@@ -17,7 +19,12 @@ const EXPLANATIONS = {
   unreadable: {
     title: "Couldn't read your data",
     text: "The device's storage did not answer.",
-    advice: `${UNCHANGED} If Retry does not help, close the app fully or restart the device.`,
+    advice: RESTART,
+  },
+  spareUnread: {
+    title: "Couldn't read your data",
+    text: 'The spare copy did not answer, and it may hold your family.',
+    advice: RESTART,
   },
   newer: {
     title: 'This app needs an update',
@@ -43,18 +50,20 @@ const HARMS: Record<Harm, string> = {
   newer: 'was saved by a newer version of the app',
 };
 
-function explainLostPages({ lost, rest }: Extract<Fault, { cause: 'lostPages' }>) {
+export function nameLostPages(lost: LostPage[], family: Family): string {
   const named = lost.slice(0, MOST_NAMED).map(({ childId, month, harm }) => {
-    const whose = `${isolate(childOf(rest, childId).name)}'s history`;
+    const whose = `${isolate(childOf(family, childId).name)}'s history`;
     return `${whose} for ${formatDate(month, DATE.month)} ${HARMS[harm]}.`;
   });
   const others = lost.length - named.length;
-  return {
-    title: "Some history can't be read",
-    text: [...named, ...(others > 0 ? [`The same goes for ${others} more.`] : [])].join(' '),
-    advice: ASK,
-  };
+  return [...named, ...(others > 0 ? [`The same goes for ${others} more.`] : [])].join(' ');
 }
+
+const explainLostPages = ({ lost, rest }: LostPages) => ({
+  title: "Some history can't be read",
+  text: nameLostPages(lost, rest),
+  advice: ASK,
+});
 
 export function explainFault(fault: Fault, hasSpare: boolean): { title: string; text: string } {
   const { title, text, advice } =

@@ -9,6 +9,7 @@ export function accessActions(engine: Engine) {
   const { clock } = engine.services;
   // Not in the state, because it changes at every touch and nothing shows it.
   let touchedAtMs = clock.nowMs();
+  let hasScreenReader = false;
 
   function noteTouch() {
     touchedAtMs = clock.nowMs();
@@ -28,12 +29,17 @@ export function accessActions(engine: Engine) {
   }
 
   function lockIfIdle() {
-    if (hasGone(state.getState().session, clock.nowMs() - touchedAtMs)) leave(NOBODY);
+    if (hasGone(state.getState().session, clock.nowMs() - touchedAtMs, hasScreenReader))
+      leave(NOBODY);
   }
 
   return {
     noteTouch,
     lockIfIdle,
+
+    noteScreenReader(isOn: boolean) {
+      hasScreenReader = isOn;
+    },
 
     signInChild: (childId: string, pin: string) =>
       engine.withFamily('anyone', async (family) => {
@@ -64,7 +70,7 @@ export function accessActions(engine: Engine) {
       leave(sessionInBackground(state.getState().session));
       state.setState({ isInBackground: true });
       // Timers stop here, and the app may never be brought back.
-      void engine.spare.catchUp();
+      void engine.spareCopy.catchUp();
     },
 
     enterForeground() {

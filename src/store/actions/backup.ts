@@ -1,12 +1,14 @@
 import { assertWaitIsOver } from '@/rules/access/eraseWait';
+import { PARENT } from '@/rules/access/pins';
+import { onTheWall } from '@/rules/calendar/dates';
 import { patchHousehold } from '@/rules/family/household';
 import { newPinInput, parseInput, pinsInput, type EraseAllDraft } from '@/rules/input/inputs';
-import { PARENT } from '@/rules/access/pins';
 import { attempt, Refusal, type Outcome } from '@/rules/input/refusal';
 import {
   ownersNeedingPins,
   pinFieldOf,
   restoreFamily,
+  resume,
   type Backup,
 } from '@/rules/recovery/restore';
 import { continueWithout } from '@/rules/recovery/salvage';
@@ -18,21 +20,23 @@ import {
   encodeBackup,
   MOST_BACKUP_BYTES,
 } from '@/store/format/backup';
-import { checkEraseGuard, requireKnownFamily } from '@/store/guards';
+import { assertNoRescue, checkEraseGuard, requireKnownFamily } from '@/store/guards';
 import { hashPin } from '@/store/pinCheck';
-import { saving } from '@/store/saving';
-import { knownFamily, type PickerResult } from '@/store/state';
+import { isLargerThan, saving } from '@/store/saving';
+import { knownFamily, type AppState, type PickerResult } from '@/store/state';
+import { rescueRoot } from '@/store/storage/rescue';
 import type { Family, Moment } from '@/types/family';
 
 const NOT_SAVED = "The file couldn't be written there. Choose another folder, or free some space";
+const TOO_LARGE = 'The history is too large for a backup that could be restored';
 const NOT_READ = "That file couldn't be read. Copy it to this device and try again";
 
 /** The guard's fields, `repeatedPin`, and a new PIN under each `pinFieldOf`. */
 export type RestoreDraft = EraseAllDraft & Record<string, string>;
 
 /** The time is in the name because iOS refuses a name that the folder has. */
-const fileNameAt = ({ today, instant }: Moment) =>
-  `habit-tracker-${today}-${instant.slice(11, 19).replaceAll(':', '')}.json`;
+const fileNameAt = ({ today, instant, utcOffset }: Moment) =>
+  `habit-tracker-${today}-${onTheWall(instant, utcOffset).time.replaceAll(':', '')}.json`;
 
 async function openFile(file: PickedFile): Promise<PickerResult> {
   if (file.size > MOST_BACKUP_BYTES)
@@ -48,12 +52,26 @@ async function openFile(file: PickedFile): Promise<PickerResult> {
 // tap is served, although Android's picker has locked the Parent Panel by the time it answers.
 export function backupActions(engine: Engine) {
   const { state } = engine;
-  const { files, crypto, secrets } = engine.services;
+  const { files, crypto, secrets, clock } = engine.services;
   const report = (pickerResult: PickerResult | null) => state.setState({ pickerResult });
 
-  const fileOf = (family: Family, now: Moment) => ({ now, text: encodeBackup(family, now) });
+  async function working<Value>(fileWork: AppState['fileWork'], work: () => Promise<Value>) {
+    state.setState({ fileWork });
+    return work().finally(() => state.setState({ fileWork: null }));
+  }
 
-  async function saveFile(prepared: Outcome<ReturnType<typeof fileOf>>): Promise<Outcome> {
+  async function fileOf(family: Family, now: Moment) {
+    await clock.letScreenDraw();
+    const text = encodeBackup(family, now);
+    if (isLargerThan(MOST_BACKUP_BYTES, text)) throw new Refusal(TOO_LARGE);
+    return { now, text };
+  }
+
+  async function saveFile(
+    prepare: () => Promise<Outcome<{ now: Moment; text: string }>>,
+    onSaved?: () => void,
+  ): Promise<Outcome> {
+    const prepared = await working('saving', prepare);
     if (!prepared.ok) return prepared;
     const { now, text } = prepared.value;
     const name = fileNameAt(now);
@@ -65,8 +83,19 @@ export function backupActions(engine: Engine) {
     await engine.change('anyone', (family) =>
       patchHousehold(family, { lastBackupAt: now.instant }),
     );
+    onSaved?.();
     report({ kind: 'saved', name });
     return prepared;
+  }
+
+  function fileAfterWait(now: Moment) {
+    const family = requireKnownFamily(engine);
+    assertWaitIsOver(family, now);
+    const { fault, rescue } = state.getState();
+    return fileOf(
+      fault?.cause === 'lostPages' ? (rescue?.family ?? continueWithout(fault, now)) : family,
+      now,
+    );
   }
 
   async function hashNewPins(backup: Backup, draft: RestoreDraft, salt: string) {
@@ -83,46 +112,75 @@ export function backupActions(engine: Engine) {
     return hashes;
   }
 
+  async function restore(draft: RestoreDraft, now: Moment) {
+    const { pickerResult, isSpareUnread } = state.getState();
+    if (pickerResult?.kind !== 'opened') throw new Refusal('Choose a backup file first');
+    const { backup, isEarlierFamily } = pickerResult;
+    await checkEraseGuard(engine, draft);
+    const current = knownFamily(state.getState());
+    const device = {
+      pinSalt: current?.household.pinSalt ?? crypto.uuid(),
+      isSpareUnread: !isEarlierFamily && (current?.household.isSpareUnread ?? isSpareUnread),
+    };
+    const family = restoreFamily(
+      backup,
+      current,
+      device,
+      await hashNewPins(backup, draft, device.pinSalt),
+    );
+    await working('restoring', async () => {
+      await clock.letScreenDraw();
+      if (!current) await saving(secrets.save(device.pinSalt));
+      await engine.commit(resume(family, backup.saved.today, now));
+    });
+    report({ kind: 'restored' });
+  }
+
   return {
-    saveBackup: () => engine.withFamily('parent', fileOf).then(saveFile),
+    saveBackup: () => saveFile(() => engine.withFamily('parent', fileOf)),
 
     saveBackupAfterWait: () =>
-      engine
-        .run('nobody', (now) => {
-          const family = requireKnownFamily(engine);
-          assertWaitIsOver(family, now);
-          const { fault, spare } = state.getState();
-          if (fault?.cause !== 'lostPages') return fileOf(family, now);
-          return fileOf(spare ?? continueWithout(fault, now), now);
-        })
-        .then(saveFile),
+      saveFile(
+        () => engine.run('nobody', fileAfterWait),
+        () => state.setState({ savedAfterWait: knownFamily(state.getState()) }),
+      ),
+
+    putOffBackup: () =>
+      engine.change('parent', (family, now) =>
+        patchHousehold(family, { backupPutOffAt: now.instant }),
+      ),
+
+    /** Offers the family that was found in the spare copy as a backup file would be offered. */
+    openEarlierFamily: () =>
+      engine.run('parent', (now) => {
+        const { earlierFamily } = state.getState();
+        const rescue =
+          earlierFamily && rescueRoot({ found: [], mayHoldMore: false }, earlierFamily, now);
+        if (!rescue) throw new Refusal('There is no spare copy to use');
+        report({ kind: 'opened', backup: { ...rescue.family, saved: now }, isEarlierFamily: true });
+      }),
+
+    dropEarlierFamily: () =>
+      engine.change('parent', (family) => patchHousehold(family, { isSpareUnread: false })),
 
     /** Picks a file and checks all of it. Nothing changes until `restoreBackup`. */
     async openBackup(): Promise<Outcome> {
-      const allowed = await engine.run(state.getState().family ? 'parent' : 'nobody', () => {});
+      const allowed = await engine.run(state.getState().family ? 'parent' : 'nobody', () =>
+        assertNoRescue(engine),
+      );
       if (!allowed.ok) return allowed;
       try {
         const file = await files.pick();
-        if (file) report(await openFile(file));
+        if (!file) return allowed;
+        const opening = working('opening', () => clock.letScreenDraw().then(() => openFile(file)));
+        report(await opening.finally(file.release));
       } catch {
         report({ kind: 'notOpened', message: NOT_READ });
       }
       return allowed;
     },
 
-    restoreBackup: (draft: RestoreDraft) =>
-      engine.run('anyone', async () => {
-        const { pickerResult } = state.getState();
-        if (pickerResult?.kind !== 'opened') throw new Refusal('Choose a backup file first');
-        await checkEraseGuard(engine, draft);
-        const current = knownFamily(state.getState());
-        const salt = current?.household.pinSalt ?? crypto.uuid();
-        const hashes = await hashNewPins(pickerResult.backup, draft, salt);
-        const family = restoreFamily(pickerResult.backup, current, salt, hashes);
-        if (!current) await saving(secrets.save(salt));
-        await engine.commit(family);
-        report(null);
-      }),
+    restoreBackup: (draft: RestoreDraft) => engine.run('anyone', (now) => restore(draft, now)),
 
     dismissPickerResult: () => report(null),
   };

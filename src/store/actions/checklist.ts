@@ -1,8 +1,8 @@
 import { markCelebrated, openChecklist, toggleTask } from '@/rules/days/checklist';
 import { updateChild, type ChildRule } from '@/rules/family/children';
-import { markNewsRead } from '@/rules/family/news';
+import { dismissNews } from '@/rules/family/news';
 import type { Engine } from '@/store/engine';
-import type { DateKey } from '@/types/family';
+import type { DateKey, News } from '@/types/family';
 
 /** These take no child id, so a child can reach no list but their own. */
 export function checklistActions(engine: Engine) {
@@ -17,6 +17,6 @@ export function checklistActions(engine: Engine) {
 
     markCelebrated: (date: DateKey) => changeOwn((child, now) => markCelebrated(child, date, now)),
 
-    markNewsRead: () => changeOwn(markNewsRead),
+    dismissNews: (item: News) => changeOwn((child) => dismissNews(child, item)),
   };
 }

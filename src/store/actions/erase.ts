@@ -4,6 +4,7 @@ import { Refusal } from '@/rules/input/refusal';
 import type { Engine } from '@/store/engine';
 import { checkEraseGuard, requireKnownFamily } from '@/store/guards';
 import { saving } from '@/store/saving';
+import { isSavedAfterWait } from '@/store/state';
 import { isBeyondRepair } from '@/store/storage/opening';
 
 export function eraseActions(engine: Engine) {
@@ -19,7 +20,10 @@ export function eraseActions(engine: Engine) {
       engine.run('nobody', async () => {
         if (!isBeyondRepair(state.getState().fault)) throw new Refusal('The data is not damaged');
         await checkEraseGuard(engine, draft);
-        await engine.commit(null);
+        if (!state.getState().isSpareUnread) return engine.commit(null);
+        // No PIN was asked, so a spare copy that nobody has seen stays.
+        await saving(engine.writer.clear());
+        state.setState({ fault: null });
       }),
 
     requestErase: () =>
@@ -34,6 +38,7 @@ export function eraseActions(engine: Engine) {
     eraseAfterWait: (draft: EraseDraft) =>
       engine.run('nobody', async (now) => {
         assertWaitIsOver(requireKnownFamily(engine), now);
+        if (!isSavedAfterWait(state.getState())) throw new Refusal('Save a backup first');
         parseInput(eraseInput, draft);
         await engine.commit(null);
       }),

@@ -1,17 +1,20 @@
 import { cancelErase } from '@/rules/access/eraseWait';
-import { currentPinInput, parseInput, type CurrentPinDraft } from '@/rules/input/inputs';
 import { PARENT } from '@/rules/access/pins';
+import { currentPinInput, parseInput, type CurrentPinDraft } from '@/rules/input/inputs';
 import { Refusal } from '@/rules/input/refusal';
+import { resume } from '@/rules/recovery/restore';
 import { continueWithout } from '@/rules/recovery/salvage';
 import type { Engine } from '@/store/engine';
+import { assertNoRescue } from '@/store/guards';
 import { checkPin } from '@/store/pinCheck';
 import { saving } from '@/store/saving';
 import { createOpener } from '@/store/storage/opening';
-import type { Family } from '@/types/family';
+import { needsPin } from '@/store/storage/rescue';
+import type { Family, Moment } from '@/types/family';
 
 export function launchActions(engine: Engine) {
   const { state, services, writer } = engine;
-  const open = createOpener(services, engine.spare.read);
+  const open = createOpener(services, engine.spareCopy.read);
 
   // Android can lose the secure copy. PINs are checked with the household's, so a refusal
   // here locks nobody out, and the next launch tries again.
@@ -21,47 +24,61 @@ export function launchActions(engine: Engine) {
       await services.secrets.save(household.pinSalt).catch(() => {});
   }
 
+  const checkParent = (family: Family, draft: CurrentPinDraft) =>
+    checkPin(engine, family, PARENT, parseInput(currentPinInput, draft).currentPin);
+
   async function recoverAs(family: Family) {
     await saving(writer.setAsideDamage());
     await engine.commit(family);
     await restoreSalt(family);
   }
 
+  async function load(now: Moment, skipsSpare: boolean) {
+    const opening = await open(now, skipsSpare);
+    const { holdings: _holdings, ...found } = opening;
+    writer.startFrom(opening);
+    state.setState(({ isLoaded }) => ({ ...found, isLoaded: true, hasRetried: isLoaded }));
+    if (!found.family) return;
+    engine.spareCopy.follow(found.family, now.today);
+    await restoreSalt(found.family);
+    // The family is open and can be saved either way, and the next launch goes on from here.
+    await writer.upgrade().catch(() => {});
+  }
+
   return {
     /** Reads the clock again, from which screens derive the rest, and has the spare looked over. */
     refresh: () =>
-      engine.run('anyone', () => {
+      engine.run('anyone', (now) => {
         const { family, refreshes } = state.getState();
         state.setState({ refreshes: refreshes + 1 });
-        if (family) engine.spare.follow(family);
+        if (family) engine.spareCopy.follow(family, now.today);
       }),
 
-    load: () =>
-      engine.run('anyone', async (now) => {
-        const opening = await open(now);
-        const { family, fault, spare } = opening;
-        writer.startFrom(opening);
-        state.setState({ isLoaded: true, family, fault, spare });
-        if (!family) return;
-        engine.spare.follow(family);
-        await restoreSalt(family);
-        // The family is open and can be saved either way, and the next launch goes on from here.
-        await writer.upgrade().catch(() => {});
+    load: () => engine.run('anyone', (now) => load(now, false)),
+
+    /** For a device whose spare copy never works. The spare is left as it is. */
+    goOnWithoutSpare: () =>
+      engine.run('nobody', (now) => {
+        if (!state.getState().hasRetried) throw new Refusal('Tap Retry first');
+        return load(now, true);
       }),
 
-    /** Needs no PIN, since it gives back the same family with the same PINs. */
-    takeSpareCopy: () =>
-      engine.run('nobody', async () => {
-        const { spare } = state.getState();
-        if (!spare) throw new Refusal('There is no spare copy to use');
-        await recoverAs(spare);
+    /** Needs no PIN where it drops nothing, since it gives back the same family with the same PINs. */
+    takeSpareCopy: (draft: CurrentPinDraft = { currentPin: '' }) =>
+      engine.run('nobody', async (now) => {
+        const { rescue } = state.getState();
+        if (!rescue) throw new Refusal('There is no spare copy to use');
+        if (needsPin(rescue)) await checkParent(rescue.family, draft);
+        // The offer may have been on the screen overnight.
+        await recoverAs(resume(rescue.family, rescue.madeOn, now));
       }),
 
     continueWithoutLostPages: (draft: CurrentPinDraft) =>
       engine.run('nobody', async (now) => {
         const { fault } = state.getState();
         if (fault?.cause !== 'lostPages') throw new Refusal('No history is lost');
-        await checkPin(engine, fault.rest, PARENT, parseInput(currentPinInput, draft).currentPin);
+        assertNoRescue(engine);
+        await checkParent(fault.rest, draft);
         await recoverAs(cancelErase(continueWithout(fault, now)));
       }),
   };

@@ -27,11 +27,11 @@ export function profileActions(engine: Engine) {
     /** The only save of onboarding, so one that is cut short leaves nothing behind. */
     finishOnboarding: (parent: NewPinDraft, child: ChildDraft, verseEnabled: boolean) =>
       engine.run('nobody', async (now) => {
-        const { isLoaded, fault, family: current } = engine.state.getState();
+        const { isLoaded, fault, family: current, isSpareUnread } = engine.state.getState();
         if (!isLoaded || fault || current) throw new Refusal('This device is already set up');
         const pinSalt = crypto.uuid();
         const parentPinHash = await hashPin(crypto, pinSalt, parseInput(newPinInput, parent).pin);
-        const empty = newFamily({ parentPinHash, pinSalt, verseEnabled }, now);
+        const empty = newFamily({ parentPinHash, pinSalt, verseEnabled, isSpareUnread }, now);
         const family = await withNewChild(empty, crypto.uuid(), child, now);
         await saving(secrets.save(pinSalt));
         await engine.commit(family);

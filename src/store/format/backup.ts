@@ -1,19 +1,29 @@
-import { str as crc32 } from 'crc-32';
 import * as v from 'valibot';
 import { buildMonth, monthsOf } from '@/rules/days/history';
-import { findInconsistency } from '@/rules/recovery/consistency';
 import { Refusal } from '@/rules/input/refusal';
+import { findInconsistency } from '@/rules/recovery/consistency';
 import type { Backup } from '@/rules/recovery/restore';
 import type { Family, Moment } from '@/types/family';
-import { FORMAT } from './envelope';
-import { childFields, date, instant, packTasks, settingsFields, unpackTasks } from './fields';
+import { isShapedLikeBackup } from './backupShape';
+import { checksumOfBackup, FORMAT } from './envelope';
+import {
+  childFields,
+  count,
+  date,
+  instant,
+  packTasks,
+  settingsFields,
+  unpackTasks,
+} from './fields';
 import { packRows, rowsFields, unpackRows } from './rows';
+import { upgradesFrom } from './upgrades';
 
 const APP = 'childrens-habit-tracker';
-export const MOST_BACKUP_BYTES = 50_000_000;
+/** Half of Android's database, since a restore needs room beside the data that it replaces. */
+export const MOST_BACKUP_BYTES = 32_000_000;
 
 export const BACKUP_PROBLEMS = {
-  tooLarge: 'That file is over 50 MB, which is too large to be a backup',
+  tooLarge: 'That file is over 32 MB, which is too large to be a backup',
   empty: 'That file is empty',
   cut: 'That backup is cut short or broken. Try another copy of it',
   foreign: "That file is not a backup from Children's Habit Tracker",
@@ -23,13 +33,15 @@ export const BACKUP_PROBLEMS = {
 
 const headSchema = v.object({ app: v.literal(APP), format: v.optional(v.unknown()) });
 
+// Backups began with format 2.
+const formatSchema = v.pipe(count, v.minValue(2));
+
 const monthSchema = v.object({
   month: v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/)),
   ...rowsFields,
 });
 
-// Parsing keeps only these fields, so no PIN, hash or salt can reach a file. It also fixes their
-// order, so the checksum holds however another program lays the file out.
+// Parsing keeps only these fields, in this order, so no PIN, hash or salt can reach a file.
 const contentsSchema = v.object({
   saved: v.object({ today: date, instant }),
   household: v.object(settingsFields),
@@ -37,9 +49,6 @@ const contentsSchema = v.object({
 });
 
 const fileSchema = v.object({ ...contentsSchema.entries, checksum: v.number() });
-
-const checksumOf = (contents: v.InferOutput<typeof contentsSchema>) =>
-  crc32(JSON.stringify(contents).normalize('NFC'));
 
 export function encodeBackup({ household, children }: Family, saved: Moment): string {
   const contents = v.parse(contentsSchema, {
@@ -51,7 +60,12 @@ export function encodeBackup({ household, children }: Family, saved: Moment): st
       months: monthsOf(child.history).map(([month, page]) => ({ month, ...packRows(page) })),
     })),
   });
-  return JSON.stringify({ app: APP, format: FORMAT, checksum: checksumOf(contents), ...contents });
+  return JSON.stringify({
+    app: APP,
+    format: FORMAT,
+    checksum: checksumOfBackup(contents),
+    ...contents,
+  });
 }
 
 function parseText(text: string): unknown {
@@ -76,16 +90,37 @@ function unpackMonth(rows: v.InferOutput<typeof monthSchema>) {
   }
 }
 
+/** Says where a fault lies in a parent's words. */
+function partAt({ path = [] }: { path?: { key: unknown }[] | undefined }): string {
+  const keys = path.map(({ key }) => key);
+  if (!keys.includes('children')) return 'its settings';
+  return `a child's ${keys.includes('months') ? 'history' : keys.includes('tasks') ? 'tasks' : 'profile'}`;
+}
+
+function parseFile(json: unknown, format: number) {
+  try {
+    let file: { json: unknown; isIntact?: boolean } = { json };
+    for (const { backup } of upgradesFrom(format)) {
+      const next = backup?.(file.json);
+      file = { json: next?.json, isIntact: file.isIntact ?? next?.isIntact };
+    }
+    const { checksum, ...contents } = v.parse(fileSchema, file.json, { abortEarly: true });
+    return { contents, isIntact: file.isIntact ?? checksum === checksumOfBackup(contents) };
+  } catch (error) {
+    if (!v.isValiError(error)) throw error;
+    throw inconsistent(`part of ${partAt(error.issues[0])} is missing or wrong`);
+  }
+}
+
 /** Checks the whole file, and refuses it with the cause. */
 export function decodeBackup(bytes: Uint8Array): Backup {
+  if (!isShapedLikeBackup(bytes)) throw new Refusal(BACKUP_PROBLEMS.foreign);
   const json = parseText(new TextDecoder().decode(bytes));
   if (!v.is(headSchema, json)) throw new Refusal(BACKUP_PROBLEMS.foreign);
   if (Number(json.format) > FORMAT) throw new Refusal(BACKUP_PROBLEMS.newer);
-  if (json.format !== FORMAT) throw inconsistent('its format is not one that the app has saved');
-
-  const parsed = v.safeParse(fileSchema, json, { abortEarly: true });
-  if (!parsed.success) throw inconsistent(`${v.getDotPath(parsed.issues[0])} is missing or wrong`);
-  const { checksum, ...contents } = parsed.output;
+  if (!v.is(formatSchema, json.format))
+    throw inconsistent('its format is not one that the app has saved');
+  const { contents, isIntact } = parseFile(json, json.format);
   const children = contents.children.map(({ months, tasks, ...child }) => ({
     ...child,
     pinHash: '',
@@ -95,6 +130,6 @@ export function decodeBackup(bytes: Uint8Array): Backup {
 
   const cause = findInconsistency(children);
   if (cause) throw inconsistent(cause);
-  if (checksum !== checksumOf(contents)) throw inconsistent('it has changed since it was saved');
+  if (!isIntact) throw inconsistent('it has changed since it was saved');
   return { ...contents, children };
 }

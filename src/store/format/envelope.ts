@@ -1,7 +1,7 @@
 import { str as crc32 } from 'crc-32';
 import * as v from 'valibot';
 
-export const FORMAT = 2;
+export const FORMAT = 3;
 
 export class FormatError extends Error {
   constructor(readonly kind: 'damaged' | 'newer') {
@@ -46,3 +46,7 @@ export function unseal(name: string, text: string): { format: number; data: stri
   }
   return { format, data };
 }
+
+/** Of parsed values in a schema's order, so it holds however another program lays a file out. */
+export const checksumOfBackup = (contents: unknown): number =>
+  crc32(JSON.stringify(contents).normalize('NFC'));

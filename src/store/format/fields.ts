@@ -39,6 +39,22 @@ export const settingsFields = {
   createdAt: instant,
 };
 
+const text = v.string();
+const range = { from: date, to: date };
+const news = v.object({
+  kind: v.picklist(NEWS_KINDS),
+  date,
+  coins: amount,
+  note: v.nullable(text),
+});
+const goal = v.nullable(v.object({ icon: text, title: text, price: v.pipe(count, v.minValue(1)) }));
+const breakShape = v.object({
+  taskIds: v.nullable(v.array(id)),
+  leavesOn: v.nullable(date),
+  returnsOn: v.nullable(date),
+  repeat: v.nullable(v.object({ ...range, weeks: v.picklist([1, 2]) })),
+});
+
 /** All of a child but the PIN and the history. */
 export const childFields = {
   id,
@@ -49,18 +65,15 @@ export const childFields = {
   addedOn: date,
   createdAt: instant,
   tasks: v.array(taskRow),
-  schedule: v.array(v.object({ from: date, weekdays })),
-  daysOff: v.array(v.object({ from: date, to: date })),
-  news: v.array(
-    v.object({
-      kind: v.picklist(NEWS_KINDS),
-      from: date,
-      to: date,
-      coins: amount,
-      note: v.nullable(v.string()),
-    }),
-  ),
+  schedule: v.array(v.object({ from: date, weekdays, mornings: weekdays, evenings: weekdays })),
+  unseenDates: v.array(date),
+  breaks: v.array(v.object({ shape: breakShape, dates: v.array(v.object(range)) })),
+  news: v.array(news),
+  milestone: v.nullable(v.object({ date, days: count })),
+  goal,
+  lastSpentOn: v.nullable(text),
+  lastAdjustment: v.nullable(v.object({ news, boughtGoal: goal })),
   coinBalance: count,
   coinsWaiting: count,
-  lastFinishedOn: v.nullable(date),
+  justFinishedOn: v.nullable(date),
 };

@@ -1,10 +1,10 @@
-import type { Month, MonthRef } from '@/types/family';
+import { DAY_STATES, type Month, type MonthRef } from '@/types/family';
 import { FORMAT, FormatError, parseJson, parseStored, seal, unseal } from './envelope';
 import type { LabelFinder } from './fields';
-import { packRows, rowsSchema, STATES, unpackRows } from './rows';
+import { packRows, rowsSchema, unpackRows } from './rows';
 import { upgradesFrom } from './upgrades';
 
-// A page's data is `[marks, lastSerial, rows]`. Each mark is a date's position in STATES, or a dot.
+// A page's data is `[marks, lastSerial, rows]`. Each mark is a date's position in DAY_STATES, or a dot.
 const HEAD = /^\["([\d.]{31})",(\d+),/;
 
 const nameOf = ({ childId, month }: MonthRef) => `${childId}/${month}`;
@@ -15,7 +15,7 @@ const texts = new WeakMap<Month, string>();
 export function encodePage(ref: MonthRef, month: Month): string {
   const known = texts.get(month);
   if (known) return known;
-  const marks = month.states.map((state) => (state ? STATES.indexOf(state) : '.')).join('');
+  const marks = month.states.map((state) => (state ? DAY_STATES.indexOf(state) : '.')).join('');
   const text = seal(nameOf(ref), JSON.stringify([marks, month.lastSerial, packRows(month)]));
   texts.set(month, text);
   return text;
@@ -35,7 +35,7 @@ export function decodePage(ref: MonthRef, text: string, labelOf: LabelFinder) {
   const rows = () => parseStored(rowsSchema, parseJson(data.slice(head.length, -1)));
   const unpacked = () => (records ??= unpackRows(rows(), ref.month));
   const month: Month = {
-    states: Array.from(marks, (mark) => STATES[Number(mark)] ?? null),
+    states: Array.from(marks, (mark) => DAY_STATES[Number(mark)] ?? null),
     lastSerial: Number(lastSerial),
     days: () => unpacked().days,
     entries: () => unpacked().entries,

@@ -20,7 +20,7 @@ import { upgradesFrom } from './upgrades';
 const childSchema = v.object({
   ...childFields,
   pinHash: id,
-  /** Null until this and `lastFinishedOn`, which format 1 lacked, are counted from every page. */
+  /** Null until this and `justFinishedOn`, which format 1 lacked, are counted from every page. */
   coinsWaiting: v.nullable(count),
   /** Read only if a month is lost, so that the loss cannot lower it. */
   best: count,
@@ -37,6 +37,8 @@ const rootSchema = v.object({
       pinSalt: id,
       eraseRequestedAt: v.nullable(instant),
       lastBackupAt: v.nullable(instant),
+      backupPutOffAt: v.nullable(instant),
+      isSpareUnread: v.boolean(),
     }),
   ),
   children: v.array(childSchema),

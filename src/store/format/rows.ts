@@ -1,21 +1,31 @@
 import * as v from 'valibot';
-import { DAY_COMPLETE_REASON } from '@/rules/coins/coins';
 import { dateInMonth, dayOfMonth } from '@/rules/calendar/dates';
-import type { CoinEntry, DateKey, DayRecord, Instant, Month, MonthKey } from '@/types/family';
+import { DAY_COMPLETE_REASON } from '@/rules/coins/coins';
+import {
+  DAY_STATES,
+  type CoinEntry,
+  type DateKey,
+  type DayRecord,
+  type Instant,
+  type Month,
+  type MonthKey,
+} from '@/types/family';
 import { FormatError } from './envelope';
 import { amount, count, date, labelRow, type LabelRow } from './fields';
 
 // Positions in these lists are stored. Add to the end only.
-export const STATES = ['open', 'completed', 'verified', 'rejected', 'empty', 'counted'] as const;
-const FLAGS = ['paid', 'celebrated', 'sentBack'] as const;
+const FLAGS = ['paid', 'celebrated', 'sentBack', 'wasUnseen', 'settled'] as const;
 const KINDS = ['day_complete', 'manual', 'reversal'] as const;
 
 // Thousands of years either way, and well inside what a Date can hold.
 const seconds = v.pipe(v.number(), v.minValue(-1e12), v.maxValue(1e12));
 const time = v.nullable(seconds);
 
+const MINUTES_IN_A_DAY = 1440;
+const utcOffset = v.pipe(v.number(), v.minValue(-MINUTES_IN_A_DAY), v.maxValue(MINUTES_IN_A_DAY));
+
 // day of month, list, state, flags, reward, completed at, a tick time or null per task,
-// and only where there are any: note, finished after
+// and only where there are any: the ticks' offset from UTC (or one for each task), note, finished after
 const dayRow = v.tuple([
   count,
   count,
@@ -24,6 +34,7 @@ const dayRow = v.tuple([
   count,
   time,
   v.array(time),
+  v.nullish(v.union([utcOffset, v.array(v.nullable(utcOffset))])),
   v.nullish(v.string()),
   v.nullish(date),
 ]);
@@ -66,13 +77,20 @@ function createTable<Item>() {
   return { items, positionOf };
 }
 
+function packOffsets({ tasks }: DayRecord) {
+  const [first = null, ...others] = new Set(
+    tasks.flatMap((task) => (task.tickedAt ? [task.utcOffset] : [])),
+  );
+  return others.length === 0 ? first : tasks.map((task) => task.utcOffset ?? null);
+}
+
 function packDay(day: DayRecord) {
   const timeOf = (instant: Instant | null) => (instant ? toSeconds(instant, day.date) : null);
   const labels = day.tasks.map(({ id, title, icon, slot }): LabelRow => [id, title, icon, slot]);
-  const { note, finishedAfter } = day;
-  const rare = finishedAfter ? [note, finishedAfter] : note ? [note] : [];
+  const rare = [packOffsets(day), day.note, day.finishedAfter];
+  while (rare.at(-1) === null) rare.pop();
   const fields = [
-    STATES.indexOf(day.state),
+    DAY_STATES.indexOf(day.state),
     FLAGS.reduce((bits, flag, bit) => bits + (day[flag] ? 1 << bit : 0), 0),
     day.reward,
     timeOf(day.completedAt),
@@ -114,26 +132,26 @@ export function unpackRows(rows: Rows, month: MonthKey) {
   const lists = rows.lists.map((list) => list.map((index) => itemAt(rows.tasks, index)));
 
   const days = rows.days.map((row): DayRecord => {
-    const [day, list, state, bits, reward, done, times, note, finishedAfter] = row;
+    const [day, list, state, bits, reward, done, times, offsets, note, finishedAfter] = row;
     const date = dateInMonth(month, day);
     const instantOf = (offset: number | null) => (offset === null ? null : toInstant(offset, date));
     const has = (flag: (typeof FLAGS)[number]) => (bits & (1 << FLAGS.indexOf(flag))) !== 0;
     return {
       date,
-      state: itemAt(STATES, state),
-      tasks: itemAt(lists, list).map(([id, title, icon, slot], index) => ({
-        id,
-        title,
-        icon,
-        slot,
-        tickedAt: instantOf(itemAt(times, index)),
-      })),
+      state: itemAt(DAY_STATES, state),
+      tasks: itemAt(lists, list).map(([id, title, icon, slot], index) => {
+        const task = { id, title, icon, slot, tickedAt: instantOf(itemAt(times, index)) };
+        const offset = Array.isArray(offsets) ? itemAt(offsets, index) : offsets;
+        return task.tickedAt && typeof offset === 'number' ? { ...task, utcOffset: offset } : task;
+      }),
       completedAt: instantOf(done),
       note: note || null,
       reward,
       paid: has('paid'),
       celebrated: has('celebrated'),
       sentBack: has('sentBack'),
+      wasUnseen: has('wasUnseen'),
+      settled: has('settled'),
       finishedAfter: finishedAfter ?? null,
     };
   });

@@ -2,7 +2,7 @@ import type { Storage } from '@/services/types';
 import { pageKey, PLACES, RESERVE_KEY, ROOT_ASIDE_KEY, ROOT_KEY } from '@/store/format/keys';
 import { encodePage } from '@/store/format/page';
 import { EMPTY_ROOT, encodeRoot, type Root } from '@/store/format/root';
-import { isFull } from '@/store/saving';
+import { isFull, isLargerThan } from '@/store/saving';
 import type { Family, Household } from '@/types/family';
 import { emptyHoldings, hasOutdated, pageId, type HeldPage, type Holdings } from './holdings';
 import {
@@ -23,13 +23,11 @@ import type { Reading } from './reading';
 const LEAST_CHARACTERS = 1025;
 // Android saves a larger value and can then never read it.
 const MOST_BYTES = 1_000_000;
-const MOST_BYTES_PER_UNIT = 3;
+
 // Upgraded pages are larger, and must not take the room that the day's ticks need.
 const RESERVE_CHARACTERS = 250_000;
 
-const isTooLarge = (text: string) =>
-  text.length * MOST_BYTES_PER_UNIT > MOST_BYTES &&
-  new TextEncoder().encode(text).length > MOST_BYTES;
+const isTooLarge = (text: string) => isLargerThan(MOST_BYTES, text);
 
 /** Takes one storage from family to family, all or nothing. docs/storage.md has the protocol. */
 export class Writer {

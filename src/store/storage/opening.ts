@@ -1,11 +1,21 @@
-import { continueWithout, fillFrom } from '@/rules/recovery/salvage';
 import type { Services } from '@/services/types';
-import type { Family, Moment } from '@/types/family';
-import { failedReading, readStorage, type Fault, type Reading } from './reading';
+import type { Moment } from '@/types/family';
+import {
+  failedReading,
+  hasFailedRead,
+  mayYetOpen,
+  readRootlessPages,
+  readStorage,
+  type Fault,
+  type Reading,
+} from './reading';
+import { rescuePages, rescueRoot, type Rescue, type SpareReading } from './rescue';
 
 export interface Opening extends Reading {
-  /** With a fault: the family that the spare copy would give, if it has one. */
-  spare: Family | null;
+  /** With a fault: what the spare copy would give, if it can mend it. */
+  rescue: Rescue | null;
+  /** The spare copy was needed, and did not answer. */
+  isSpareUnread: boolean;
 }
 
 /** With no root there is no PIN to ask for, and nothing that a retry or an update would mend. */
@@ -14,42 +24,42 @@ export const isBeyondRepair = (fault: Fault | null): boolean =>
 
 const isEmpty = ({ holdings }: Reading) => holdings.rootText === null;
 
-const hasFailedRead = ({ fault }: Reading) =>
-  fault?.cause === 'lostPages'
-    ? fault.lost.some(({ harm }) => harm === 'unreadable')
-    : fault?.cause === 'unreadable';
-
-function familyFromSpare(fault: Fault, spare: Reading, now: Moment): Family | null {
-  const remains = spare.fault?.cause === 'lostPages' ? spare.fault : null;
-  if (fault.cause !== 'lostPages')
-    return spare.family ?? (remains && continueWithout(remains, now));
-  // Only the lost months are taken, since all else in the main copy is as new or newer.
-  const source = spare.family ?? remains?.rest;
-  return source ? fillFrom(fault, source, now) : null;
-}
+const withoutSpare = (main: Reading): Opening => ({ ...main, rescue: null, isSpareUnread: false });
 
 /** Returns a function that decides what a launch has found. It may be called again to retry. */
-export function createOpener({ storage, claim }: Services, readSpare: () => Promise<Reading>) {
+export function createOpener({ storage, claim }: Services, readSpare: () => Promise<SpareReading>) {
   let hasFailed = false;
 
-  return async (now: Moment): Promise<Opening> => {
+  async function rescueFrom({ fault, holdings }: Reading, spare: SpareReading, now: Moment) {
+    if (!fault) return null;
+    if (fault.cause === 'lostPages') return rescuePages(fault, spare, now);
+    const { found, mayHoldMore } = await readRootlessPages(storage, holdings.keys);
+    return rescueRoot({ found, mayHoldMore: mayHoldMore || mayYetOpen(fault.cause) }, spare, now);
+  }
+
+  return async (now: Moment, skipsSpare: boolean): Promise<Opening> => {
     const isOurs = await claim().catch(() => null);
-    if (!isOurs) {
-      return { ...failedReading(isOurs === null ? 'unreadable' : 'openElsewhere'), spare: null };
-    }
+    if (!isOurs)
+      return withoutSpare(failedReading(isOurs === null ? 'unreadable' : 'openElsewhere'));
+
     let main = await readStorage(storage);
     // After a failed read, iOS answers null for values that are still there.
     if (hasFailed && isEmpty(main)) main = failedReading('unreadable');
     // One failure may pass, so the spare is offered only once Retry has failed too.
     const isFirstFailure = !hasFailed && main.fault?.cause === 'unreadable';
     hasFailed ||= hasFailedRead(main);
-    if (isFirstFailure || (!main.fault && !isEmpty(main))) return { ...main, spare: null };
+    if (isFirstFailure || (!main.fault && !isEmpty(main))) return withoutSpare(main);
 
-    const spare = await readSpare();
-    // Android deletes a database that will not open, which looks just like a fresh install.
-    if (!main.fault && spare.holdings.keys.length > 0) {
-      main = failedReading('missing', { rootText: null });
+    const spareReading = await readSpare();
+    const isSpareUnread = spareReading.fault?.cause === 'unreadable';
+    if (!main.fault || isBeyondRepair(main.fault)) {
+      // With no family in the main copy, nothing is started or erased while the spare may have one.
+      if (spareReading.fault?.cause === 'newer') main = failedReading('newer');
+      else if (isSpareUnread) main = skipsSpare ? main : failedReading('spareUnread');
+      // Android deletes a database that will not open, which looks just like a fresh install.
+      else if (!main.fault && spareReading.holdings.keys.length > 0)
+        main = failedReading('missing', { rootText: null });
     }
-    return { ...main, spare: main.fault && familyFromSpare(main.fault, spare, now) };
+    return { ...main, isSpareUnread, rescue: await rescueFrom(main, spareReading, now) };
   };
 }

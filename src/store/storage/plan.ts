@@ -9,6 +9,7 @@ import {
 } from '@/store/format/keys';
 import { encodePage } from '@/store/format/page';
 import { liveLabelsOf, packChild, type Root } from '@/store/format/root';
+import { formerTasksOf, isFormerAside } from '@/store/format/upgrades';
 import type { Child, Family, Month, MonthRef } from '@/types/family';
 import { pageId, type HeldPage, type Holdings } from './holdings';
 
@@ -79,14 +80,6 @@ const isOwnedBy = (family: Family | null, key: string) =>
 export const keepsEveryChild = (earlier: Root, family: Family | null): boolean =>
   family !== null && earlier.children.every(({ id }) => findChild(family, id));
 
-/** What these pages borrow, but for what a live task still says. So a deletion shrinks the root. */
-function formerTasksOf(outdated: HeldPage[], children: Root['children']): Root['formerTasks'] {
-  if (outdated.length === 0) return [];
-  const live = new Set(liveLabelsOf(children).map((label) => JSON.stringify(label)));
-  const borrowed = new Set(outdated.flatMap((page) => page.borrowed));
-  return Array.from(borrowed).filter((label) => !live.has(JSON.stringify(label)));
-}
-
 export function rootAfter(earlier: Root, family: Family | null, pages: Holdings['pages']): Root {
   const outdated = Array.from(pages.values()).filter((page) => page.isOutdated);
   const placeOf = (childId: string) => (month: string) =>
@@ -99,7 +92,10 @@ export function rootAfter(earlier: Root, family: Family | null, pages: Holdings[
     setAside: earlier.setAside.filter((key) =>
       key === ROOT_ASIDE_KEY ? keepsEveryChild(earlier, family) : isOwnedBy(family, key),
     ),
-    formerTasks: formerTasksOf(outdated, children),
+    formerTasks: formerTasksOf(
+      outdated.flatMap((page) => page.borrowed),
+      liveLabelsOf(children),
+    ),
     formerPages: Object.fromEntries(
       Object.entries(earlier.formerPages).filter(([key]) =>
         outdated.some((page) => keyOf(page) === key),
@@ -111,8 +107,7 @@ export function rootAfter(earlier: Root, family: Family | null, pages: Holdings[
 /** Of these keys, the ones that nothing needs. */
 export function leftovers({ root, family, pages }: Holdings, keys: readonly string[]): string[] {
   const needed = new Set([...Array.from(pages.values(), keyOf), ...root.setAside]);
-  // Format 1 set a damaged page aside under a key of its own.
-  const isAside = (key: string) => key.endsWith('/damaged') && isOwnedBy(family, key);
+  const isAside = (key: string) => isFormerAside(key) && isOwnedBy(family, key);
   const isOurs = (key: string) =>
     key === ROOT_ASIDE_KEY || key === RESERVE_KEY || ownerOfKey(key) !== undefined;
   return keys.filter((key) => isOurs(key) && !needed.has(key) && !isAside(key));

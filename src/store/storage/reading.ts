@@ -1,12 +1,19 @@
-import { datesWhere, isClosed } from '@/rules/days/history';
-import { countCoinsWaiting } from '@/rules/days/review';
+import type { FoundMonth } from '@/rules/recovery/rebuild';
 import type { Remains } from '@/rules/recovery/salvage';
 import type { Storage } from '@/services/types';
 import { FormatError } from '@/store/format/envelope';
-import { ownerOfKey, pageKey, ROOT_KEY } from '@/store/format/keys';
+import { ownerOfKey, pageKey, pageOfKey, ROOT_KEY } from '@/store/format/keys';
 import { decodePage } from '@/store/format/page';
-import { decodeRoot, liveLabelsOf, pagesOf, unpackFamily, type Root } from '@/store/format/root';
-import type { Child, Family, MonthRef } from '@/types/family';
+import {
+  decodeRoot,
+  EMPTY_ROOT,
+  liveLabelsOf,
+  pagesOf,
+  unpackFamily,
+  type Root,
+} from '@/store/format/root';
+import { withTotals } from '@/store/format/upgrades';
+import type { Family, MonthRef } from '@/types/family';
 import { emptyHoldings, hasOutdated, pageId, type HeldPage, type Holdings } from './holdings';
 
 export type Harm = 'unreadable' | 'newer' | 'damaged' | 'missing';
@@ -15,9 +22,15 @@ export interface LostPage extends MonthRef {
   harm: Harm;
 }
 
-export type Fault =
-  | { cause: Harm | 'openElsewhere' }
-  | (Omit<Remains, 'lost'> & { cause: 'lostPages'; lost: LostPage[] });
+/** `spareUnread`: the main copy has no family, and the spare copy, which may, did not answer. */
+type Cause = Harm | 'openElsewhere' | 'spareUnread';
+
+export interface LostPages extends Remains {
+  cause: 'lostPages';
+  lost: LostPage[];
+}
+
+export type Fault = { cause: Cause } | LostPages;
 
 export interface Reading {
   /** Null for a fresh install, or with a fault. */
@@ -26,9 +39,13 @@ export interface Reading {
   holdings: Holdings;
 }
 
+/** A retry, a restart or an update could still bring it back. */
+export const mayYetOpen = (harm: string | undefined): boolean =>
+  harm === 'unreadable' || harm === 'newer';
+
 const harmOf = (error: unknown): Harm => (error instanceof FormatError ? error.kind : 'unreadable');
 
-export const failedReading = (cause: Harm | 'openElsewhere', known?: Partial<Holdings>) => ({
+export const failedReading = (cause: Cause, known?: Partial<Holdings>) => ({
   family: null,
   fault: { cause },
   holdings: emptyHoldings(known),
@@ -56,13 +73,6 @@ function pageReader(storage: Storage, root: Root) {
   };
 }
 
-/** Format 1 did not keep these beside the history. */
-const withTotals = (child: Child): Child => ({
-  ...child,
-  coinsWaiting: countCoinsWaiting(child),
-  lastFinishedOn: datesWhere(child, isClosed).at(-1) ?? null,
-});
-
 async function readFrom(storage: Storage, rootText: string, keys: readonly string[]) {
   const { root, isOutdated } = decodeRoot(rootText);
   const read = await Promise.all(pagesOf(root).map(pageReader(storage, root)));
@@ -87,6 +97,19 @@ async function readFrom(storage: Storage, rootText: string, keys: readonly strin
   return { family: null, fault, holdings };
 }
 
+/** The months that are whole in a storage whose root is lost, and whether any page did not answer. */
+export async function readRootlessPages(storage: Storage, keys: readonly string[]) {
+  const read = await Promise.all(
+    keys.flatMap((key) => pageOfKey(key) ?? []).map(pageReader(storage, EMPTY_ROOT)),
+  );
+  return {
+    found: read.flatMap(({ page: { ref, month } }): FoundMonth[] =>
+      month ? [{ ref, month }] : [],
+    ),
+    mayHoldMore: read.some(({ harm }) => mayYetOpen(harm)),
+  };
+}
+
 /** Reads everything and writes nothing. It never throws. */
 export async function readStorage(storage: Storage): Promise<Reading> {
   const known: Partial<Holdings> = {};
@@ -103,3 +126,8 @@ export async function readStorage(storage: Storage): Promise<Reading> {
     return failedReading(harmOf(error), known);
   }
 }
+
+export const hasFailedRead = ({ fault }: Reading): boolean =>
+  fault?.cause === 'lostPages'
+    ? fault.lost.some(({ harm }) => harm === 'unreadable')
+    : fault?.cause === 'unreadable';

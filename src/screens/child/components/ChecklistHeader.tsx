@@ -1,52 +1,70 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
+import { Button, RoundButton } from '@/components/Button';
 import { FittedName } from '@/components/FittedName';
+import { GoalBar } from '@/components/GoalBar';
 import { LogOut } from '@/components/icons';
 import { Row } from '@/components/Row';
-import { CoinTotal } from '@/components/Totals';
-import { useActions } from '@/hooks/useAppStore';
+import { CoinTotal, StreakTotal } from '@/components/Totals';
+import { knownStreak, useActions, useFromChild } from '@/hooks/useAppStore';
 import { useLayout } from '@/hooks/useLayout';
 import { palettes } from '@/theme/palettes';
 import { radius, raised, space } from '@/theme/tokens';
-import type { Child } from '@/types/family';
 
 const AVATAR = 48;
 const ROOM_FOR_AVATAR = 380;
-// The screen's margins, the bar's padding, and Exit with its gap.
-const TAKEN = 2 * space.lg + 2 * space.md + 108;
-
-type ChecklistHeaderProps = Pick<Child, 'name' | 'colour'> & { coins: number };
+// Each with its gap.
+const EXIT = { worded: 108, round: 56 };
+// The screen's margins and the bar's padding.
+const TAKEN = 2 * space.lg + 2 * space.md;
 
 /** Stays in view above the list. */
-export const ChecklistHeader = memo(function ChecklistHeader(props: ChecklistHeaderProps) {
+export const ChecklistHeader = memo(function ChecklistHeader({ childId }: { childId: string }) {
   const { signOut } = useActions();
-  const { width, isTablet } = useLayout();
-  const { solid, onSolid } = palettes[props.colour];
-  const hasAvatar = width >= ROOM_FOR_AVATAR;
-  const room = width - TAKEN - (hasAvatar ? AVATAR + space.sm : 0);
+  const { width, fontScale, isTablet, isShort } = useLayout();
+  const { coins, goal, streak, ...profile } = useFromChild(childId, (child, today) => ({
+    name: child.name,
+    colour: child.colour,
+    coins: child.coinBalance,
+    goal: child.goal,
+    streak: knownStreak(child, today),
+  }));
+  const { solid, onSolid } = palettes[profile.colour];
+  const hasAvatar = width / fontScale >= ROOM_FOR_AVATAR;
+  const room = width - TAKEN - (hasAvatar ? AVATAR + space.sm + EXIT.worded : EXIT.round);
   return (
-    <Row gap="sm" style={[styles.bar, { backgroundColor: solid }]}>
-      {hasAvatar && <Avatar child={props} isOnSolid diameter={AVATAR} />}
-      <View style={styles.identity}>
-        <FittedName
-          name={props.name}
-          room={room}
-          largest={isTablet ? 32 : 24}
-          color={onSolid}
-          role="heading"
-        />
-        <CoinTotal coins={props.coins} color={onSolid} />
-      </View>
-      <Button label="Exit" look="plain" icon={LogOut} onPress={signOut} />
-    </Row>
+    <View style={[styles.bar, { backgroundColor: solid }]}>
+      <Row gap="sm">
+        {hasAvatar && <Avatar child={profile} isOnSolid diameter={AVATAR} />}
+        <View style={styles.identity}>
+          <FittedName
+            name={profile.name}
+            room={room}
+            largest={isTablet ? 32 : 24}
+            color={onSolid}
+            role="heading"
+          />
+          <Row gap="xs" wraps>
+            <CoinTotal coins={coins} color={onSolid} />
+            {isShort && <StreakTotal streak={streak} color={onSolid} isBare />}
+          </Row>
+        </View>
+        {hasAvatar ? (
+          <Button label="Exit" look="plain" icon={LogOut} onPress={signOut} />
+        ) : (
+          <RoundButton label="Exit" icon={LogOut} onPress={signOut} />
+        )}
+      </Row>
+      {goal && <GoalBar goal={goal} coins={coins} color={onSolid} hasTitle={!isShort} />}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   bar: {
     ...raised,
+    gap: space.xs,
     // The list's own padding follows, and five tasks must fit below.
     marginBottom: -space.sm,
     paddingHorizontal: space.md,

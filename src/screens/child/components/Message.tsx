@@ -1,26 +1,82 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { RoundButton } from '@/components/Button';
+import { Coin } from '@/components/Coin';
+import { X } from '@/components/icons';
+import { coinsText } from '@/components/labels';
+import { Pinned } from '@/components/Pinned';
 import { Fill, Row } from '@/components/Row';
+import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { isolate } from '@/rules/input/text';
+import { colour, radius, space } from '@/theme/tokens';
+import type { TaskLabel } from '@/types/family';
 
-export interface MessageProps {
+export interface Words {
   emoji: string;
   text: string;
-  detail?: string | undefined;
-  note: string | null;
+  /** How the balance moved, or with `tasks`, the coins that wait for them. */
+  coins?: number;
+  tasks?: TaskLabel[];
+  note?: string | null;
 }
 
-/** One thing that a parent did, with the parent's own words. */
-export function Message({ emoji, text, detail, note }: MessageProps) {
+// Below this, a long message must leave room for the tallest task.
+const LOW_WINDOW = 560;
+const MOST_TASKS_NAMED = 3;
+
+function coinsLine({ coins = 0, tasks }: Words): string {
+  if (tasks) return `for ${coinsText(coins)}`;
+  return coins > 0 ? `You got ${coinsText(coins)}!` : `${coinsText(-coins)} went back.`;
+}
+
+/** One thing to tell the child, with the parent's own words. */
+export function Message({ onDismiss, ...words }: Words & { onDismiss: () => void }) {
+  const { emoji, text, coins, tasks = [], note } = words;
+  const { height } = useWindowDimensions();
+  useAnnouncement(text);
   return (
-    <Row>
-      <Txt kind="emoji" aria-hidden style={{ flexShrink: 0 }}>
-        {emoji}
-      </Txt>
-      <Fill accessible>
-        <Txt kind="largeBold">{text}</Txt>
-        {note && <Txt kind="large">{`Your parent says: ${isolate(note)}`}</Txt>}
-        {detail && <Txt kind="large">{detail}</Txt>}
+    <Row gap="sm" testID="message" style={styles.card}>
+      <Fill>
+        <Pinned share={height < LOW_WINDOW ? 0.2 : 0.27}>
+          <Txt kind="largeBold">
+            <Txt aria-hidden kind="heading">{`${emoji} `}</Txt>
+            <Txt kind="largeBold">{text}</Txt>
+          </Txt>
+          <Row gap="sm" wraps style={styles.details}>
+            {tasks.map(({ id, icon, title }) => (
+              <Row key={id} gap="xs" accessible role="img" aria-label={title}>
+                <TaskIcon icon={icon} side={32} />
+                {tasks.length <= MOST_TASKS_NAMED && <Txt kind="large">{title}</Txt>}
+              </Row>
+            ))}
+            {Boolean(coins) && (
+              <Row gap="xs">
+                <Coin />
+                <Txt kind="large">{coinsLine(words)}</Txt>
+              </Row>
+            )}
+          </Row>
+          {note && <Txt kind="large">{`Your parent says: ${isolate(note)}`}</Txt>}
+        </Pinned>
       </Fill>
+      <RoundButton label="OK" icon={X} onPress={onDismiss} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Tinted and outlined, so that it is not taken for a task.
+  card: {
+    alignItems: 'center',
+    marginTop: space.sm,
+    marginBottom: -space.sm,
+    padding: space.sm,
+    paddingLeft: space.md,
+    borderWidth: 2,
+    borderColor: colour.accent,
+    borderRadius: radius.md,
+    backgroundColor: colour.accentTint,
+  },
+  details: { rowGap: space.xs / 2 },
+});

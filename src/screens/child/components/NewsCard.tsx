@@ -1,33 +1,32 @@
-import { memo, useEffect, useState } from 'react';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { useActions, useToday } from '@/hooks/useAppStore';
-import type { News } from '@/types/family';
+import { useState } from 'react';
+import { useActions, useFromChild } from '@/hooks/useAppStore';
+import { nextNews } from '@/rules/family/news';
+import type { Outcome } from '@/rules/input/refusal';
 import { describeNews } from './describeNews';
 import { Message } from './Message';
 
-/** What a parent has done since the last visit. It is shown for this visit and no other. */
-export const NewsCard = memo(function NewsCard({ news }: { news: News[] }) {
-  const { markNewsRead } = useActions();
-  const today = useToday();
-  // A today that was sent back has a card of its own.
-  const [shown, setShown] = useState(() =>
-    news.filter(({ kind, from }) => kind !== 'sentBack' || from !== today),
-  );
-  const hasUnread = news.length > 0;
+interface NewsCardProps {
+  childId: string;
+  /** Midnight passed while the list was open. */
+  isNewDay: boolean;
+  isHidden: boolean;
+  onOutcome: (outcome: Outcome) => void;
+}
 
-  useEffect(() => {
-    // If this cannot be saved, the child is told once more.
-    if (hasUnread) void markNewsRead();
-  }, [hasUnread, markNewsRead]);
-
-  if (shown.length === 0) return null;
+/** One message at a time, each until the child dismisses it. */
+export function NewsCard({ childId, isNewDay, isHidden, onOutcome }: NewsCardProps) {
+  const actions = useActions();
+  const [greets, setGreets] = useState(isNewDay);
+  const next = useFromChild(childId, (child, today) => {
+    const news = nextNews(child, today);
+    return news && { news, words: describeNews(child, news, today) };
+  });
+  if (isHidden) return null;
+  if (greets)
+    return <Message emoji="🌅" text="A new day has begun!" onDismiss={() => setGreets(false)} />;
   return (
-    <Card>
-      {shown.map((item, index) => (
-        <Message key={index} {...describeNews(item, today)} />
-      ))}
-      <Button label="OK" look="secondary" onPress={() => setShown([])} />
-    </Card>
+    next && (
+      <Message {...next.words} onDismiss={() => actions.dismissNews(next.news).then(onOutcome)} />
+    )
   );
-});
+}

@@ -1,13 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { progressText } from '@/components/labels';
-import { Row } from '@/components/Row';
 import { Txt } from '@/components/Txt';
-import { colour, radius } from '@/theme/tokens';
+import { colour, radius, space } from '@/theme/tokens';
 
-const Bar = memo(function Bar({ share, color }: { share: number; color: string }) {
+function Bar({ share, color }: { share: number; color: string }) {
   const isStill = useReducedMotion();
   return (
     <Animated.View
@@ -22,7 +19,7 @@ const Bar = memo(function Bar({ share, color }: { share: number; color: string }
       }}
     />
   );
-});
+}
 
 interface ProgressProps {
   done: number;
@@ -32,10 +29,10 @@ interface ProgressProps {
 
 export function Progress({ done, total, color }: ProgressProps) {
   const text = progressText({ done, total });
-  // The bar follows a moment behind, so that neither the list nor a tick waits for it.
-  const share = useAfterPaint<number | null>(done / total, null);
+
   return (
-    <Row
+    <View
+      style={styles.progress}
       accessible
       role="progressbar"
       aria-label={text}
@@ -43,17 +40,18 @@ export function Progress({ done, total, color }: ProgressProps) {
       aria-valuemax={total}
       aria-valuenow={done}
     >
-      <View style={styles.track}>{share !== null && <Bar share={share} color={color} />}</View>
       <Txt kind="largeBold">{text}</Txt>
-    </Row>
+      <View style={styles.track}>
+        <Bar share={done / total} color={color} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  progress: { flex: 1, gap: space.xs },
   track: {
-    flex: 1,
-    minWidth: 80,
-    height: 18,
+    height: 16,
     overflow: 'hidden',
     borderRadius: radius.full,
     backgroundColor: colour.hairline,

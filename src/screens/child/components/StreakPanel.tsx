@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Hourglass, Trophy } from '@/components/icons';
 import { waitingText } from '@/components/labels';
@@ -6,19 +5,19 @@ import { Row } from '@/components/Row';
 import { StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
 import { VerdictMark } from '@/components/VerdictMark';
-import { useAfterPaint, useHasPainted } from '@/hooks/useAfterPaint';
-import { useStreak, useToday } from '@/hooks/useAppStore';
+import { knownStreak, useFromChild } from '@/hooks/useAppStore';
 import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/rules/calendar/dates';
+import { effortOn } from '@/rules/days/effort';
 import type { Streak } from '@/rules/streak/streak';
 import { isDone, recentVerdicts, type JudgedDate, type Verdict } from '@/rules/streak/verdict';
-import { palettes, type Palette } from '@/theme/palettes';
+import type { Palette } from '@/theme/palettes';
 import { radius, space } from '@/theme/tokens';
-import type { Child } from '@/types/family';
 
 const SPOKEN: Record<Verdict, string> = {
   completed: 'done',
   verified: 'done',
+  counted: 'done',
   off: 'day off',
   rejected: 'not counted',
   missed: 'missed',
@@ -31,7 +30,7 @@ const SPOKEN: Record<Verdict, string> = {
 function encouragement({ today, current, previousEnd }: Streak): string {
   if (today === 'rejected') return 'Tomorrow is a fresh start.';
   if (isDone(today)) return 'All done for today!';
-  if (today === 'off') return 'Day off. Your streak is safe.';
+  if (today === 'off') return current > 0 ? 'Day off. Your streak is safe.' : 'Today is a day off.';
   if (today !== 'pending') {
     return current > 0 ? 'Rest day. Your streak is safe.' : 'Today is a rest day.';
   }
@@ -39,20 +38,19 @@ function encouragement({ today, current, previousEnd }: Streak): string {
   return previousEnd ? 'Finish today for a fresh start!' : 'Finish today to start a streak!';
 }
 
-function StripDay({
-  date,
-  verdict,
-  isToday,
-  color,
-}: JudgedDate & { isToday: boolean; color: string }) {
-  // The marks keep their room in the first frame, and are drawn just after it.
-  const hasPainted = useHasPainted();
+interface StripDayProps extends JudgedDate {
+  effort: number;
+  isToday: boolean;
+  color: string;
+}
+
+function StripDay({ date, verdict, effort, isToday, color }: StripDayProps) {
   const shown = isDone(verdict) ? 'completed' : verdict;
   const name = formatDate(date, 'EEEE');
-  const spoken = `${isToday ? 'Today' : name}: ${SPOKEN[verdict]}`;
+  const spoken = `${isToday ? 'Today' : name}: ${effort > 0 ? 'partly done' : SPOKEN[verdict]}`;
   return (
     <View accessible role="img" aria-label={spoken} style={styles.day}>
-      <VerdictMark verdict={hasPainted ? shown : 'ahead'} color={color} />
+      <VerdictMark verdict={shown} effort={effort} color={color} />
       <Txt
         kind={isToday ? 'largeBold' : 'large'}
         color={color}
@@ -65,14 +63,12 @@ function StripDay({
   );
 }
 
-interface PanelProps {
-  streak: Streak;
-  week: JudgedDate[];
-  coinsWaiting: number;
-  palette: Palette;
-}
-
-function Panel({ streak, week, coinsWaiting, palette }: PanelProps) {
+export function StreakPanel({ childId, palette }: { childId: string; palette: Palette }) {
+  const { streak, week, coinsWaiting } = useFromChild(childId, (child, today) => ({
+    streak: knownStreak(child, today),
+    week: recentVerdicts(child, today, 7).map((day) => ({ ...day, effort: effortOn(child, day) })),
+    coinsWaiting: child.coinsWaiting,
+  }));
   const { hasTwoColumns } = useLayout();
   const color = palette.deep;
   return (
@@ -99,22 +95,6 @@ function Panel({ streak, week, coinsWaiting, palette }: PanelProps) {
         </Row>
       )}
     </View>
-  );
-}
-
-// A tick makes all of these anew and changes none of them.
-const SteadyPanel = memo(Panel, (a, b) => JSON.stringify(a) === JSON.stringify(b));
-
-export function StreakPanel(props: { child: Child }) {
-  // A tick is drawn before the history is walked again.
-  const child = useAfterPaint(props.child);
-  return (
-    <SteadyPanel
-      streak={useStreak(child)}
-      week={recentVerdicts(child, useToday(), 7)}
-      coinsWaiting={child.coinsWaiting}
-      palette={palettes[child.colour]}
-    />
   );
 }
 

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { FittedName } from '@/components/FittedName';
+import type { ScrollWatch } from '@/components/scrollWatch';
 import { Tappable } from '@/components/Tappable';
 import { TaskIcon } from '@/components/TaskIcon';
-import { Txt } from '@/components/Txt';
 import type { Palette } from '@/theme/palettes';
 import { colour, radius, raised, size, space } from '@/theme/tokens';
 import { TickBox } from './TickBox';
@@ -11,7 +12,9 @@ export interface RowLook {
   isLocked: boolean;
   isRejected: boolean;
   isLarge: boolean;
+  width: number;
   palette: Palette;
+  watch: ScrollWatch;
   onToggle: (taskId: string) => void;
 }
 
@@ -23,12 +26,17 @@ interface TaskRowProps extends RowLook {
 }
 
 export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
-  const { id, title, icon, isTicked, isLocked, isRejected, isLarge, palette, onToggle } = props;
+  const { id, title, icon, isTicked, isLocked, isRejected, isLarge, palette, watch, onToggle } =
+    props;
   const isLit = isTicked && !isRejected;
   const side = isLarge ? 64 : 44;
 
+  // Less the picture, the box, and the padding and gaps around them.
+  const room = props.width - (2 * side + 10) - 4 * (isLarge ? space.lg : space.md);
   return (
     <Tappable
+      ref={watch.refFor(id)}
+      guards="control"
       role="checkbox"
       aria-label={title}
       aria-checked={isTicked}
@@ -42,13 +50,14 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
       ]}
     >
       <TaskIcon icon={icon} side={side + 8} ground={isRejected ? colour.slate : palette.picture} />
-      <Txt
-        kind={isLarge ? 'title' : 'heading'}
-        color={isRejected ? colour.softInk : isLit ? palette.deep : colour.ink}
-        style={rowStyles.title}
-      >
-        {title}
-      </Txt>
+      <View style={rowStyles.title}>
+        <FittedName
+          name={title}
+          room={room}
+          largest={isLarge ? 26 : 20}
+          color={isRejected ? colour.softInk : isLit ? palette.deep : colour.ink}
+        />
+      </View>
       <TickBox isTicked={isLit} isRejected={isRejected} side={side} palette={palette} />
     </Tappable>
   );

@@ -3,15 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { ChevronDown } from '@/components/icons';
 import { SLOT_LABELS } from '@/components/labels';
 import { Row } from '@/components/Row';
-import { SLOT_ICONS } from '@/components/SlotBar';
+import { SLOT_ICONS, SlotOff } from '@/components/SlotBar';
 import { Tappable } from '@/components/Tappable';
 import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import { useLayout } from '@/hooks/useLayout';
 import { inSlot, isBetweenRoutines } from '@/rules/days/day';
-import { colour, space } from '@/theme/tokens';
-import { SLOTS, type ListedTask, type Slot } from '@/types/family';
+import { allows } from '@/rules/days/dayEvents';
+import type { Palette } from '@/theme/palettes';
+import { colour, radius, size, space } from '@/theme/tokens';
+import { SLOTS, type Slot } from '@/types/family';
 import { rowStyles, TaskRow, type RowLook } from './TaskRow';
+import { useFromToday } from './useFromToday';
 
 const SlotHeading = memo(function SlotHeading({ slot, color }: { slot: Slot; color: string }) {
   const Icon = SLOT_ICONS[slot];
@@ -42,19 +45,43 @@ function FoldedMorning({ palette, isLarge, onPress }: RowLook & { onPress: () =>
   );
 }
 
-interface TaskSectionsProps extends Omit<RowLook, 'isLarge'> {
-  tasks: ListedTask[];
+function HalfOff({ slot, palette }: { slot: Slot; palette: Palette }) {
+  return (
+    <Row accessible style={[styles.off, { backgroundColor: palette.tint }]}>
+      <SlotOff slot={slot} color={palette.deep} iconSize={28} />
+    </Row>
+  );
 }
 
-export function TaskSections({ tasks, ...rest }: TaskSectionsProps) {
-  const { hasTwoColumns, isTablet } = useLayout();
+interface TaskSectionsProps extends Pick<RowLook, 'palette' | 'watch' | 'onToggle'> {
+  childId: string;
+}
+
+export function TaskSections({ childId, ...rest }: TaskSectionsProps) {
+  const { width, hasTwoColumns, isTablet } = useLayout();
+  const { tasks, halvesOff, ...standing } = useFromToday(childId, (listed, day) => ({
+    tasks: listed,
+    halvesOff: day.halvesOff,
+    isLocked: !allows(day, 'tick'),
+    isRejected: day.record?.state === 'rejected',
+  }));
   // Decided once, as the list opens, so that rows never move under a finger.
   const [isFolded, setIsFolded] = useState(() => isBetweenRoutines(tasks));
-  const look = { ...rest, isLarge: isTablet };
+  const column = hasTwoColumns
+    ? Math.min(width, size.wideColumn) / 2
+    : Math.min(width, size.column);
+  const look = { ...rest, ...standing, isLarge: isTablet, width: column - 2 * space.lg };
   return (
     <View style={[styles.sections, hasTwoColumns && styles.columns]}>
       {SLOTS.map((slot) => {
         const rows = inSlot(tasks, slot);
+        if (halvesOff.includes(slot)) {
+          return (
+            <View key={slot} style={hasTwoColumns && styles.column}>
+              <HalfOff slot={slot} palette={look.palette} />
+            </View>
+          );
+        }
         if (rows.length === 0 && !hasTwoColumns) return null;
         if (slot === 'morning' && isFolded && !hasTwoColumns) {
           return <FoldedMorning key={slot} {...look} onPress={() => setIsFolded(false)} />;
@@ -82,4 +109,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: space.xl },
   section: { gap: space.sm },
   column: { flex: 1 },
+  off: { padding: space.md, borderRadius: radius.lg },
 });

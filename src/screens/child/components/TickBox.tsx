@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Motion } from '@/components/Motion';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { Palette } from '@/theme/palettes';
 import { colour, radius } from '@/theme/tokens';
 
@@ -14,10 +13,9 @@ interface TickBoxProps {
 
 /** The marks are plain borders, which are drawn sooner than an icon. */
 export function TickBox({ isTicked, isRejected, side, palette }: TickBoxProps) {
-  // Only a tick made on this visit swells, and it shows before it does.
+  // Only a tick made on this visit swells.
   const [wasEmpty, setWasEmpty] = useState(!isTicked);
   if (!isTicked && !wasEmpty) setWasEmpty(true);
-  const swells = useAfterPaint(isTicked) && wasEmpty;
 
   const box = [styles.box, { width: side, height: side }];
   if (!isTicked) return <View style={box}>{isRejected && <View style={styles.dash} />}</View>;
@@ -32,7 +30,7 @@ export function TickBox({ isTicked, isRejected, side, palette }: TickBoxProps) {
     borderBottomWidth: stroke,
   };
   const tick = <View style={[styles.tick, size, { borderColor: palette.onSolid }]} />;
-  return swells ? (
+  return wasEmpty ? (
     <Motion kind="swell" testID="tick-motion" style={filled}>
       {tick}
     </Motion>

@@ -1,43 +1,40 @@
-import { capitalised, coinsText, dayText, rangeText } from '@/components/labels';
-import type { DateKey, News } from '@/types/family';
-import type { MessageProps } from './Message';
+import { capitalised, coinsText, dayText } from '@/components/labels';
+import { coinsHeld } from '@/rules/coins/coins';
+import { dayOf, tasksOf } from '@/rules/days/day';
+import { allows } from '@/rules/days/dayEvents';
+import { isolate } from '@/rules/input/text';
+import { isDone } from '@/rules/streak/verdict';
+import type { Child, DateKey, News } from '@/types/family';
+import type { Words } from './Message';
 
-function coinsLine(coins: number): string | undefined {
-  if (coins === 0) return undefined;
-  return coins > 0 ? `You got ${coinsText(coins)}!` : `${coinsText(-coins)} went back.`;
-}
-
-function wordsFor(news: News, today: DateKey): [emoji: string, text: string] {
-  const day = dayText(news.from, today);
-  const days = rangeText(news, today);
-  switch (news.kind) {
-    case 'rejected':
-      return ['💬', `Your parent did not count ${day}. You can do it next time!`];
-    case 'cleared':
-      return ['📅', `${capitalised(day)} was done too early, so it starts again.`];
-    case 'sentBack':
-      return ['🔁', `Your parent asked for another go at ${day}.`];
-    case 'counted':
-      return ['🎉', `Your parent counted ${day}!`];
-    case 'rejectionUndone':
-      return ['🎉', `Good news: ${day} counts!`];
-    case 'verificationUndone':
-      return ['👀', `Your parent will look at ${day} again. It still counts.`];
-    case 'countUndone':
-      return ['💬', `Your parent looked again, and ${day} does not count.`];
-    case 'daysOff':
-      return ['🌴', `You have ${days} off. That can't break your streak.`];
-    case 'daysOffCancelled':
-      return ['📅', `Plans have changed: no time off for ${days}.`];
-    case 'coins':
-      return news.coins > 0
-        ? ['💰', `You got ${coinsText(news.coins)}!`]
-        : ['💰', `Your parent took off ${coinsText(-news.coins)}.`];
+function describeDay(child: Child, { date, coins, note }: News, today: DateKey): Words {
+  const day = dayOf(child, date, today);
+  const { record } = day;
+  const name = dayText(date, today);
+  const say = (emoji: string, text: string) => ({ emoji, text, coins, note });
+  if (record?.state === 'counted') return say('🎉', `Your parent counted ${name}!`);
+  if (isDone(record?.state)) return say('🎉', `Good news: ${name} counts!`);
+  if (record?.state === 'rejected') return say('💬', `Your parent did not count ${name}.`);
+  if (record?.sentBack && allows(day, 'ask')) {
+    const tasks = tasksOf(day).filter(({ tickedAt }) => !tickedAt);
+    return {
+      ...say('🔁', 'Have another go!'),
+      tasks,
+      coins: Math.max(0, child.coinsPerDay - coinsHeld(child, date)),
+    };
   }
+  if (record?.sentBack || day.when === 'past')
+    return say('💬', `${capitalised(name)} was not finished after all.`);
+  return say('📅', `${capitalised(name)} was done too early, so it starts again.`);
 }
 
-export function describeNews(news: News, today: DateKey): MessageProps {
-  const [emoji, text] = wordsFor(news, today);
-  const detail = news.kind === 'coins' ? undefined : coinsLine(news.coins);
-  return { emoji, text, detail, note: news.note };
+/** Worded from how things stand now, which may not be how they stood when the parent acted. */
+export function describeNews(child: Child, news: News, today: DateKey): Words {
+  const { kind, coins, note } = news;
+  if (kind === 'day') return describeDay(child, news, today);
+  if (kind === 'spent')
+    return { emoji: '🛍️', text: `You spent ${coinsText(-coins)} on ${isolate(note ?? '')}` };
+  const text =
+    coins > 0 ? `You got ${coinsText(coins)}!` : `Your parent took off ${coinsText(-coins)}.`;
+  return { emoji: '💰', text, note };
 }

@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { FittedName } from '@/components/FittedName';
 import { coinsText } from '@/components/labels';
+import { Row } from '@/components/Row';
 import { Tappable } from '@/components/Tappable';
 import { CoinTotal, flameText, streakText, StreakTotal } from '@/components/Totals';
 import { useStreak, useToday } from '@/hooks/useAppStore';
@@ -16,24 +18,39 @@ interface ChildTileProps {
   child: Child;
   shape: TileShape;
   onPress: () => void;
+  ref: Ref<View>;
 }
 
-export function ChildTile({ child, shape, onPress }: ChildTileProps) {
+export function ChildTile({ child, shape, onPress, ref }: ChildTileProps) {
   const streak = useStreak(child);
   const today = useToday();
   const day = dayOf(child, today, today);
   const palette = palettes[child.colour];
-  const { isWide, isLarge } = shape;
-  const padding = isLarge ? space.xl : TILE_PADDING;
-  const diameter = Math.max(
-    48,
-    Math.min(160, shape.width / (isWide && !isLarge ? 6 : 4), shape.height / (isWide ? 2 : 4)),
-  );
+  const { isLarge, isSlim } = shape;
+  const isWide = shape.isWide || isSlim;
+  const padding = isLarge ? space.xl : isSlim ? space.sm : TILE_PADDING;
+  const diameter = isSlim
+    ? 32
+    : Math.max(
+        48,
+        Math.min(160, shape.width / (isWide && !isLarge ? 6 : 4), shape.height / (isWide ? 2 : 4)),
+      );
   const room = shape.width - 2 * padding - (isWide ? diameter + padding : 0);
   const total = { color: palette.onSolid, kind: isLarge ? 'title' : 'largeBold' } as const;
   const totals = [coinsText(child.coinBalance), streakText(streak), flameText(streak)];
+  const avatar = <Avatar child={child} diameter={diameter} isOnSolid />;
+  const name = (
+    <FittedName
+      name={child.name}
+      room={room}
+      largest={isLarge ? 44 : 26}
+      color={palette.onSolid}
+      centred={!isWide}
+    />
+  );
   return (
     <Tappable
+      ref={ref}
       aria-label={[child.name, ...totals, glanceText(day)].join(', ')}
       onPress={onPress}
       style={[
@@ -42,16 +59,17 @@ export function ChildTile({ child, shape, onPress }: ChildTileProps) {
         isWide && { flexDirection: 'row', gap: padding },
       ]}
     >
-      <Avatar child={child} diameter={diameter} isOnSolid />
+      {!isSlim && avatar}
       <View style={[isWide ? styles.beside : styles.below, { gap: padding / 2 }]}>
-        <FittedName
-          name={child.name}
-          room={room}
-          largest={isLarge ? 44 : 26}
-          color={palette.onSolid}
-          centred={!isWide}
-        />
-        <TodayGlance day={day} palette={palette} isLarge={isLarge} />
+        {isSlim ? (
+          <Row gap="sm">
+            {avatar}
+            {name}
+          </Row>
+        ) : (
+          name
+        )}
+        <TodayGlance day={day} palette={palette} isLarge={isLarge} isSlim={isSlim} />
         <View style={[styles.totals, !isWide && styles.centred]}>
           <CoinTotal coins={child.coinBalance} {...total} />
           <StreakTotal streak={streak} {...total} />

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import type { ScrollWatch } from '@/components/scrollWatch';
 import { useLayout } from '@/hooks/useLayout';
 import type { Child } from '@/types/family';
 import { ChildTile } from './ChildTile';
@@ -6,10 +7,11 @@ import { GAP, layOutTiles } from './tileLayout';
 
 interface TileGridProps {
   profiles: Child[];
+  watch: ScrollWatch;
   onPick: (childId: string) => void;
 }
 
-export function TileGrid({ profiles, onPick }: TileGridProps) {
+export function TileGrid({ profiles, watch, onPick }: TileGridProps) {
   return (
     <View style={styles.grid}>
       {layOutTiles(profiles, useLayout()).map(({ row, shape }, index) => (
@@ -17,6 +19,7 @@ export function TileGrid({ profiles, onPick }: TileGridProps) {
           {row.map((child) => (
             <ChildTile
               key={child.id}
+              ref={watch.refFor(child.id)}
               child={child}
               shape={shape}
               onPress={() => onPick(child.id)}

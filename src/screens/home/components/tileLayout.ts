@@ -5,6 +5,7 @@ export const GAP = space.md;
 export const TILE_PADDING = space.md;
 
 const NARROWEST_TILE = 138;
+const FULL_HEIGHT = 160;
 // The header, and a glimpse of the verse below.
 const OTHER_HEIGHT = 200;
 
@@ -23,6 +24,8 @@ export interface TileShape {
   /** The avatar stands beside the rest, not above it. */
   isWide: boolean;
   isLarge: boolean;
+  /** Wide and low: the avatar stands beside the name, and the two bars share a line. */
+  isSlim: boolean;
 }
 
 function wantedColumns(count: number, { isTablet, hasTwoColumns }: Window): number {
@@ -46,6 +49,7 @@ export function layOutTiles<Item extends { name: string }>(items: Item[], window
     const width = (room + GAP) / row.length - GAP;
     const isWide = width >= narrowest + 140 && width > 1.3 * height;
     const isLarge = window.isTablet && height >= (isWide ? 250 : 420) && width >= 300;
-    return { row, shape: { width, height, isWide, isLarge } satisfies TileShape };
+    const isSlim = columns === 1 && height < FULL_HEIGHT;
+    return { row, shape: { width, height, isWide, isLarge, isSlim } satisfies TileShape };
   });
 }

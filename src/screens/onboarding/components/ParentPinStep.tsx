@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Emblem } from '@/components/Emblem';
 import { KeyRound } from '@/components/icons';
-import { Intro } from '@/components/Intro';
 import { PinPad } from '@/components/PinPad';
 import { newPinInput, parseInput, type NewPinDraft } from '@/rules/input/inputs';
 import { attempt, type Outcome } from '@/rules/input/refusal';
@@ -22,11 +21,12 @@ export function ParentPinStep({ onDone }: { onDone: (draft: NewPinDraft) => void
   }
 
   return (
-    <PinPad emblem={<Emblem icon={KeyRound} />} onEnter={enter}>
-      <Intro
-        title={first === null ? 'Create a parent PIN' : 'Enter it again'}
-        text="Remember it: it can't be recovered."
-      />
-    </PinPad>
+    <PinPad
+      emblem={<Emblem icon={KeyRound} />}
+      onEnter={enter}
+      isRepeated={first === null}
+      prompt={first === null ? 'Create a parent PIN' : 'Enter it again'}
+      hint="Remember it: it can't be recovered."
+    />
   );
 }

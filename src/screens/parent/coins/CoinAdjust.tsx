@@ -1,76 +1,111 @@
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Choice } from '@/components/Choice';
 import { TextField } from '@/components/Field';
 import { coinsText } from '@/components/labels';
 import { Txt } from '@/components/Txt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useActions, useChild } from '@/hooks/useAppStore';
-import { useForm } from '@/hooks/useForm';
-import { useHasPainted } from '@/hooks/useAfterPaint';
+import { useAppStore, useFromChild, useFromFamily } from '@/hooks/useAppStore';
+import { useDraft, useForm, type Form } from '@/hooks/useForm';
 import { usePreview } from '@/hooks/usePreview';
 import type { RouteProps } from '@/navigation/routes';
-import type { Preview } from '@/rules/family/changes';
+import { suggestedSpending } from '@/rules/coins/adjustments';
+import { childOf } from '@/rules/family/children';
 import type { AdjustmentDraft } from '@/rules/input/inputs';
 import { isolate } from '@/rules/input/text';
+import { ChildChips } from '@/screens/parent/components/ChildChips';
 import { Editor } from '@/screens/parent/components/Editor';
 import { Ledger } from './Ledger';
+import { UndoAdjustment } from './UndoAdjustment';
 
-const DIRECTIONS: { value: AdjustmentDraft['direction']; label: string }[] = [
+type Direction = AdjustmentDraft['direction'];
+
+const DIRECTIONS: { value: Direction; label: string }[] = [
   { value: 'add', label: 'Add' },
   { value: 'deduct', label: 'Deduct' },
+  { value: 'spend', label: 'Spend' },
 ];
 
-function outlookOf(direction: AdjustmentDraft['direction'], preview: Preview | undefined): string {
-  const does = direction === 'add' ? 'Save adds' : 'Save deducts';
-  if (!preview) return `${does} coins`;
-  const [before, after] = [preview.before.coinBalance, preview.after.coinBalance];
-  return `${does} ${Math.abs(after - before)}: coins ${before} → ${after}`;
+function Outlook({ childId, form }: { childId: string; form: Form<AdjustmentDraft> }) {
+  // The sum is shown before a reason has been typed.
+  const draft = useDraft(form, (typed) => ({ ...typed, reason: '…' }));
+  const [preview] = usePreview([childId], { kind: 'adjustCoins', draft }).previews;
+  const [before = 0, after = 0] = [preview?.before.coinBalance, preview?.after.coinBalance];
+  const sum = preview ? `${Math.abs(after - before)}: coins ${before} → ${after}` : 'coins';
+  return <Txt kind="bold" centred>{`Save ${draft.direction}s ${sum}`}</Txt>;
+}
+
+function Balance({ childId }: { childId: string }) {
+  const text = useFromChild(
+    childId,
+    ({ name, coinBalance }) => `${isolate(name)} has ${coinsText(coinBalance)}`,
+  );
+  useAnnouncement(text);
+  return (
+    <Txt kind="title" aria-live="polite">
+      {text}
+    </Txt>
+  );
 }
 
 export function CoinAdjust({ route }: RouteProps<'CoinAdjust'>) {
-  const { childId } = route.params;
-  const { apply } = useActions();
-  const child = useChild(childId);
-  const hasPainted = useHasPainted();
+  const { actions, state } = useAppStore();
+  const [childId, setChildId] = useState(route.params.childId);
+  const profiles = useFromFamily(({ children }) =>
+    children.map(({ id, name, colour }) => ({ id, name, colour })),
+  );
+  const name = useFromChild(childId, (child) => child.name);
   const form = useForm<AdjustmentDraft>({ direction: 'add', amount: '', reason: '' });
-  const { direction } = form.draft;
-  // The sum is shown before a reason has been typed.
-  const draft = { ...form.draft, reason: '…' };
-  const [preview] = usePreview([childId], { kind: 'adjustCoins', draft });
-  const balance = `${isolate(child.name)} has ${coinsText(child.coinBalance)}`;
-  useAnnouncement(balance);
 
-  const save = () =>
-    form.submit(
-      () => apply([childId], { kind: 'adjustCoins', draft: form.draft }),
-      () => {
-        form.startAgain({ direction, amount: '', reason: '' });
-        Keyboard.dismiss();
-      },
-    );
+  /** What was filled in for one child or direction goes with it. What the parent typed stays. */
+  function turnTo(nextId: string, direction: Direction) {
+    const { family } = state.getState();
+    const { draft, start } = form.state.getState();
+    const filled =
+      direction === 'spend' && family
+        ? suggestedSpending(childOf(family, nextId), family.children)
+        : { direction, amount: '', reason: '' };
+    setChildId(nextId);
+    form.startAgain(filled);
+    for (const field of ['amount', 'reason'] as const) {
+      form.edit(draft[field] && draft[field] !== start[field] ? { [field]: draft[field] } : {});
+    }
+  }
 
   return (
     <Editor
       title="Adjust coins"
       form={form}
-      onSave={save}
-      outlook={
-        <Txt kind="bold" centred>
-          {outlookOf(direction, preview)}
-        </Txt>
-      }
+      save={(draft) => actions.apply([childId], { kind: 'adjustCoins', draft })}
+      onSaved={({ direction }) => {
+        form.startAgain({ direction, amount: '', reason: '' });
+        Keyboard.dismiss();
+      }}
+      outlook={<Outlook childId={childId} form={form} />}
     >
-      <Txt kind="title" aria-live="polite">
-        {balance}
-      </Txt>
-      <Choice label="Change" options={DIRECTIONS} {...form.field('direction')} />
-      <TextField label="Amount" input="number" {...form.field('amount')} />
+      {profiles.length > 1 && (
+        <ChildChips
+          picks="one"
+          profiles={profiles}
+          chosenIds={[childId]}
+          onChange={([id = childId]) => turnTo(id, form.state.getState().draft.direction)}
+        />
+      )}
+      <Balance childId={childId} />
+      <Choice
+        label="Change"
+        options={DIRECTIONS}
+        field={form.field('direction')}
+        onChoose={(direction) => turnTo(childId, direction)}
+      />
+      <TextField label="Amount" input="number" field={form.field('amount')} />
       <TextField
         label="Reason"
-        hint={`${isolate(child.name)} will read this.`}
-        {...form.field('reason')}
+        hint={`${isolate(name)} will read this.`}
+        field={form.field('reason')}
       />
-      {hasPainted && <Ledger history={child.history} />}
+      <UndoAdjustment childId={childId} />
+      <Ledger childId={childId} />
     </Editor>
   );
 }

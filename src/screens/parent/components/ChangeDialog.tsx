@@ -13,6 +13,7 @@ interface ChangeDialogProps {
   look?: ButtonProps['look'];
   childIds: string[];
   change: Change;
+  onDone?: () => void;
   onClose: () => void;
   children: ReactNode;
 }
@@ -20,7 +21,7 @@ interface ChangeDialogProps {
 /** Shows what a change will do to streaks and coins, and makes it if the parent agrees. */
 export function ChangeDialog({ childIds, change, children, ...dialog }: ChangeDialogProps) {
   const { apply } = useActions();
-  const previews = usePreview(childIds, change);
+  const { previews } = usePreview(childIds, change);
   return (
     <ConfirmDialog {...dialog} onConfirm={() => apply(childIds, change)}>
       <ChangePreview previews={previews} />

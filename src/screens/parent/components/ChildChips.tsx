@@ -5,7 +5,7 @@ import type { Child } from '@/types/family';
 import { toggled } from './toggled';
 
 interface ChildChipsProps {
-  profiles: Child[];
+  profiles: Pick<Child, 'id' | 'name' | 'colour'>[];
   chosenIds: string[];
   onChange: (childIds: string[]) => void;
   /** Any of them, one of them, or one or all. */

@@ -39,12 +39,12 @@ export function ActionRow(props: ActionRowProps) {
     <Tappable onPress={onPress}>
       <GroupRow>
         <Icon size={22} color={color ?? colour.accent} />
-        <Fill>
+        <Row gap="xs" wraps style={styles.words}>
           <Txt kind="bold" color={color}>
             {label}
           </Txt>
-        </Fill>
-        {children}
+          {children}
+        </Row>
         <ChevronRight size={20} color={colour.outline} />
       </GroupRow>
     </Tappable>
@@ -77,6 +77,7 @@ export function SwitchRow({ label, icon: Icon, isOn, onChange }: SwitchRowProps)
 
 const styles = StyleSheet.create({
   group: { ...raised, borderRadius: radius.lg },
+  words: { flex: 1, justifyContent: 'space-between' },
   divided: { borderTopWidth: 1, borderTopColor: colour.hairline },
   row: { minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md },
   track: { width: 52, padding: 3, borderRadius: radius.full, backgroundColor: colour.outline },

@@ -37,7 +37,7 @@ export function MonthGrid({ month, first, last, onMonth, renderDate }: MonthGrid
         <RoundButton
           label="Previous month"
           icon={ChevronLeft}
-          repeats
+          guards="nothing"
           disabled={month <= first}
           onPress={() => onMonth(shiftMonth(month, -1))}
         />
@@ -49,7 +49,7 @@ export function MonthGrid({ month, first, last, onMonth, renderDate }: MonthGrid
         <RoundButton
           label="Next month"
           icon={ChevronRight}
-          repeats
+          guards="nothing"
           disabled={month >= last}
           onPress={() => onMonth(shiftMonth(month, 1))}
         />
@@ -57,7 +57,7 @@ export function MonthGrid({ month, first, last, onMonth, renderDate }: MonthGrid
       <View aria-hidden style={styles.week}>
         {WEEKDAYS.map(({ label }) => (
           <Txt key={label} kind="small" color={colour.softInk} centred style={styles.place}>
-            {label}
+            {label.slice(0, 2)}
           </Txt>
         ))}
       </View>

@@ -20,6 +20,7 @@ export function TaskCheckbox({ task, detail, isOn, ...control }: TaskCheckboxPro
   return (
     <Tappable
       {...control}
+      guards="control"
       role="checkbox"
       aria-label={`${task.title}, ${detail}`}
       aria-checked={isOn}

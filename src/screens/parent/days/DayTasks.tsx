@@ -1,5 +1,6 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SLOT_LABELS } from '@/components/labels';
 import { Row } from '@/components/Row';
 import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
@@ -7,19 +8,31 @@ import { useTimeText } from '@/hooks/useTimeText';
 import { colour, space } from '@/theme/tokens';
 import type { ListedTask } from '@/types/family';
 
-/** Each task with the time of its tick. */
+/** Each task under its time of day, with the time of its tick as the child lived it. */
 export const DayTasks = memo(function DayTasks({ tasks }: { tasks: ListedTask[] }) {
   const { timeText } = useTimeText();
   return (
     <View style={styles.list}>
-      {tasks.map(({ id, icon, title, tickedAt }) => (
-        <Row key={id} gap="sm" accessible>
-          <TaskIcon icon={icon} side={26} />
-          <Txt style={styles.title}>{title}</Txt>
-          <Txt kind={tickedAt ? 'bold' : 'small'} color={tickedAt ? colour.good : colour.softInk}>
-            {tickedAt ? timeText(tickedAt) : 'Not ticked'}
-          </Txt>
-        </Row>
+      {tasks.map(({ id, icon, title, slot, tickedAt, utcOffset }, index) => (
+        <Fragment key={id}>
+          {slot !== tasks[index - 1]?.slot && (
+            <Txt kind="small" color={colour.softInk}>
+              {SLOT_LABELS[slot]}
+            </Txt>
+          )}
+          <Row gap="sm" accessible>
+            <TaskIcon icon={icon} side={26} />
+            <Row gap="xs" wraps style={styles.words}>
+              <Txt>{title}</Txt>
+              <Txt
+                kind={tickedAt ? 'bold' : 'small'}
+                color={tickedAt ? colour.good : colour.softInk}
+              >
+                {tickedAt ? timeText(tickedAt, utcOffset) : 'Not ticked'}
+              </Txt>
+            </Row>
+          </Row>
+        </Fragment>
       ))}
     </View>
   );
@@ -27,5 +40,5 @@ export const DayTasks = memo(function DayTasks({ tasks }: { tasks: ListedTask[] 
 
 const styles = StyleSheet.create({
   list: { gap: space.xs },
-  title: { flex: 1 },
+  words: { flex: 1, justifyContent: 'space-between' },
 });

@@ -1,16 +1,23 @@
+import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import type { DecisionType } from '@/rules/days/dayEvents';
 import { DECISION_WORDS } from './decisionWords';
 
-interface DecisionButtonsProps {
-  types: DecisionType[];
+interface DecisionButtonsProps<Type> {
+  types: Type[];
   /** Ends each button's spoken name, where a screen has several of these rows. */
   subject?: string;
-  onPress: (type: DecisionType) => void;
+  onPress: (type: Type) => void;
+  children?: ReactNode;
 }
 
-export function DecisionButtons({ types, subject, onPress }: DecisionButtonsProps) {
+export function DecisionButtons<Type extends DecisionType>({
+  types,
+  subject,
+  onPress,
+  children,
+}: DecisionButtonsProps<Type>) {
   return (
     <Row gap="sm" wraps>
       {types.map((type) => {
@@ -26,6 +33,7 @@ export function DecisionButtons({ types, subject, onPress }: DecisionButtonsProp
           />
         );
       })}
+      {children}
     </Row>
   );
 }

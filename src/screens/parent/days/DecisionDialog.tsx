@@ -1,19 +1,20 @@
 import { useState } from 'react';
+import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Field, TextField } from '@/components/Field';
-import { DATE, SLOT_LABELS } from '@/components/labels';
+import { TextField } from '@/components/Field';
+import { DATE } from '@/components/labels';
 import { Txt } from '@/components/Txt';
 import { useActions, useChild, useToday } from '@/hooks/useAppStore';
+import { useField, type FormField } from '@/hooks/useForm';
 import { usePreview } from '@/hooks/usePreview';
-import type { Change } from '@/rules/family/changes';
 import { formatDate } from '@/rules/calendar/dates';
 import { dayOf, tasksStillDue } from '@/rules/days/day';
-import type { Decision, DecisionType } from '@/rules/days/dayEvents';
+import { allows, type Decision, type DecisionType } from '@/rules/days/dayEvents';
+import type { Change } from '@/rules/family/changes';
 import { isolate } from '@/rules/input/text';
 import { ChangePreview } from '@/screens/parent/components/ChangePreview';
-import { TaskCheckbox } from '@/screens/parent/components/TaskCheckbox';
-import { toggled } from '@/screens/parent/components/toggled';
-import type { Child, DateKey, DayRef } from '@/types/family';
+import { TaskPicker } from '@/screens/parent/components/TaskPicker';
+import type { Child, DateKey, DayRef, TaskLabel } from '@/types/family';
 import { DECISION_WORDS } from './decisionWords';
 
 export interface AskedDecision extends DayRef {
@@ -23,12 +24,17 @@ export interface AskedDecision extends DayRef {
 export const whoseDay = (child: Child, date: DateKey): string =>
   `${isolate(child.name)}'s ${formatDate(date, DATE.short)}`;
 
+function TasksToRedo({ tasks, field }: { tasks: TaskLabel[]; field: FormField<string[]> }) {
+  return <TaskPicker label="Tasks to do again" tasks={tasks} {...useField(field)} />;
+}
+
 interface DecisionDialogProps extends AskedDecision {
   onDone: () => void;
+  onOnlySome: () => void;
   onClose: () => void;
 }
 
-export function DecisionDialog({ childId, date, type, ...ends }: DecisionDialogProps) {
+export function DecisionDialog({ childId, date, type, onOnlySome, ...ends }: DecisionDialogProps) {
   const { apply } = useActions();
   const child = useChild(childId);
   const today = useToday();
@@ -43,7 +49,7 @@ export function DecisionDialog({ childId, date, type, ...ends }: DecisionDialogP
     decision: { ...details, type },
   });
   // Which tasks go back makes no difference to the streak or the coins.
-  const previews = usePreview([childId], changeOf({ taskIds: choices.map(({ id }) => id) }));
+  const { previews } = usePreview([childId], changeOf({ taskIds: choices.map(({ id }) => id) }));
 
   return (
     <ConfirmDialog
@@ -55,29 +61,20 @@ export function DecisionDialog({ childId, date, type, ...ends }: DecisionDialogP
       fields={hasNote ? { note: '', taskIds: [] as string[] } : undefined}
       onConfirm={(draft) => apply([childId], changeOf(draft))}
     >
-      {({ draft, field }) => (
+      {({ field }) => (
         <>
           <ChangePreview previews={previews} />
           <Txt>{words.explain(day)}</Txt>
-          {choices.length > 0 && (
-            <Field label="Tasks to do again" {...field('taskIds')}>
-              {choices.map((task) => (
-                <TaskCheckbox
-                  key={task.id}
-                  task={task}
-                  detail={SLOT_LABELS[task.slot]}
-                  isOn={draft.taskIds.includes(task.id)}
-                  onPress={() => field('taskIds').onChange(toggled(draft.taskIds, task.id))}
-                />
-              ))}
-            </Field>
+          {type === 'dayOff' && allows(day, 'ask') && (
+            <Button label="Only some tasks" look="secondary" onPress={onOnlySome} />
           )}
+          {choices.length > 0 && <TasksToRedo tasks={choices} field={field('taskIds')} />}
           {hasNote && (
             <TextField
               label="Note (optional)"
               input="note"
               hint={`${isolate(child.name)} will read this.`}
-              {...field('note')}
+              field={field('note')}
             />
           )}
         </>

@@ -1,14 +1,17 @@
 import { coinsText, progressText } from '@/components/labels';
 import { coinsHeld, coinsOwed } from '@/rules/coins/coins';
-import { progressOf, tasksOf, type Day } from '@/rules/days/day';
+import { progressOf, tasksOf, wasPassedOver, type Day } from '@/rules/days/day';
+import { decisionsFor } from '@/rules/days/dayEvents';
+import { effortOn } from '@/rules/days/effort';
 import type { Suspicion } from '@/rules/days/review';
-import type { Verdict } from '@/rules/streak/verdict';
+import { isDone, type Verdict } from '@/rules/streak/verdict';
 import type { TagProps } from '@/screens/parent/components/Tag';
 import type { Child } from '@/types/family';
 
 export const VERDICT_TAGS: Record<Verdict, TagProps> = {
   completed: { label: 'Completed', tone: 'good' },
   verified: { label: 'Verified', tone: 'good' },
+  counted: { label: 'Counted by a parent', tone: 'good' },
   off: { label: 'Day off', tone: 'accent' },
   rejected: { label: 'Rejected', tone: 'danger' },
   missed: { label: 'Missed', tone: 'caution' },
@@ -25,7 +28,7 @@ export const SUSPICIONS: Record<Suspicion, string> = {
 
 /** A day's verdict, in the closer words that its record allows. */
 export function tagOf(day: Day): TagProps {
-  if (day.record?.state === 'counted') return { label: 'Counted by a parent', tone: 'good' };
+  if (wasPassedOver(day)) return { label: 'Passed over', tone: 'quiet' };
   if (day.when !== 'today' || day.verdict !== 'pending') return VERDICT_TAGS[day.verdict];
   return progressOf(tasksOf(day)).done === 0
     ? { label: 'Not started', tone: 'quiet' }
@@ -34,13 +37,42 @@ export function tagOf(day: Day): TagProps {
 
 export function dayCoinsText(child: Child, { date, record }: Day): string {
   const owed = coinsOwed(child, record);
-  return owed > 0 ? `${coinsText(owed)} once verified` : coinsText(coinsHeld(child, date));
+  if (owed > 0) return `${coinsText(owed)} once verified`;
+  const held = coinsHeld(child, date);
+  return (
+    coinsText(held) +
+    (held > 0 && !isDone(record?.state) ? ' already spent, so not taken back' : '')
+  );
 }
 
 /** "2 of 3 done · 0 coins", or nothing for a day on which nothing happened or was asked. */
-export function summaryOf(child: Child, day: Day): string | null {
+function summaryOf(child: Child, day: Day): string | null {
   const tasks = tasksOf(day);
   if (tasks.length > 0) return `${progressText(progressOf(tasks))} · ${dayCoinsText(child, day)}`;
   if (day.record?.state === 'counted') return `Checklist not opened · ${dayCoinsText(child, day)}`;
   return day.verdict === 'missed' ? 'Checklist not opened' : null;
+}
+
+export const headingOf = (child: Child, day: Day) => ({
+  verdict: day.verdict,
+  effort: effortOn(child, day),
+  tag: tagOf(day),
+  summary: summaryOf(child, day),
+  note: day.record?.note,
+});
+
+/** Why a day is not held against the child, where its verdict alone does not say. */
+export function reasonFor(day: Day): string | null {
+  const cause = day.record?.sentBack
+    ? 'A task was sent back'
+    : 'These tasks became due during the day';
+  if (wasPassedOver(day)) {
+    return `${cause}, and the checklist was not opened afterwards. So the day is passed over: it neither counts nor breaks the streak.`;
+  }
+  if (day.verdict === 'pending' && day.record?.state === 'unseen') {
+    return `${cause}. Today cannot be missed unless the checklist is opened again.`;
+  }
+  return decisionsFor(day).length === 0
+    ? 'Nothing was asked on this day, so there is nothing to change.'
+    : null;
 }

@@ -1,6 +1,8 @@
 import type { ButtonProps } from '@/components/Button';
+import { TODAY_WAITS } from '@/components/labels';
 import type { Day } from '@/rules/days/day';
-import type { DecisionType } from '@/rules/days/dayEvents';
+import { allows, type DecisionType } from '@/rules/days/dayEvents';
+import { isDone } from '@/rules/streak/verdict';
 
 interface DecisionWords {
   /** On the button that asks. */
@@ -15,9 +17,23 @@ interface DecisionWords {
   undo?: { done: string; type: DecisionType };
 }
 
-function explainUndo({ record }: Day): string {
-  if (record?.state === 'counted') return 'The day is missed again, and its coins are taken back.';
-  return 'The day is completed again, and waits in Review.';
+function explainUndo({ record, isOff }: Day): string {
+  if (record?.state !== 'counted') return 'The day is completed again, and waits in Review.';
+  const was = isOff ? 'a day off' : record.wasUnseen ? 'passed over' : 'missed';
+  return `The day is ${was} again, and its coins are taken back.`;
+}
+
+function explainDayOff({ verdict }: Day): string {
+  if (verdict === 'rejected')
+    return 'It no longer breaks the streak. It stays rejected, and pays nothing.';
+  const pays =
+    verdict === 'pending' ? 'If the list is finished, it still pays.' : 'It pays nothing.';
+  return `It neither counts nor breaks the streak. ${pays}`;
+}
+
+function explainCancelling(day: Day): string {
+  if (isDone(day.verdict)) return 'It was done, so it still counts.';
+  return allows(day, 'ask') ? TODAY_WAITS : 'It is judged like any other day again.';
 }
 
 export const DECISION_WORDS: Record<DecisionType, DecisionWords> = {
@@ -34,7 +50,8 @@ export const DECISION_WORDS: Record<DecisionType, DecisionWords> = {
     look: 'confirming',
     confirmLabel: 'Count the day',
     title: (whose) => `Count ${whose}?`,
-    explain: () => 'For a day that was done but not ticked. It joins the streak and is paid now.',
+    explain: ({ record }) =>
+      `For a day that was done but not ticked. It counts as done${record?.settled ? '. Its coins were settled when lost history was replaced' : ' and is paid now'}.`,
     undo: { done: 'counted', type: 'undo' },
   },
   sendBack: {
@@ -42,7 +59,8 @@ export const DECISION_WORDS: Record<DecisionType, DecisionWords> = {
     look: 'secondary',
     confirmLabel: 'Send them back',
     title: (whose) => `Send back ${whose}?`,
-    explain: () => 'The streak and the coins return when these are done again today.',
+    explain: () =>
+      'The day and its coins return when these are done again today. If the checklist is not opened again, the day is passed over.',
   },
   reject: {
     label: 'Reject',
@@ -60,8 +78,7 @@ export const DECISION_WORDS: Record<DecisionType, DecisionWords> = {
     look: 'secondary',
     confirmLabel: 'Give the day off',
     title: (whose) => `Make ${whose} a day off?`,
-    explain: () =>
-      'It neither counts nor breaks the streak. If the list is finished, it still pays.',
+    explain: explainDayOff,
     undo: { done: 'given off', type: 'cancelDayOff' },
   },
   cancelDayOff: {
@@ -69,7 +86,7 @@ export const DECISION_WORDS: Record<DecisionType, DecisionWords> = {
     look: 'secondary',
     confirmLabel: 'Cancel the day off',
     title: (whose) => `Make ${whose} a usual day?`,
-    explain: () => 'It is judged like any other day again.',
+    explain: explainCancelling,
   },
   undo: {
     label: 'Undo',

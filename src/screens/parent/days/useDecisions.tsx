@@ -1,23 +1,29 @@
-import { useState } from 'react';
-import { Button } from '@/components/Button';
-import { Fill, Row } from '@/components/Row';
-import { Txt } from '@/components/Txt';
+import { useCallback, useState } from 'react';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFamily, useToday } from '@/hooks/useAppStore';
-import { findChild } from '@/rules/family/children';
+import { useAppState, useAppStore, useToday } from '@/hooks/useAppStore';
 import { dayOf } from '@/rules/days/day';
 import { allows } from '@/rules/days/dayEvents';
+import { findChild } from '@/rules/family/children';
+import { UndoBar } from '@/screens/parent/components/UndoBar';
+import type { DayRef, Family } from '@/types/family';
 import { DecisionDialog, whoseDay, type AskedDecision } from './DecisionDialog';
 import { DECISION_WORDS } from './decisionWords';
+import { TasksOffDialog } from './TasksOffDialog';
 
-/** The dialog for a decision about a day, and afterwards a bar that offers to undo it. */
+/** The dialogs for a decision about a day, and until anything else changes, a bar that undoes it. */
 export function useDecisions() {
-  const family = useFamily();
+  const { state } = useAppStore();
   const today = useToday();
   const [asked, ask] = useState<AskedDecision | null>(null);
-  const [last, remember] = useState<AskedDecision | null>(null);
+  const [tasksOff, setTasksOff] = useState<DayRef | null>(null);
+  const [made, setMade] = useState<{ decision: AskedDecision; family: Family | null } | null>(null);
+  const remember = useCallback(
+    (decision: AskedDecision) => setMade({ decision, family: state.getState().family }),
+    [state],
+  );
+  const last = useAppState(({ family }) => (made?.family === family ? made.decision : null));
 
-  const child = last && findChild(family, last.childId);
+  const child = last && made?.family && findChild(made.family, last.childId);
   const undo = last && DECISION_WORDS[last.type].undo;
   const offer =
     child && undo && allows(dayOf(child, last.date, today), undo.type)
@@ -25,27 +31,31 @@ export function useDecisions() {
       : null;
   useAnnouncement(offer?.text);
 
+  function askTasksOff(childId: string) {
+    ask(null);
+    setTasksOff({ childId, date: today });
+  }
+
   return {
     ask,
+    askTasksOff,
     /** For a decision that was made without the dialog. */
     remember,
-    dialog: asked && (
+    dialog: asked ? (
       <DecisionDialog
         {...asked}
         onClose={() => ask(null)}
+        onOnlySome={() => askTasksOff(asked.childId)}
         onDone={() => {
           remember(asked);
           ask(null);
         }}
       />
+    ) : (
+      tasksOff?.date === today && (
+        <TasksOffDialog childId={tasksOff.childId} onClose={() => setTasksOff(null)} />
+      )
     ),
-    undoBar: offer && (
-      <Row>
-        <Fill>
-          <Txt>{offer.text}</Txt>
-        </Fill>
-        <Button label="Undo" look="secondary" onPress={() => ask(offer)} />
-      </Row>
-    ),
+    undoBar: offer && <UndoBar text={offer.text} onUndo={() => ask(offer)} />,
   };
 }

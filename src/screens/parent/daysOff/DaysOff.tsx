@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { capitalised, DATE, rangeText } from '@/components/labels';
@@ -6,102 +6,172 @@ import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
-import { useForm } from '@/hooks/useForm';
+import { useDraft, useForm, useProblem } from '@/hooks/useForm';
 import { usePreview } from '@/hooks/usePreview';
 import type { RouteProps } from '@/navigation/routes';
-import { hasDaysOffIn } from '@/rules/breaks/daysOff';
+import { cancelBreaks, type BreakPlan } from '@/rules/breaks/breaks';
+import { earlierOf, laterOf } from '@/rules/calendar/dates';
+import type { Preview } from '@/rules/family/changes';
+import { isolate } from '@/rules/input/text';
+import { distinctTasks, likenessOf } from '@/rules/tasks/tasks';
 import { ChangePreview } from '@/screens/parent/components/ChangePreview';
 import { ChildChips } from '@/screens/parent/components/ChildChips';
+import { describeEdit } from '@/screens/parent/tasks/useEditEffect';
 import { colour } from '@/theme/tokens';
-import type { DateKey } from '@/types/family';
+import type { Child, DateKey, DateRange } from '@/types/family';
+import { BreakOptions, type BreakChoices } from './BreakOptions';
 import { CancelDialog, type Cancellation } from './CancelDialog';
 import { PlannedDaysOff } from './PlannedDaysOff';
-import { RangePicker, rangeOf } from './RangePicker';
+import { endsAfterTap, rangeOf, RangePicker } from './RangePicker';
 
-// Beyond this, the result of each child would push the grid off a phone.
-const MOST_PREVIEWS_PINNED = 3;
+/** Says whom a break would leave as they are. */
+function unchangedText(previews: Preview[], { to, everyWeeks, taskIds }: BreakPlan): string {
+  const reasonFor = ({ addedOn, tasks }: Child) => {
+    if (to < addedOn && !everyWeeks) return 'had not been added by then';
+    return taskIds && !tasks.some(({ id }) => taskIds.includes(id))
+      ? 'has none of these tasks'
+      : 'has this off already';
+  };
+  return previews
+    .filter(({ before, after }) => before === after)
+    .map(({ before }) => `${isolate(before.name)} ${reasonFor(before)}.`)
+    .join(' ');
+}
+
+/** Dates before any of the children was added are left out. */
+const savedRange = ({ from, to }: DateRange, chosen: Child[]): DateRange => ({
+  from: laterOf(from, chosen.map(({ addedOn }) => addedOn).reduce(earlierOf, to)),
+  to,
+});
+
+function Outlook({ previews, plan }: { previews: Preview[]; plan: BreakPlan }) {
+  const today = useToday();
+  const effects = previews.flatMap((preview) => {
+    const effect = describeEdit(preview, today);
+    return effect?.changesToday ? `${isolate(preview.before.name)}: ${effect.text}` : [];
+  });
+  const remarks = [...effects, unchangedText(previews, plan)].join(' ').trim();
+  return (
+    <>
+      {remarks !== '' && <Txt>{remarks}</Txt>}
+      <ChangePreview previews={previews} />
+    </>
+  );
+}
 
 export function DaysOff({ navigation, route }: RouteProps<'DaysOff'>) {
   const { apply } = useActions();
   const { children } = useFamily();
   const today = useToday();
   const firstId = route.params.childId ?? (children.length === 1 ? children[0]?.id : undefined);
-  const form = useForm({ childIds: firstId ? [firstId] : [], ends: [] as DateKey[] });
+  const form = useForm({
+    childIds: firstId ? [firstId] : [],
+    ends: [] as DateKey[],
+    choices: {} as BreakChoices,
+  });
+  const { childIds, ends, choices } = useDraft(form, (draft) => draft);
+  const problem = useProblem(form);
   const [cancelling, setCancelling] = useState<Cancellation | null>(null);
   const [saved, setSaved] = useState<string>();
   useAnnouncement(saved);
 
-  const { childIds, ends } = form.draft;
   const chosen = children.filter(({ id }) => childIds.includes(id));
   const range = rangeOf(ends);
-  const change = range && ({ kind: 'giveDaysOff', range } as const);
-  const preview = <ChangePreview previews={usePreview(childIds, change)} />;
-  const isPinned = childIds.length <= MOST_PREVIEWS_PINNED;
-  const dates = range && capitalised(rangeText(range, today, DATE.short));
-  const clear = () => form.startAgain({ childIds, ends: [] });
+  // Like tasks are chosen together, so the picker names each by its likeness.
+  const tasks = chosen.flatMap((child) => child.tasks);
+  const likeTasks = choices.taskIds
+    ? distinctTasks(tasks).map((task) => ({ ...task, id: likenessOf(task) }))
+    : [];
+  const taskIds =
+    choices.taskIds &&
+    tasks.filter((task) => choices.taskIds?.includes(likenessOf(task))).map(({ id }) => id);
+  const change = range && ({ kind: 'giveBreak', plan: { ...range, ...choices, taskIds } } as const);
+  const { previews, refusal } = usePreview(childIds, change);
+  const changesNothing = !refusal && previews.every(({ before, after }) => before === after);
 
-  const footer = change ? (
-    <>
-      {isPinned && preview}
-      <Button
-        label={ends.length === 1 ? 'Give this day off' : 'Give these days off'}
-        onPress={() =>
-          form.submit(
-            () => apply(childIds, change),
-            () => {
-              setSaved(`Saved. Off: ${rangeText(change.range, today, DATE.short)}.`);
-              clear();
-            },
-          )
-        }
-      />
-    </>
-  ) : (
+  function finish(text?: string) {
+    setSaved(text);
+    setCancelling(null);
+    form.startAgain({ childIds, ends: [], choices: {} });
+  }
+
+  const tapDate = useCallback(
+    (date: DateKey) => form.edit({ ends: endsAfterTap(form.state.getState().draft.ends, date) }),
+    [form],
+  );
+  const label = taskIds
+    ? 'Give these tasks off'
+    : ends.length === 1
+      ? 'Give this day off'
+      : 'Give these days off';
+  const footer = !change ? (
     saved && (
       <Txt kind="bold" color={colour.good} centred>
         {saved}
       </Txt>
     )
+  ) : changesNothing ? (
+    <Txt kind="bold" centred>
+      There is nothing to save.
+    </Txt>
+  ) : (
+    <Button
+      label={label}
+      onPress={() =>
+        form.submit(
+          () => apply(childIds, change),
+          () =>
+            finish(
+              `Saved. Off: ${rangeText(savedRange(change.plan, chosen), today, DATE.short)}. ${unchangedText(previews, change.plan)}`.trim(),
+            ),
+        )
+      }
+    />
   );
 
   return (
     <Screen
       header={<Header title="Days off" onBack={navigation.goBack} />}
-      problem={form.problem}
+      problem={problem}
+      outlook={
+        change &&
+        (refusal ? (
+          <Txt kind="bold">{refusal}</Txt>
+        ) : (
+          <Outlook previews={previews} plan={change.plan} />
+        ))
+      }
       footer={footer}
     >
       <ChildChips
         picks="any"
         profiles={children}
         chosenIds={childIds}
-        onChange={form.field('childIds').onChange}
+        onChange={(ids) => form.edit({ childIds: ids })}
       />
-      <RangePicker
-        profiles={chosen.length > 0 ? chosen : children}
-        ends={ends}
-        onChange={form.field('ends').onChange}
-      />
-      <Txt kind={dates ? 'bold' : 'body'}>
-        {dates ??
-          'Tap the first day and then the last. A day off neither counts nor breaks a streak.'}
+      <RangePicker profiles={chosen.length > 0 ? chosen : children} range={range} onTap={tapDate} />
+      <Txt kind={range ? 'bold' : 'body'}>
+        {range
+          ? capitalised(rangeText(range, today, DATE.short))
+          : 'Tap the first day and then the last. A day off neither counts nor breaks a streak.'}
       </Txt>
-      {!isPinned && preview}
-      {range && chosen.some((child) => hasDaysOffIn(child, range)) && (
+      {range && (
+        <BreakOptions
+          tasks={likeTasks}
+          value={choices}
+          onChange={(next) => form.edit({ choices: next })}
+        />
+      )}
+      {range && chosen.some((child) => cancelBreaks(child, range, today) !== child) && (
         <Button
           label="Cancel days off in these dates"
           look="warning"
           onPress={() => setCancelling({ childIds, range })}
         />
       )}
-      <PlannedDaysOff profiles={children} onCancel={setCancelling} />
+      <PlannedDaysOff onCancel={setCancelling} />
       {cancelling && (
-        <CancelDialog
-          {...cancelling}
-          onClose={() => {
-            setCancelling(null);
-            setSaved(undefined);
-          }}
-        />
+        <CancelDialog {...cancelling} onDone={() => finish()} onClose={() => setCancelling(null)} />
       )}
     </Screen>
   );

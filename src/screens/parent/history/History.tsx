@@ -9,6 +9,7 @@ import { VerdictMark } from '@/components/VerdictMark';
 import { useChild, useToday } from '@/hooks/useAppStore';
 import type { RouteProps } from '@/navigation/routes';
 import { dayOfMonth, formatDate, monthOf } from '@/rules/calendar/dates';
+import { effortOn } from '@/rules/days/effort';
 import { monthReport } from '@/rules/days/monthReport';
 import type { Verdict } from '@/rules/streak/verdict';
 import { dateCell, MonthGrid } from '@/screens/parent/components/MonthGrid';
@@ -19,8 +20,8 @@ import { MonthFigures } from './MonthFigures';
 
 const isLived = (verdict: Verdict) => verdict !== 'beforeStart' && verdict !== 'ahead';
 
-const Mark = ({ verdict }: { verdict: Verdict }) => (
-  <VerdictMark verdict={verdict} color={tones[VERDICT_TAGS[verdict].tone].text} />
+const Mark = ({ verdict, effort }: { verdict: Verdict; effort?: number }) => (
+  <VerdictMark verdict={verdict} effort={effort} color={tones[VERDICT_TAGS[verdict].tone].text} />
 );
 
 export function History({ navigation, route }: RouteProps<'History'>) {
@@ -44,7 +45,7 @@ export function History({ navigation, route }: RouteProps<'History'>) {
         <Txt kind={date === today ? 'bold' : 'body'} maxFontSizeMultiplier={1.5}>
           {dayOfMonth(date)}
         </Txt>
-        <Mark verdict={verdict} />
+        <Mark verdict={verdict} effort={effortOn(child, { date, verdict })} />
       </Tappable>
     );
   }

@@ -5,18 +5,17 @@ import { Header } from '@/components/Header';
 import { ClipboardCheck, Lock, Settings, TreePalm, UserPlus } from '@/components/icons';
 import { Screen } from '@/components/Screen';
 import { useActions, useFamily } from '@/hooks/useAppStore';
-import { useHasPainted } from '@/hooks/useAfterPaint';
 import type { RouteProps } from '@/navigation/routes';
-import { childLimitProblem } from '@/rules/family/children';
 import { waitingCount } from '@/rules/days/review';
+import { childLimitProblem } from '@/rules/family/children';
 import { ActionRow, Group } from '@/screens/parent/components/Group';
 import { Tag } from '@/screens/parent/components/Tag';
 import { useLimit } from '@/screens/parent/components/useLimit';
 import { useDecisions } from '@/screens/parent/days/useDecisions';
 import { SAVE_ERROR } from '@/store/saving';
+import { BackupReminder } from './BackupReminder';
 import { ChildCard } from './ChildCard';
-
-const CARDS_ON_A_PHONE = 3;
+import { DateQuestion } from './DateQuestion';
 
 export function ParentPanel({ navigation }: RouteProps<'ParentPanel'>) {
   const { signOut, newId } = useActions();
@@ -24,7 +23,11 @@ export function ParentPanel({ navigation }: RouteProps<'ParentPanel'>) {
   const { ask, dialog, undoBar } = useDecisions();
   const { unlessFull, limitDialog } = useLimit(childLimitProblem(family));
   const waiting = waitingCount(family.children);
-  const shown = useHasPainted() ? family.children : family.children.slice(0, CARDS_ON_A_PHONE);
+  const doCoinsWait = family.children.some(({ coinsWaiting }) => coinsWaiting > 0);
+  const openTask = useCallback(
+    (childId: string, taskId: string) => navigation.navigate('TaskEditor', { childId, taskId }),
+    [navigation],
+  );
   const open = useCallback(
     (childId: string) => navigation.navigate('ChildDetail', { childId }),
     [navigation],
@@ -44,20 +47,19 @@ export function ParentPanel({ navigation }: RouteProps<'ParentPanel'>) {
           : undefined
       }
     >
+      <DateQuestion />
+      {family.children.length === 0 && <EmptyCard emoji="👋" text="Add a child to get started." />}
+      {family.children.map((child) => (
+        <ChildCard key={child.id} child={child} onOpen={open} onOpenTask={openTask} onAsk={ask} />
+      ))}
       <Group>
         <ActionRow
           label="Review"
           icon={ClipboardCheck}
           onPress={() => navigation.navigate('Review')}
         >
-          <Tag label={`${waiting} waiting`} tone={waiting > 0 ? 'caution' : 'quiet'} />
+          <Tag label={`${waiting} waiting`} tone={doCoinsWait ? 'caution' : 'quiet'} />
         </ActionRow>
-      </Group>
-      {family.children.length === 0 && <EmptyCard emoji="👋" text="Add a child to get started." />}
-      {shown.map((child) => (
-        <ChildCard key={child.id} child={child} onOpen={open} onAsk={ask} />
-      ))}
-      <Group>
         {family.children.length > 0 && (
           <ActionRow
             label="Days off"
@@ -76,6 +78,7 @@ export function ParentPanel({ navigation }: RouteProps<'ParentPanel'>) {
           onPress={() => navigation.navigate('Settings')}
         />
       </Group>
+      <BackupReminder />
       {dialog}
       {limitDialog}
     </Screen>

@@ -1,44 +1,50 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, RoundButton } from '@/components/Button';
 import { Header } from '@/components/Header';
-import { CalendarDays, Coins, Pencil, Trash, TreePalm } from '@/components/icons';
+import { CalendarDays, Coins, Gift, Pencil, Trash, TreePalm } from '@/components/icons';
 import { Screen } from '@/components/Screen';
-import { useFamily } from '@/hooks/useAppStore';
-import { useHasPainted } from '@/hooks/useAfterPaint';
+import { useFromFamily, useToday } from '@/hooks/useAppStore';
 import { useLayout } from '@/hooks/useLayout';
-import type { RouteProps } from '@/navigation/routes';
+import type { RouteProps, Routes } from '@/navigation/routes';
 import { findChild } from '@/rules/family/children';
 import { ActionRow, Group } from '@/screens/parent/components/Group';
-import { RecentDays } from '@/screens/parent/days/RecentDays';
+import { DayRow, RecentDays } from '@/screens/parent/days/RecentDays';
 import { TaskList } from '@/screens/parent/tasks/TaskList';
 import { space } from '@/theme/tokens';
 import type { DateKey } from '@/types/family';
 import { ChildSummary } from './ChildSummary';
 import { DeleteChildDialog } from './DeleteChildDialog';
-import { TodayCard } from './TodayCard';
 
 export function ChildDetail({ navigation, route }: RouteProps<'ChildDetail'>) {
   const { childId } = route.params;
-  const child = findChild(useFamily(), childId);
+  const child = useFromFamily((family) => {
+    const found = findChild(family, childId);
+    return found && { id: childId, name: found.name, hasTasks: found.tasks.length > 0 };
+  });
+  const openDay = useCallback(
+    (date: DateKey) => navigation.navigate('Day', { childId, date }),
+    [navigation, childId],
+  );
+  const editTask = useCallback(
+    (taskId: string) => navigation.navigate('TaskEditor', { childId, taskId }),
+    [navigation, childId],
+  );
+  const addTasks = useCallback(
+    (source: Routes['AddTasks']['source']) => navigation.navigate('AddTasks', { childId, source }),
+    [navigation, childId],
+  );
+  const today = useToday();
   const { hasTwoColumns } = useLayout();
-  const hasPainted = useHasPainted();
   const [isDeleting, setIsDeleting] = useState(false);
   // The screen outlives a deleted child while it slides away.
   if (!child) return null;
 
-  const open = (name: 'ChildEditor' | 'CoinAdjust' | 'History' | 'DaysOff') => () =>
+  const open = (name: 'ChildEditor' | 'CoinAdjust' | 'GoalEditor' | 'History' | 'DaysOff') => () =>
     navigation.navigate(name, { childId });
-  const openDay = (date: DateKey) => navigation.navigate('Day', { childId, date });
-  const tasks = (
-    <TaskList
-      child={child}
-      onEdit={(taskId) => navigation.navigate('TaskEditor', { childId, taskId })}
-      onAddFrom={(source) => navigation.navigate('AddTasks', { childId, source })}
-    />
-  );
+  const tasks = <TaskList childId={childId} onEdit={editTask} onAddFrom={addTasks} />;
   // A new child's first need is tasks.
-  const areTasksFirst = child.tasks.length === 0 && !hasTwoColumns;
+  const areTasksFirst = !child.hasTasks && !hasTwoColumns;
 
   return (
     <Screen
@@ -51,27 +57,30 @@ export function ChildDetail({ navigation, route }: RouteProps<'ChildDetail'>) {
     >
       <View style={[styles.column, hasTwoColumns && styles.columns]}>
         <View style={[styles.column, hasTwoColumns && styles.half]}>
-          {areTasksFirst ? tasks : <TodayCard child={child} onOpen={openDay} />}
-          <ChildSummary child={child} />
+          {areTasksFirst ? (
+            tasks
+          ) : (
+            <Group>
+              <DayRow childId={childId} date={today} title="Today" onOpen={openDay} />
+            </Group>
+          )}
+          <ChildSummary childId={childId} />
           <Group>
             <ActionRow label="Adjust coins" icon={Coins} onPress={open('CoinAdjust')} />
+            <ActionRow label="Savings goal" icon={Gift} onPress={open('GoalEditor')} />
             <ActionRow label="History" icon={CalendarDays} onPress={open('History')} />
             <ActionRow label="Days off" icon={TreePalm} onPress={open('DaysOff')} />
           </Group>
         </View>
         <View style={[styles.column, hasTwoColumns && styles.half]}>
-          {hasPainted && (
-            <>
-              {!areTasksFirst && tasks}
-              <RecentDays child={child} onOpen={openDay} />
-              <Button
-                label="Delete child"
-                look="warning"
-                icon={Trash}
-                onPress={() => setIsDeleting(true)}
-              />
-            </>
-          )}
+          {!areTasksFirst && tasks}
+          <RecentDays childId={childId} onOpen={openDay} />
+          <Button
+            label="Delete child"
+            look="warning"
+            icon={Trash}
+            onPress={() => setIsDeleting(true)}
+          />
         </View>
       </View>
       {isDeleting && (

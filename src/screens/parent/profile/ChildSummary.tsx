@@ -1,17 +1,18 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
+import { GoalBar } from '@/components/GoalBar';
 import { coinsText, DATE, waitingText } from '@/components/labels';
 import { Row } from '@/components/Row';
 import { CoinTotal, StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
-import { useStreak } from '@/hooks/useAppStore';
+import { useChild, useStreak } from '@/hooks/useAppStore';
 import { formatDate } from '@/rules/calendar/dates';
 import { palettes } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
-import type { Child } from '@/types/family';
 
 /** The card in the child's colour: coins, and the streak with its story. */
-export function ChildSummary({ child }: { child: Child }) {
+export function ChildSummary({ childId }: { childId: string }) {
+  const child = useChild(childId);
   const streak = useStreak(child);
   const { began, previousEnd } = streak;
   const { solid, onSolid: color } = palettes[child.colour];
@@ -27,6 +28,7 @@ export function ChildSummary({ child }: { child: Child }) {
         <CoinTotal coins={child.coinBalance} color={color} />
         <Txt color={color}>{`${coinsText(child.coinsPerDay)} a day${waiting}`}</Txt>
       </Row>
+      {child.goal && <GoalBar goal={child.goal} coins={child.coinBalance} color={color} />}
       <Row wraps style={styles.spread}>
         <StreakTotal streak={streak} color={color} />
         <Txt color={color}>{`Best ${streak.best}`}</Txt>

@@ -6,7 +6,7 @@ import { isolate } from '@/rules/input/text';
 import type { Child } from '@/types/family';
 
 interface DeleteChildDialogProps {
-  child: Child;
+  child: Pick<Child, 'id' | 'name'>;
   onDeleted: () => void;
   onClose: () => void;
 }
@@ -26,7 +26,7 @@ export function DeleteChildDialog({ child, onDeleted, onClose }: DeleteChildDial
       {({ field }) => (
         <>
           <Txt>Their tasks, history, coins and streak are removed. This cannot be undone.</Txt>
-          <TextField label="Type the child's name" input="name" {...field('name')} />
+          <TextField label="Type the child's name" input="name" field={field('name')} />
         </>
       )}
     </ConfirmDialog>

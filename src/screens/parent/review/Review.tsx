@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyCard } from '@/components/EmptyCard';
 import { Header } from '@/components/Header';
 import { Screen, screenStyles } from '@/components/Screen';
-import { useActions, useFamily } from '@/hooks/useAppStore';
+import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { RouteProps } from '@/navigation/routes';
 import { waitingDays } from '@/rules/days/review';
@@ -20,6 +20,7 @@ const keyOf = ({ childId, date }: DayRef) => `${childId}:${date}`;
 export function Review({ navigation }: RouteProps<'Review'>) {
   const { apply } = useActions();
   const { children } = useFamily();
+  const today = useToday();
   const [chosenIds, setChosenIds] = useState(() => children.map(({ id }) => id));
   const [isVerifyingAll, setIsVerifyingAll] = useState(false);
   const { submit, failure } = useSubmit();
@@ -48,8 +49,8 @@ export function Review({ navigation }: RouteProps<'Review'>) {
       problem={failure?.message}
       footer={undoBar}
       header={
-        <Header title="Review" onBack={navigation.goBack}>
-          {waiting.length > 0 && (
+        <Header title="Review" wraps onBack={navigation.goBack}>
+          {waiting.some(({ date }) => date <= today) && (
             <Button label="Verify all" look="secondary" onPress={() => setIsVerifyingAll(true)} />
           )}
         </Header>

@@ -9,8 +9,8 @@ import { Tappable } from '@/components/Tappable';
 import { Txt } from '@/components/Txt';
 import { useChild, useToday } from '@/hooks/useAppStore';
 import { usePreview } from '@/hooks/usePreview';
-import { coinsOwed } from '@/rules/coins/coins';
 import { formatDate } from '@/rules/calendar/dates';
+import { coinsOwed } from '@/rules/coins/coins';
 import { dayOf, tasksOf } from '@/rules/days/day';
 import { allows } from '@/rules/days/dayEvents';
 import { suspicionOf } from '@/rules/days/review';
@@ -39,7 +39,7 @@ export const ReviewCard = memo(function ReviewCard(props: ReviewCardProps) {
   const [payment] = usePreview(
     [childId],
     pays ? { kind: 'decide', date, decision: { type: 'verify' } } : null,
-  );
+  ).previews;
   return (
     <Card>
       <Tappable

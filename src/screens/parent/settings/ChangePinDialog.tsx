@@ -20,9 +20,9 @@ export function ChangePinDialog(props: ChangePinDialogProps) {
     >
       {({ field }) => (
         <>
-          <ParentPinField label="Current PIN" {...field('currentPin')} />
-          <TextField label="New PIN" input="pin" {...field('pin')} />
-          <TextField label="Repeat new PIN" input="pin" {...field('repeatedPin')} />
+          <ParentPinField label="Current PIN" field={field('currentPin')} />
+          <TextField label="New PIN" input="pin" field={field('pin')} />
+          <TextField label="Repeat new PIN" input="pin" field={field('repeatedPin')} />
         </>
       )}
     </ConfirmDialog>

@@ -11,10 +11,11 @@ import { useActions, useFamily } from '@/hooks/useAppStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTimeText } from '@/hooks/useTimeText';
 import type { RouteProps } from '@/navigation/routes';
-import { colour } from '@/theme/tokens';
-import { ChangePinDialog } from './ChangePinDialog';
 import { ActionRow, Group, SwitchRow } from '@/screens/parent/components/Group';
 import { Tag } from '@/screens/parent/components/Tag';
+import { colour } from '@/theme/tokens';
+import { ChangePinDialog } from './ChangePinDialog';
+import { SpareStatus } from './SpareStatus';
 
 export function Settings({ navigation }: RouteProps<'Settings'>) {
   const { setSwitch, eraseAll, saveBackup, openBackup } = useActions();
@@ -56,6 +57,7 @@ export function Settings({ navigation }: RouteProps<'Settings'>) {
             ? `Last saved on ${momentText(lastBackupAt, DATE.withYear)}.`
             : 'No backup has been saved yet.'}
         </Txt>
+        <SpareStatus />
       </Section>
       <Section title="This device">
         <Group>
@@ -82,7 +84,18 @@ export function Settings({ navigation }: RouteProps<'Settings'>) {
           }}
         />
       )}
-      {dialog === 'erase' && <EraseDialog asksForPin onErase={eraseAll} onClose={close} />}
+      {dialog === 'erase' && (
+        <EraseDialog
+          asksForPin
+          onErase={eraseAll}
+          onSaveBackup={() => {
+            // iOS cannot close a dialog that has opened a picker.
+            close();
+            void submit(saveBackup);
+          }}
+          onClose={close}
+        />
+      )}
     </Screen>
   );
 }

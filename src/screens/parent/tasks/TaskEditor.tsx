@@ -1,109 +1,98 @@
-import { useEffect, useState } from 'react';
+import { memo, useState, type ComponentProps } from 'react';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { Choice } from '@/components/Choice';
-import { Dialog } from '@/components/Dialog';
 import { TextField } from '@/components/Field';
 import { SLOT_LABELS } from '@/components/labels';
 import { Txt } from '@/components/Txt';
 import { useActions, useChild } from '@/hooks/useAppStore';
-import { useForm } from '@/hooks/useForm';
-import { useHasPainted } from '@/hooks/useAfterPaint';
+import { useDraft, useForm } from '@/hooks/useForm';
 import type { RouteProps } from '@/navigation/routes';
-import type { Change } from '@/rules/family/changes';
 import { ALL_WEEKDAYS } from '@/rules/calendar/dates';
-import { inSlot } from '@/rules/days/day';
-import type { TaskDraft } from '@/rules/input/inputs';
-import { placeTasks } from '@/rules/tasks/tasks';
+import type { Change } from '@/rules/family/changes';
+import { isolate } from '@/rules/input/text';
+import { likenessOf } from '@/rules/tasks/tasks';
 import { Editor } from '@/screens/parent/components/Editor';
-import { SLOTS, type TaskLabel } from '@/types/family';
-import { DEFAULT_ICON, IconPicker } from './IconPicker';
-import { OrderList } from './OrderList';
+import { IconPicker } from '@/screens/parent/components/IconPicker';
+import { SLOTS } from '@/types/family';
+import { OrderList, UNTITLED, type OrderedDraft } from './OrderList';
+import { DEFAULT_ICON, TASK_ICONS } from './taskIcons';
 import { useEditEffect } from './useEditEffect';
 import { WeekdayChips } from './WeekdayChips';
 
 const SLOT_OPTIONS = SLOTS.map((value) => ({ value, label: SLOT_LABELS[value] }));
-const UNTITLED = 'This task';
 
-export function TaskEditor({ navigation, route }: RouteProps<'TaskEditor'>) {
+const TaskFields = memo(function TaskFields(props: ComponentProps<typeof OrderList>) {
+  const { field } = props.form;
+  return (
+    <>
+      <TextField label="Title" field={field('title')} />
+      <Choice label="Time of day" options={SLOT_OPTIONS} field={field('slot')} />
+      <WeekdayChips field={field('weekdays')} />
+      <OrderList {...props} />
+      <IconPicker icons={TASK_ICONS} field={field('icon')} />
+    </>
+  );
+});
+
+export function TaskEditor({ route }: RouteProps<'TaskEditor'>) {
   // A second tap while the screen slides in changes the params, but not the form.
   const [{ childId, taskId: id }] = useState(route.params);
   const { apply } = useActions();
-  const { tasks } = useChild(childId);
-  const [task] = useState(() => tasks.find((one) => one.id === id));
-  const [isAsking, setIsAsking] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
-  const hasPainted = useHasPainted();
+  // As the child was on opening, so that saving redraws nothing while the screen slides away.
+  const [{ name, tasks }] = useState(useChild(childId));
+  const task = tasks.find((one) => one.id === id);
   const scrollRef = useAnimatedRef<ScrollView>();
-  const form = useForm<TaskDraft & { order: string[] }>({
+  const form = useForm<OrderedDraft>({
     title: task?.title ?? '',
     icon: task?.icon ?? DEFAULT_ICON,
     slot: task?.slot ?? 'morning',
     weekdays: task?.weekdays ?? ALL_WEEKDAYS,
     order: [],
   });
-  const { order, ...draft } = form.draft;
-  const changeOf = (fields: TaskDraft): Change => ({
+  const changeOf = ({ order, ...fields }: OrderedDraft): Change => ({
     kind: 'saveTasks',
     tasks: [{ ...fields, id }],
     order,
   });
-  // The title and the icon make no difference to what is due, and may not be valid yet.
-  const sketch = changeOf({ ...draft, title: UNTITLED, icon: DEFAULT_ICON });
-  const effect = useEditEffect(childId, isSaved ? null : sketch);
-  const finishesToday = effect?.kind === 'finishesToday';
-
-  const shown = { ...draft, id, title: draft.title.trim() || UNTITLED };
-  const placed = placeTasks<TaskLabel>(tasks, [shown], order);
-  const neighbours = inSlot(placed, draft.slot);
-  // The other slot keeps its order, which may have been changed a moment ago.
-  const reorder = (ids: string[]) =>
-    form.field('order').onChange(Array.from(new Set([...ids, ...placed.map((one) => one.id)])));
-
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
-
-  function save() {
-    setIsAsking(false);
-    return form.submit(
-      () => apply([childId], changeOf(draft)),
-      () => setIsSaved(true),
-    );
-  }
+  // A new title or icon may not be valid yet, and all that matters here is that it is new.
+  const sketch = useDraft(form, (draft) => ({
+    ...draft,
+    title: draft.title === task?.title ? task.title : UNTITLED,
+    icon: draft.icon === task?.icon ? task.icon : DEFAULT_ICON,
+  }));
+  const effect = useEditEffect(childId, changeOf(sketch));
+  const [taken] = useState(() =>
+    tasks.map(likenessOf).filter((likeness) => !task || likeness !== likenessOf(task)),
+  );
+  const isDouble = useDraft(form, (draft) => taken.includes(likenessOf(draft)));
+  const remarks = [
+    isDouble && `${isolate(name)} already has this task in the ${sketch.slot}.`,
+    effect?.changesToday && effect.text,
+  ].filter(Boolean);
+  const question = {
+    title: isDouble ? 'Save it twice?' : 'This changes today',
+    text: remarks.join(' '),
+    confirmLabel: 'Save task',
+  };
 
   return (
     <Editor
       title={task ? 'Edit task' : 'Add task'}
       form={form}
-      onSave={finishesToday ? () => setIsAsking(true) : save}
+      save={(draft) => apply([childId], changeOf(draft))}
+      question={remarks.length > 0 ? question : null}
       outlook={
         effect &&
-        !finishesToday && (
+        !effect.changesToday && (
           <Txt kind="small" centred>
             {effect.text}
           </Txt>
         )
       }
-      isSaved={isSaved}
       scrollRef={scrollRef}
     >
-      <TextField label="Title" {...form.field('title')} />
-      <Choice label="Time of day" options={SLOT_OPTIONS} {...form.field('slot')} />
-      <WeekdayChips {...form.field('weekdays')} />
-      {hasPainted && neighbours.length > 1 && (
-        <OrderList items={neighbours} editedId={id} onChange={reorder} scrollRef={scrollRef} />
-      )}
-      {hasPainted && <IconPicker {...form.field('icon')} />}
-      {isAsking && (
-        <Dialog
-          title="This changes today"
-          onClose={() => setIsAsking(false)}
-          confirm={{ label: 'Save task', onPress: save }}
-        >
-          <Txt>{effect?.text}</Txt>
-        </Dialog>
-      )}
+      <TaskFields form={form} tasks={tasks} editedId={id} scrollRef={scrollRef} />
     </Editor>
   );
 }

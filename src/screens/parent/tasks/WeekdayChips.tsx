@@ -2,14 +2,15 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Row } from '@/components/Row';
-import type { FieldBinding } from '@/hooks/useForm';
+import { useField, type FormField } from '@/hooks/useForm';
 import { toggled } from '@/screens/parent/components/toggled';
 import { shortcutOf, SHORTCUTS, WEEKDAYS } from '@/screens/parent/components/weekdays';
 import { space } from '@/theme/tokens';
 
-export function WeekdayChips({ value, onChange, ...field }: FieldBinding<number[]>) {
+export function WeekdayChips({ field }: { field: FormField<number[]> }) {
+  const { value, onChange, ...faults } = useField(field);
   return (
-    <Field label="Days" {...field}>
+    <Field label="Days" {...faults}>
       <Row gap="xs" wraps role="radiogroup" aria-label="Shortcuts">
         {SHORTCUTS.map((shortcut) => (
           <Chip

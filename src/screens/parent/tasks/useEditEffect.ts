@@ -1,29 +1,32 @@
-import { coinsText } from '@/components/labels';
+import { coinsText, dayText, titlesText } from '@/components/labels';
 import { useToday } from '@/hooks/useAppStore';
 import { usePreview } from '@/hooks/usePreview';
+import { shiftDate } from '@/rules/calendar/dates';
 import { coinsFromFinishing } from '@/rules/coins/earnings';
 import type { Change, Preview } from '@/rules/family/changes';
-import { effectOfEdit, type EditEffect } from '@/rules/tasks/editEffects';
+import { effectOfEdit } from '@/rules/tasks/editEffects';
 import type { DateKey } from '@/types/family';
 
-function describe(effect: EditEffect, { after }: Preview, today: DateKey): string {
-  switch (effect) {
-    case 'startsTomorrow':
-      return 'Today is already finished, so this starts tomorrow.';
-    case 'endsRestDay':
-      return 'Today was a rest day. This is due today only if the checklist is opened from now on.';
-    case 'finishesToday': {
-      const { coins, areWaiting } = coinsFromFinishing(after, today);
-      const pays = `pays ${coinsText(coins)}${areWaiting ? ' once verified' : ''}`;
-      return `Every other task is ticked, so this finishes today and ${pays}.`;
-    }
-  }
+/** What a change to the tasks that are due does to today, if that is worth saying. */
+export function describeEdit(preview: Preview, today: DateKey) {
+  const { startsOn, finishesToday, unticked, endsRestDay } = effectOfEdit(preview, today);
+  const { coins, areWaiting } = coinsFromFinishing(preview.after, today);
+  const text = [
+    startsOn &&
+      `Today is already finished, so this starts ${startsOn === shiftDate(today, 1) ? '' : 'on '}${dayText(startsOn, today)}.`,
+    endsRestDay &&
+      'Today was a rest day. This is due today only if the checklist is opened from now on.',
+    unticked.length > 0 && `This takes away today's tick on ${titlesText(unticked)}.`,
+    finishesToday &&
+      `Every other task is ticked, so this finishes today and pays ${coinsText(coins)}${areWaiting ? ' once verified' : ''}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return text ? { text, changesToday: finishesToday || unticked.length > 0 } : null;
 }
 
-/** What a change to tasks would do to today, if anything worth saying. */
 export function useEditEffect(childId: string, change: Change | null) {
   const today = useToday();
-  const [preview] = usePreview([childId], change);
-  const effect = preview && effectOfEdit(preview, today);
-  return effect ? { kind: effect, text: describe(effect, preview, today) } : null;
+  const [preview] = usePreview([childId], change).previews;
+  return preview ? describeEdit(preview, today) : null;
 }

@@ -1,13 +1,13 @@
 import { str as crc32 } from 'crc-32';
 import * as v from 'valibot';
 import { dateInMonth, shiftDate } from '@/rules/calendar/dates';
+import { FormatError, parseJson, parseStored } from '@/store/format/envelope';
+import { count, type LabelFinder } from '@/store/format/fields';
+import { FIRST_PLACE } from '@/store/format/keys';
+import { packPlaces } from '@/store/format/places';
 import { SLOTS, type MonthRef } from '@/types/family';
-import { FormatError, parseJson, parseStored } from './envelope';
-import { count, type LabelFinder } from './fields';
-import { FIRST_PLACE } from './keys';
-import { packPlaces } from './places';
 
-// Only what the upgrade reads is checked here. Format 2's schemas check the result.
+// Only what the upgrade reads is checked here. The present format's schemas check the result.
 
 const text = v.string();
 

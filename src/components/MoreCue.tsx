@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { colour, radius, size, space } from '@/theme/tokens';
+import { Button } from './Button';
+import { ChevronDown, ChevronUp } from './icons';
+import { outOfView, type ScrollWatch } from './scrollWatch';
+
+/** Says how many of these items are out of view, and brings the next one when it is tapped. */
+export function MoreCue({ watch, ids }: { watch: ScrollWatch; ids: string[] }) {
+  const { nextId, ...cue } = useStore(
+    watch.sight,
+    useShallow((sight) => {
+      const { above, below } = outOfView(sight, ids);
+      return {
+        count: above.length + below.length,
+        nextId: below[0] ?? above[0],
+        isBelow: below.length > 0,
+      };
+    }),
+  );
+  return nextId ? <Cue {...cue} nextId={nextId} watch={watch} /> : null;
+}
+
+interface CueProps {
+  watch: ScrollWatch;
+  count: number;
+  nextId: string;
+  isBelow: boolean;
+}
+
+const Cue = memo(function Cue({ watch, count, nextId, isBelow }: CueProps) {
+  return (
+    <Button
+      label={`${count} more`}
+      icon={isBelow ? ChevronDown : ChevronUp}
+      guards="control"
+      onPress={() => watch.bring(nextId)}
+      style={styles.cue}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  cue: {
+    gap: space.xs,
+    minHeight: size.control,
+    paddingHorizontal: space.md,
+    paddingVertical: 0,
+    // It can float over a tile of much the same colour.
+    borderWidth: 2,
+    borderColor: colour.canvas,
+    borderRadius: radius.full,
+  },
+});

@@ -1,0 +1,18 @@
+import { goalInput, parseInput, type GoalDraft } from '@/rules/input/inputs';
+import type { Child, DateKey, Goal } from '@/types/family';
+import { coinsFromFinishing } from './earnings';
+
+export const setGoal = (child: Child, draft: GoalDraft | null): Child => ({
+  ...child,
+  goal: draft && parseInput(goalInput, draft),
+});
+
+export const coinsToGo = ({ price }: Goal, balance: number): number => Math.max(0, price - balance);
+
+/** Whether finishing this date earned the last of the goal's coins, counting those that wait. */
+export function bringsGoalInReach(child: Child, date: DateKey): boolean {
+  const { goal, coinBalance, coinsWaiting } = child;
+  const { coins, areWaiting } = coinsFromFinishing(child, date);
+  const earned = coinBalance + (areWaiting ? coinsWaiting : 0);
+  return goal !== null && coinsToGo(goal, earned) === 0 && coinsToGo(goal, earned - coins) > 0;
+}

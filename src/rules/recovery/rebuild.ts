@@ -1,0 +1,76 @@
+import { ledgerTotal } from '@/rules/coins/coins';
+import { datesWhere, isClosed } from '@/rules/days/history';
+import { countCoinsWaiting } from '@/rules/days/review';
+import type { Child, Family, History, Moment, Month, MonthKey, MonthRef } from '@/types/family';
+import { mendChild, monthsLostBy, type Remains } from './salvage';
+
+/** A month that is whole, although its root is lost. */
+export interface FoundMonth {
+  ref: MonthRef;
+  month: Month;
+}
+
+/** A month can be found twice after a commit that was cut short. The ledger tells the later one. */
+function newestMonths(child: Child, found: FoundMonth[]): History {
+  const newest: History = {};
+  for (const { ref, month } of found) {
+    const rival = newest[ref.month] ?? child.history[ref.month];
+    if (ref.childId === child.id && month.lastSerial >= (rival?.lastSerial ?? 0))
+      newest[ref.month] = month;
+  }
+  return newest;
+}
+
+/** The child with these later months, and totals that have moved as their ledgers have. */
+function advance(child: Child, months: History): Child {
+  const next = { ...child, history: { ...child.history, ...months } };
+  const known = new Set(datesWhere(child, isClosed));
+  return {
+    ...next,
+    coinBalance: child.coinBalance + ledgerTotal(next) - ledgerTotal(child),
+    coinsWaiting: child.coinsWaiting + countCoinsWaiting(next) - countCoinsWaiting(child),
+    justFinishedOn:
+      datesWhere(next, isClosed).findLast((date) => !known.has(date)) ?? child.justFinishedOn,
+  };
+}
+
+function rebuildChild(child: Child, lost: MonthKey[], found: History, best: number, now: Moment) {
+  const lacking = lost.filter((month) => !found[month]);
+  // The totals already hold what a month lost from the spare had paid.
+  const advanced = advance(
+    child,
+    Object.fromEntries(Object.entries(found).filter(([month]) => !lost.includes(month))),
+  );
+  let next = { ...advanced, history: { ...advanced.history, ...found } };
+  if (lacking.length === 0) {
+    next = { ...next, coinBalance: ledgerTotal(next), coinsWaiting: countCoinsWaiting(next) };
+  }
+  // More was spent than the ledger knows of, so the spare's own months are behind.
+  const behind =
+    next.coinBalance < 0 ? Object.keys(child.history).filter((month) => !found[month]) : [];
+  return mendChild(
+    { ...next, coinBalance: Math.max(0, next.coinBalance) },
+    [...lacking, ...behind],
+    next,
+    best,
+    now,
+  );
+}
+
+/** The spare copy's family, with every later month that outlived the main copy's root. */
+export function rebuildFamily(
+  { rest, lost, bests }: Remains,
+  found: FoundMonth[],
+  now: Moment,
+): Family {
+  const children = rest.children.map((child) =>
+    rebuildChild(
+      child,
+      monthsLostBy(child, lost),
+      newestMonths(child, found),
+      bests[child.id] ?? 0,
+      now,
+    ),
+  );
+  return { ...rest, children };
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { coinsText } from '@/components/labels';
+import { Txt } from '@/components/Txt';
+import { useFromChild } from '@/hooks/useAppStore';
+import { isolate } from '@/rules/input/text';
+import { ChangeDialog } from '@/screens/parent/components/ChangeDialog';
+import { UndoBar } from '@/screens/parent/components/UndoBar';
+
+export function UndoAdjustment({ childId }: { childId: string }) {
+  const last = useFromChild(childId, ({ lastAdjustment }) => lastAdjustment);
+  const [isAsking, setIsAsking] = useState(false);
+  if (!last) return null;
+  const { kind, coins, note } = last.news;
+  const did = kind === 'spent' ? 'Spent' : coins > 0 ? 'Added' : 'Deducted';
+  const text = `${did} ${coinsText(Math.abs(coins))}: ${isolate(note ?? '')}`;
+  return (
+    <>
+      <UndoBar text={text} onUndo={() => setIsAsking(true)} />
+      {isAsking && (
+        <ChangeDialog
+          title="Undo this adjustment?"
+          confirmLabel="Undo it"
+          childIds={[childId]}
+          change={{ kind: 'undoAdjustment' }}
+          onClose={() => setIsAsking(false)}
+        >
+          <Txt>{text}</Txt>
+          <Txt>Your child is not told of this.</Txt>
+        </ChangeDialog>
+      )}
+    </>
+  );
+}
