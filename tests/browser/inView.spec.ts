@@ -1,0 +1,114 @@
+import { generateFamily } from '@tools/fakes/generateFamily';
+import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
+import { expect, MONDAY, test } from './fixtures';
+
+const TWELVE = Array.from({ length: 12 }, (_, index) => `Task ${index + 1}`);
+const WHOLE = { ratio: 0.99 };
+const SIZES = [
+  [320, 500],
+  [360, 640],
+  [390, 844],
+  [960, 600],
+  [1180, 820],
+];
+const ADD_TWELVE = [
+  ...addAva([]),
+  ...TWELVE.map((task, index) => ({
+    do: 'saveTask',
+    task,
+    weekdays: DAILY,
+    slot: index < 6 ? 'morning' : 'evening',
+  })),
+];
+
+for (const [width, height] of SIZES) {
+  test.describe(`${width}×${height}`, () => {
+    test.use({ viewport: { width, height } });
+    const shoot = (page, name) =>
+      page.screenshot({ path: `test-results/screens/in-view/${name}-${width}.png` });
+
+    test('a task sent back is in view under four messages, which come one at a time', async ({
+      app,
+      page,
+    }) => {
+      const player = await playerAfter([
+        ...ADD_TWELVE,
+        ...finishOn(1, 3),
+        { do: 'reject', date: march(1) },
+        { do: 'credit', date: march(2) },
+        { do: 'adjust', amount: 9 },
+      ]);
+      await player.apply({ kind: 'setGoal', draft: { title: 'Kite', icon: '🪁', price: '40' } });
+      await player.decide(march(3), {
+        type: 'sendBack',
+        taskIds: ['Task 6', 'Task 12'].map((title) => player.taskIdOf(title)),
+        note: 'Once more, please. '.repeat(10),
+      });
+      await app.open(`${march(3)}T19:30`, player.device);
+      await app.signInChild();
+      await expect(app.checkbox('Task 6')).toBeInViewport(WHOLE);
+      await shoot(page, 'sent-back');
+      for (const text of [
+        /another go.*Task 6.*Task 12.*5 coins/,
+        /did not count Monday/,
+        /counted yesterday/,
+        /9 coins/,
+      ]) {
+        await expect(page.getByTestId('message')).toHaveText(text);
+        await app.tap('OK');
+      }
+      await expect(page.getByTestId('message')).toHaveCount(0);
+      await expect(app.checkbox('Task 6')).toBeInViewport(WHOLE);
+    });
+
+    test('the keypad fits, and the cue leads to the last task', async ({ app, page }) => {
+      await app.openAfter(ADD_TWELVE);
+      await app.tile('Ava').click();
+      for (const key of ['1', '0', 'Delete']) await expect(app.button(key)).toBeInViewport(WHOLE);
+      await shoot(page, 'keypad');
+      await app.enterPin('1111');
+      await expect(app.checkbox('Task 1')).toBeInViewport(WHOLE);
+      await expect(app.button(/^\d+ more$/)).toBeInViewport(WHOLE);
+      await shoot(page, 'cue');
+      await expect(async () => {
+        await app.tap(/^\d+ more$/);
+        await expect(app.checkbox('Task 12')).toBeInViewport({ ...WHOLE, timeout: 1500 });
+      }).toPass({ timeout: 30_000 });
+    });
+
+    test('a failed save keeps its task in view, and midnight goes to the top', async ({
+      app,
+      page,
+    }) => {
+      await app.openAfter(ADD_TWELVE, `${march(1)}T23:55`);
+      await app.signInChild();
+      await app.failSaves(true);
+      await app.tick('Task 12');
+      await app.see("Couldn't save — please try again");
+      await expect(app.checkbox('Task 12')).toBeInViewport(WHOLE);
+      await app.failSaves(false);
+      await page.clock.fastForward('06:00');
+      await app.see('A new day has begun!');
+      await expect(app.checkbox('Task 1')).toBeInViewport(WHOLE);
+    });
+  });
+}
+
+for (const first of ['Ava', 'Oluwafunmilayomide']) {
+  for (const children of [4, 6]) {
+    test(`Home at 360×640 shows four of ${children} children with ${first}`, async ({
+      app,
+      page,
+    }) => {
+      await page.setViewportSize({ width: 360, height: 640 });
+      const names = [first, 'Ben', 'Zoë', 'Dev'];
+      await app.open(
+        MONDAY,
+        (await generateFamily({ children, names, tasks: 4, days: 400, today: march(1) })).device,
+      );
+      for (const name of names) await expect(app.tile(name)).toBeInViewport(WHOLE);
+      await expect(app.button(/ more$/)).toHaveText(children > 4 ? ['2 more'] : []);
+      await page.screenshot({ path: `test-results/screens/in-view/home-${children}-${first}.png` });
+    });
+  }
+}

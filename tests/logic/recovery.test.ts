@@ -1,0 +1,224 @@
+import { isBackupDue } from '@/rules/recovery/backupReminder';
+import { ROOT_KEY } from '@/store/format/keys';
+import { generateFamily } from '@tools/fakes/generateFamily';
+import { launch, restoreDraftFor } from '@tools/fakes/launch';
+import { CHILD, CHILD_ID } from '@tools/replay/player';
+import { addAva, finishOn, march, playerAfter, unpacked } from '../histories';
+import {
+  DAY_MS,
+  ERASE,
+  failWhen,
+  familyInSpare,
+  familyOf,
+  finishAt,
+  keyOfMonth,
+  launchAsParent,
+  textIn,
+  watchWrites,
+} from './devices';
+
+let player;
+let device;
+let clock;
+
+beforeEach(async () => {
+  player = await playerAfter([
+    ...addAva(),
+    ...finishOn(30, 31),
+    finishAt('2027-04-01'),
+    { do: 'saveBackup' },
+  ]);
+  await player.store.settle();
+  ({ device, clock } = player);
+});
+
+async function relaunch(at) {
+  await player.play({ do: 'relaunch', at });
+  return player.store.actions;
+}
+const current = () => player.store.state.getState();
+const ZED = [{ pin: '9999', repeatedPin: '9999' }, { ...CHILD, name: 'Zed' }, false];
+
+test.each([
+  ['the main copy', () => device.values.clear()],
+  ['a page', () => device.values.delete(keyOfMonth(device, '2027-03'))],
+])('while the spare can replace %s, nothing else can', async (_name, harm) => {
+  harm();
+  const actions = await relaunch();
+  const writes = watchWrites(device);
+  for (const act of [
+    actions.eraseBrokenData,
+    actions.continueWithoutLostPages,
+    actions.openBackup,
+    actions.restoreBackup,
+  ]) {
+    expect((await act(restoreDraftFor([{ id: CHILD_ID }]))).ok).toBe(false);
+  }
+  expect(writes).toEqual([]);
+});
+
+test.each(['keys', 'load'])('a spare whose %s fails once is no fresh install', async (method) => {
+  device.values.clear();
+  jest.spyOn(device.spare.storage, method).mockRejectedValueOnce(new Error('Busy'));
+  const actions = await relaunch();
+  expect(current().fault.cause).toBe('spareUnread');
+  expect((await actions.goOnWithoutSpare()).ok).toBe(false);
+  expect((await actions.finishOnboarding(...ZED)).ok).toBe(false);
+  await actions.load();
+  await actions.takeSpareCopy();
+  expect(player.look().streak).toBe(3);
+});
+
+describe('a family that is set up past a spare that would not open', () => {
+  let actions;
+  beforeEach(async () => {
+    device.values.clear();
+    failWhen(device.spare, () => true);
+    actions = await relaunch();
+    await actions.load();
+    await actions.goOnWithoutSpare();
+    await actions.finishOnboarding(...ZED);
+    failWhen(device.spare, () => false);
+    await player.store.settle();
+    await actions.signInParent('9999');
+  });
+
+  test('can go back to the family in it', async () => {
+    await actions.openEarlierFamily();
+    await actions.restoreBackup({ ...restoreDraftFor([{ id: CHILD_ID }]), currentPin: '9999' });
+    await player.store.settle();
+    expect(player.look()).toMatchObject({ streak: 3, coins: 15 });
+    expect(await familyInSpare(device, clock)).toEqual(unpacked(player.family));
+  });
+
+  test('replaces it only when a parent says so', async () => {
+    expect(textIn(device.spare)).not.toContain('Zed');
+    await actions.dropEarlierFamily();
+    await player.store.settle();
+    expect(await familyInSpare(device, clock)).toEqual(unpacked(player.family));
+  });
+});
+
+test('a page of the spare that fails once is read again, and a missing one is named', async () => {
+  const key = keyOfMonth(device.spare, '2027-03');
+  let reads = 0;
+  failWhen(device.spare, (_operation, called) => called === key && reads++ === 0);
+  device.values.clear();
+  await relaunch();
+  expect(current().rescue.lacking).toEqual([]);
+  device.spare.values.delete(key);
+  await relaunch();
+  expect(current().rescue.lacking).toEqual([
+    { childId: CHILD_ID, month: '2027-03', harm: 'missing' },
+  ]);
+});
+
+test('days verified since the spare was copied do not pay again', async () => {
+  await player.play({ do: 'set', requireVerification: true });
+  for (const day of [2, 3]) await player.play(finishAt(`2027-04-0${day}`));
+  await player.store.settle();
+  await player.apply({ kind: 'verifyAll' });
+  device.values.delete(keyOfMonth(device, '2027-04'));
+  await (await relaunch()).takeSpareCopy();
+  await player.apply({ kind: 'verifyAll' });
+  expect(player.look()).toMatchObject({ streak: 5, coins: 25 });
+});
+
+describe('with a spare that cannot be saved', () => {
+  beforeEach(() => failWhen(device.spare, (operation) => operation === 'save'));
+
+  test('its failure is known, and a lost root keeps the newer pages and excuses the rest', async () => {
+    for (const day of [2, 3]) await player.play(finishAt(`2027-04-0${day}`));
+    await player.store.settle();
+    expect(current().isSpareFailing).toBe(true);
+    device.values.delete(ROOT_KEY);
+    const actions = await relaunch('2027-04-06T21:00');
+    expect(current().rescue.copiedOn).toBe('2027-04-01');
+    await actions.takeSpareCopy();
+    await relaunch('2027-04-07T07:00');
+    expect(player.look()).toEqual({ streak: 5, best: 5, coins: 25, week: 'CCCOORP' });
+  });
+
+  test('a child whom it does not know is dropped only with the PIN', async () => {
+    await (await player.asParent()).saveChild('ben', { ...CHILD, name: 'Ben', pin: '2222' });
+    await player.store.actions.apply(['ben'], {
+      kind: 'adjustCoins',
+      draft: { direction: 'add', amount: '1', reason: 'Hi' },
+    });
+    device.values.delete(ROOT_KEY);
+    const actions = await relaunch();
+    expect((await actions.takeSpareCopy()).ok).toBe(false);
+    expect((await actions.takeSpareCopy(ERASE)).ok).toBe(true);
+  });
+
+  test('a deleted child leaves it as soon as anything can be removed', async () => {
+    failWhen(device.spare, () => true);
+    await (await player.asParent()).deleteChild(CHILD_ID, 'Ava');
+    await player.store.settle();
+    failWhen(device.spare, (operation) => operation === 'save');
+    await relaunch();
+    await player.store.settle();
+    expect(textIn(device.spare)).not.toMatch(/Ava|Teeth/);
+  });
+});
+
+test('erasing without the PIN needs a backup of the data as it is', async () => {
+  const actions = await relaunch();
+  await actions.requestErase();
+  clock.ms += 4 * DAY_MS;
+  const erase = async () => (await actions.eraseAfterWait(ERASE)).message;
+  expect(await erase()).toBe('Save a backup first');
+  jest.spyOn(device.files, 'save').mockResolvedValueOnce(false);
+  await actions.saveBackupAfterWait();
+  expect(await erase()).toBe('Save a backup first');
+  await actions.saveBackupAfterWait();
+  await player.play({ do: 'finish' });
+  actions.signOut();
+  expect(await erase()).toBe('Save a backup first');
+  await actions.saveBackupAfterWait();
+  expect(await erase()).toBeUndefined();
+});
+
+test('Verify all on a nearly full storage is all or nothing, and suggests one child', async () => {
+  const large = await generateFamily({
+    children: 3,
+    tasks: 4,
+    days: 200,
+    unreviewed: 200,
+    today: '2027-04-01',
+  });
+  large.device.capacity = large.device.bytesUsed * 1.5;
+  const store = await launchAsParent(large.device, clock);
+  const ids = large.family.children.map(({ id }) => id);
+  expect((await store.actions.apply(ids, { kind: 'verifyAll' })).message).toMatch(
+    /^Couldn't save[^]*one child at a time/,
+  );
+  expect(familyOf(await launch(large.device.copy(), clock))).toEqual(unpacked(large.family));
+  for (const id of ids)
+    expect((await store.actions.apply([id], { kind: 'verifyAll' })).ok).toBe(true);
+});
+
+test("a backup's name has the local date and time, and the work is shown meanwhile", async () => {
+  clock.set('2027-04-01T21:30:05');
+  const save = jest.spyOn(device.files, 'save');
+  const shown = [];
+  clock.letScreenDraw = async () => void shown.push(current().fileWork);
+  const actions = await player.asParent();
+  for (const act of [actions.saveBackup, actions.openBackup, actions.restoreBackup])
+    await act(ERASE);
+  expect(save.mock.calls[0][0]).toBe('habit-tracker-2027-04-01-213005.json');
+  expect([...shown, current().fileWork]).toEqual(['saving', 'opening', 'restoring', null]);
+});
+
+test('a backup is due after two weeks, a month after the last, and a month after it is put off', async () => {
+  player = await playerAfter([...addAva(), ...finishOn(1)]);
+  async function isDueOn(date) {
+    await player.play({ do: 'look', at: `${date}T12:00` });
+    return isBackupDue(player.family, current().now);
+  }
+  expect([await isDueOn(march(14)), await isDueOn(march(15))]).toEqual([false, true]);
+  await player.play({ do: 'saveBackup' });
+  expect([await isDueOn('2027-04-15'), await isDueOn('2027-04-16')]).toEqual([false, true]);
+  await (await player.asParent()).putOffBackup();
+  expect([await isDueOn('2027-05-16'), await isDueOn('2027-05-18')]).toEqual([false, true]);
+});
