@@ -28,6 +28,8 @@ const native = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker grows past 1 GB, and freeing that outlasts the half second that Jest allows for its exit.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     {
       ...transforms,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { cancelBreaks } from '@/rules/breaks/breaks';
 import { datesIn, shiftDate } from '@/rules/calendar/dates';
 import { coinsHeld } from '@/rules/coins/coins';

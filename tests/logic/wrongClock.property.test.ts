@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { shiftDate } from '@/rules/calendar/dates';
 import { verdictsIn } from '@/rules/streak/verdict';
 import { addAva, DAILY, march, playerAfter } from '../histories';
