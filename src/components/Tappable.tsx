@@ -1,12 +1,10 @@
 import { useId, type Ref } from 'react';
 import {
-  Pressable,
   StyleSheet,
+  TouchableOpacity,
   View,
   type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
+  type TouchableOpacityProps,
 } from 'react-native';
 import { useActions } from '@/hooks/useAppStore';
 import { size } from '@/theme/tokens';
@@ -15,9 +13,10 @@ import { useTapGuard, type Guard } from './tapGuard';
 // A button can change the whole screen. A choice changes only itself, and its neighbours are next.
 const REACH = { button: 56, choice: 24 };
 
-export interface TappableProps extends Omit<PressableProps, 'onPress'> {
+export interface TappableProps extends TouchableOpacityProps {
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
   onPress?: () => unknown;
-  style?: StyleProp<ViewStyle>;
+
   guards?: Guard | (() => Guard);
   ref?: Ref<View>;
 }
@@ -52,22 +51,19 @@ export function Tappable({
   }
 
   return (
-    <Pressable
+    // Unlike a Pressable, it fades on a phone with no redraw, and redraws for no hover or focus.
+    <TouchableOpacity
       {...props}
-      role={role}
+      accessibilityRole={role}
+      activeOpacity={0.6}
       onPress={press}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        isGuarded && styles.guarded,
-      ]}
+      style={[styles.target, style, isGuarded && styles.guarded]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: size.control, minWidth: size.control, userSelect: 'none' },
-  pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
+
   guarded: { pointerEvents: 'none' },
 });

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { createContext, use } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import { childOf } from '@/rules/family/children';
@@ -42,10 +42,21 @@ export const useFromFamily = <Value>(select: (family: Family, now: Moment) => Va
     isEqual,
   );
 
-export const useFromChild = <Value>(
+export function useFromChild<Value>(
   childId: string,
   select: (child: Child, today: DateKey) => Value,
-): Value => useFromFamily((family, { today }) => select(childOf(family, childId), today));
+): Value {
+  const { state } = useAppStore();
+  const today = useToday();
+  // With the child as the state, `select` runs only when that child has changed.
+  const source = useMemo(() => {
+    const getState = () => childOf(familyIn(state.getState()), childId);
+    const subscribe = (listener: (child: Child, last: Child) => void) =>
+      state.subscribe(listener as () => void);
+    return { getState, getInitialState: getState, subscribe };
+  }, [state, childId]);
+  return useStoreWithEqualityFn(source, (child) => select(child, today), isEqual);
+}
 
 // Shared by every screen, so opening one walks no history that another has walked.
 const streaks = new WeakMap<Child, { today: DateKey; streak: Streak }>();

@@ -44,7 +44,7 @@ export function applyDayEvent(child: Child, date: DateKey, event: DayEvent, now:
   const { record, ...result } = nextDay(day, event, {
     ...now,
     coinsPerDay: child.coinsPerDay,
-    nextFinishedDate: event.type === 'verify' ? null : (firstClosedAfter(child, date) ?? null),
+    nextFinishedDate: day.when === 'today' ? (firstClosedAfter(child, date) ?? null) : null,
   });
   if (result.isOff !== undefined) {
     return (result.isOff ? giveBreak : cancelBreaks)(child, onlyOn(date), now.today);

@@ -68,13 +68,12 @@ export function withEntry(child: Child, entry: NewEntry): Child {
 
 /** Newest first. */
 export function latestEntries(history: History, count: number): CoinEntry[] {
-  // The newest `count` entries cannot be spread over more than `count` months.
-  return Object.values(history)
-    .sort((a, b) => b.lastSerial - a.lastSerial)
-    .slice(0, count)
-    .flatMap((month) => month.entries())
-    .sort((a, b) => b.serial - a.serial)
-    .slice(0, count);
+  let latest: CoinEntry[] = [];
+  for (const month of Object.values(history).sort((a, b) => b.lastSerial - a.lastSerial)) {
+    if (month.lastSerial <= (latest[count - 1]?.serial ?? 0)) break;
+    latest = [...latest, ...month.entries()].sort((a, b) => b.serial - a.serial).slice(0, count);
+  }
+  return latest;
 }
 
 /** The dates after `after` whose record's state passes, oldest first. No month is unpacked. */

@@ -1,7 +1,15 @@
-import { dateInMonth, dayNumber, dayOfMonth, monthOf } from '@/rules/calendar/dates';
+import isEqual from 'fast-deep-equal';
+import { dateInMonth, dayNumber, dayOfMonth, earlierOf, monthOf } from '@/rules/calendar/dates';
 import { FOREVER } from '@/rules/calendar/ranges';
 import { isClosed, monthAt } from '@/rules/days/history';
-import type { Child, DateKey, Month, MonthKey } from '@/types/family';
+import {
+  DAY_STATES,
+  type Break,
+  type Child,
+  type DateKey,
+  type Month,
+  type MonthKey,
+} from '@/types/family';
 import { judgeOf } from './verdict';
 
 /** Where a walk through the history stands. Dates are day numbers. */
@@ -24,6 +32,8 @@ const NO_RUNS: Runs = {
   endedOn: null,
   reached: 0,
 };
+
+const CLOSED = DAY_STATES.filter(isClosed);
 
 type Judge = ReturnType<typeof judgeOf>;
 
@@ -49,8 +59,9 @@ function walkMonth(before: Runs, key: MonthKey, states: Month['states'], judge: 
   const firstDay = dayNumber(dateInMonth(key, 1));
   for (let day = firstDay; day < firstDay + states.length; day++) {
     const state = states[day - firstDay];
-    if (!isClosed(state)) continue;
-    crossTo(runs, day, judge);
+    if (!state || !CLOSED.includes(state)) continue;
+    if (day > runs.reached + 1) crossTo(runs, day, judge);
+    runs.reached = day;
     if (state !== 'rejected') {
       if (runs.length++ === 0) runs.began = day;
     } else if (runs.length > 0) stopAt(runs, day, judge);
@@ -58,32 +69,54 @@ function walkMonth(before: Runs, key: MonthKey, states: Month['states'], judge: 
   return runs;
 }
 
-type Walked = Pick<Child, 'schedule' | 'unseenDates' | 'breaks' | 'addedOn'> & {
-  before: Runs;
-  after: Runs;
-};
+/** All that a verdict depends on besides the history. */
+type Grounds = Pick<Child, 'schedule' | 'unseenDates' | 'breaks' | 'addedOn'>;
 
-// A tick changes one month, and the years before it are not walked again.
-const walked = new WeakMap<Month, Walked>();
+/** The first items in which two lists differ. */
+function parting<Item>(a: Item[], b: Item[]): Item[] {
+  if (a === b) return [];
+  const index = (a.length > b.length ? a : b).findIndex((_, place) => !isEqual(a[place], b[place]));
+  return [a[index], b[index]].filter((item) => item !== undefined);
+}
+
+/** No verdict before this date differs between the two. */
+function firstChange(a: Grounds, b: Grounds): DateKey {
+  if (a.addedOn !== b.addedOn || a.unseenDates !== b.unseenDates) return '';
+  const changed = ({ breaks }: Grounds, other: Grounds) =>
+    breaks.filter((one) => !other.breaks.includes(one));
+  const spansOf = (breaks: Break[]) =>
+    breaks
+      .flatMap(({ shape, dates }) => dates.map((range) => ({ ...range, shape })))
+      .sort((x, y) => (x.from < y.from ? -1 : 1));
+  return [
+    ...parting(a.schedule, b.schedule),
+    ...parting(spansOf(changed(a, b)), spansOf(changed(b, a))),
+  ]
+    .map(({ from }) => from)
+    .reduce(earlierOf, FOREVER);
+}
+
+// A tick or a holiday changes a month or two, and the years before are not walked again.
+const walked = new WeakMap<Month, { before: Runs; after: Runs; grounds: Grounds }>();
 
 /** Walks forward from one finished day to the next: up to today, or through all that there are. */
 export function walkRuns(child: Child, today?: DateKey): Runs {
   const { history, schedule, unseenDates, breaks, addedOn } = child;
   const judge = judgeOf(child);
   const lastMonth = monthOf(today ?? FOREVER);
+  const grounds = { schedule, unseenDates, breaks, addedOn };
+  const firstChangedMonths = new Map<Grounds, MonthKey>();
   let runs = NO_RUNS;
   for (const key of Object.keys(history).sort()) {
     const month = history[key];
     if (!month || key >= lastMonth) break;
     const known = walked.get(month);
-    const holds =
-      known?.before === runs &&
-      known.schedule === schedule &&
-      known.unseenDates === unseenDates &&
-      known.breaks === breaks &&
-      known.addedOn === addedOn;
+    if (known && !firstChangedMonths.has(known.grounds)) {
+      firstChangedMonths.set(known.grounds, monthOf(firstChange(known.grounds, grounds)));
+    }
+    const holds = known?.before === runs && key < (firstChangedMonths.get(known.grounds) ?? '');
     const after = holds ? known.after : walkMonth(runs, key, month.states, judge);
-    if (!holds) walked.set(month, { before: runs, after, schedule, unseenDates, breaks, addedOn });
+    walked.set(month, { before: runs, after, grounds });
     runs = after;
   }
   if (!today) return runs;

@@ -3,7 +3,7 @@ import type { MonthKey } from '@/types/family';
 // By year, a letter for each month's place or a dot for no page. The root is written every day,
 // and this keeps its growth to 22 characters a year for each child.
 type Packed = Record<string, string>;
-type MonthPlace = [MonthKey, string];
+export type MonthPlace = [MonthKey, string];
 
 export function packPlaces(months: MonthPlace[]): Packed {
   const years: Packed = {};

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { bestOf } from '@/rules/streak/streak';
-import type { Child, Family, MonthKey, MonthRef } from '@/types/family';
+import type { Child, Family, MonthRef } from '@/types/family';
 import { FORMAT, parseJson, parseStored, seal, unseal } from './envelope';
 import {
   childFields,
@@ -14,7 +14,7 @@ import {
   unpackTasks,
 } from './fields';
 import { ROOT_KEY } from './keys';
-import { packPlaces, unpackPlaces } from './places';
+import { packPlaces, unpackPlaces, type MonthPlace } from './places';
 import { upgradesFrom } from './upgrades';
 
 const childSchema = v.object({
@@ -69,10 +69,10 @@ export function decodeRoot(text: string) {
   return { root: parseStored(rootSchema, json), isOutdated: format < FORMAT };
 }
 
-export function packChild(child: Child, placeOf: (month: MonthKey) => string) {
-  const { history, tasks, ...fields } = child;
-  const places = packPlaces(Object.keys(history).map((month) => [month, placeOf(month)]));
-  return { ...fields, tasks: packTasks(tasks), best: bestOf(child), places };
+export function packChild(child: Child, places: MonthPlace[]) {
+  const { history: _history, tasks, ...fields } = child;
+
+  return { ...fields, tasks: packTasks(tasks), best: bestOf(child), places: packPlaces(places) };
 }
 
 /** The family without any history. */

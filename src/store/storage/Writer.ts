@@ -4,13 +4,13 @@ import { encodePage } from '@/store/format/page';
 import { EMPTY_ROOT, encodeRoot, type Root } from '@/store/format/root';
 import { isFull, isLargerThan } from '@/store/saving';
 import type { Family, Household } from '@/types/family';
-import { emptyHoldings, hasOutdated, pageId, type HeldPage, type Holdings } from './holdings';
+import { emptyHoldings, outdatedIn, pageId, type HeldPage, type Holdings } from './holdings';
 import {
   changedPages,
   freePlace,
   isOnePageChange,
   keepsEveryChild,
-  keyOf,
+  keysGivenUp,
   leftovers,
   pagesAfter,
   rootAfter,
@@ -74,10 +74,16 @@ export class Writer {
     for (const change of changes) written.push(await this.putBeside(before, change));
     const pages = pagesAfter(before, family, written);
     await this.saveRoot(rootAfter(before.root, family, pages));
-    this.held = { ...this.held, isSound: true, isRootStale: hasOutdated(pages), family, pages };
+    this.held = {
+      ...this.held,
+      isSound: true,
+      isRootStale: before.isRootStale && outdatedIn(pages).length > 0,
+      family,
+      pages,
+    };
 
     if (earlierLitter !== 'unknown' && before.isSound && keepsEveryChild(before.root, family)) {
-      const keys = [...earlierLitter, ...Array.from(before.pages.values(), keyOf)];
+      const keys = [...earlierLitter, ...keysGivenUp(before.pages, pages)];
       this.litter = leftovers(this.held, keys);
     }
   }
@@ -94,7 +100,7 @@ export class Writer {
   async setAsideDamage(): Promise<void> {
     const { isSound, rootText, root, pages, keys } = this.held;
     const lost = Array.from(pages.values()).filter((page) => !page.month);
-    const kept = lost.map(keyOf).filter((key) => keys.includes(key));
+    const kept = lost.map(({ key }) => key).filter((key) => keys.includes(key));
     if (!isSound && rootText) {
       try {
         await this.save(ROOT_ASIDE_KEY, rootText);
@@ -117,7 +123,7 @@ export class Writer {
       if (!page.isOutdated || !page.month) continue;
       const text = encodePage(page.ref, page.month);
       // No doubt arises: the old text and the new one read the same.
-      await this.save(keyOf(page), text);
+      await this.save(page.key, text);
       this.held.pages.set(pageId(page.ref), { ...page, text, isOutdated: false, borrowed: [] });
     }
     await this.commit(this.held.family);
@@ -156,11 +162,12 @@ export class Writer {
     for (const place of before.isSound ? [] : PLACES) {
       const key = pageKey(ref, place);
       const found = before.keys.includes(key) && (await this.storage.load(key).catch(() => null));
-      if (found && found.trimEnd() === text) return { ...page, place };
+      if (found && found.trimEnd() === text) return { ...page, place, key };
     }
     const place = freePlace(before, change);
-    await this.save(pageKey(ref, place), text);
-    return { ...page, place };
+    const key = pageKey(ref, place);
+    await this.save(key, text);
+    return { ...page, place, key };
   }
 
   private async replace(key: string, text: string, earlier: string | null | undefined) {
@@ -170,7 +177,7 @@ export class Writer {
   }
 
   private async rewrite(page: HeldPage, text: string) {
-    await this.replace(keyOf(page), text, page.text);
+    await this.replace(page.key, text, page.text);
     page.text = text;
   }
 

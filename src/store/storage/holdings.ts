@@ -6,6 +6,7 @@ import type { Family, Month, MonthRef } from '@/types/family';
 export interface HeldPage {
   ref: MonthRef;
   place: string;
+  key: string;
   /** Null if it is missing or could not be read. */
   text: string | null;
   /** Null if it is lost. */
@@ -34,8 +35,8 @@ export interface Holdings {
 
 export const pageId = (ref: MonthRef): string => pageKey(ref);
 
-export const hasOutdated = (pages: Holdings['pages']): boolean =>
-  Array.from(pages.values()).some((page) => page.isOutdated);
+export const outdatedIn = (pages: Holdings['pages']): HeldPage[] =>
+  Array.from(pages.values()).filter((page) => page.isOutdated);
 
 export const emptyHoldings = (known: Partial<Holdings> = {}): Holdings => ({
   isSound: false,

@@ -8,14 +8,13 @@ import {
   ROOT_ASIDE_KEY,
 } from '@/store/format/keys';
 import { encodePage } from '@/store/format/page';
+import type { MonthPlace } from '@/store/format/places';
 import { liveLabelsOf, packChild, type Root } from '@/store/format/root';
 import { formerTasksOf, isFormerAside } from '@/store/format/upgrades';
 import type { Child, Family, Month, MonthRef } from '@/types/family';
-import { pageId, type HeldPage, type Holdings } from './holdings';
+import { outdatedIn, pageId, type HeldPage, type Holdings } from './holdings';
 
 // Works out what a commit must write and what it leaves behind. Nothing here touches storage.
-
-export const keyOf = ({ ref, place }: HeldPage): string => pageKey(ref, place);
 
 export interface PageChange {
   ref: MonthRef;
@@ -68,10 +67,17 @@ export function freePlace({ isSound, root, keys }: Holdings, { ref, held }: Page
 /** The pages that the family will have, given those that have just been written. */
 export function pagesAfter(holdings: Holdings, family: Family | null, written: HeldPage[]) {
   const histories = new Map(family?.children.map(({ id, history }) => [id, history]));
-  const kept = Array.from(holdings.pages.values()).filter(
-    ({ ref }) => histories.get(ref.childId)?.[ref.month],
-  );
-  return new Map([...kept, ...written].map((page) => [pageId(page.ref), page]));
+  const pages = new Map(holdings.pages);
+  for (const [id, { ref }] of pages) if (!histories.get(ref.childId)?.[ref.month]) pages.delete(id);
+  for (const page of written) pages.set(pageId(page.ref), page);
+  return pages;
+}
+
+/** The keys of the pages that a commit has replaced or dropped. */
+export function keysGivenUp(before: Holdings['pages'], after: Holdings['pages']): string[] {
+  const keys: string[] = [];
+  for (const [id, page] of before) if (after.get(id) !== page) keys.push(page.key);
+  return keys;
 }
 
 const isOwnedBy = (family: Family | null, key: string) =>
@@ -81,10 +87,11 @@ export const keepsEveryChild = (earlier: Root, family: Family | null): boolean =
   family !== null && earlier.children.every(({ id }) => findChild(family, id));
 
 export function rootAfter(earlier: Root, family: Family | null, pages: Holdings['pages']): Root {
-  const outdated = Array.from(pages.values()).filter((page) => page.isOutdated);
-  const placeOf = (childId: string) => (month: string) =>
-    pages.get(pageId({ childId, month }))?.place ?? FIRST_PLACE;
-  const children = family?.children.map((child) => packChild(child, placeOf(child.id))) ?? [];
+  const outdated = outdatedIn(pages);
+  const places: Record<string, MonthPlace[]> = {};
+  for (const { ref, place } of pages.values())
+    (places[ref.childId] ??= []).push([ref.month, place]);
+  const children = family?.children.map((child) => packChild(child, places[child.id] ?? [])) ?? [];
   return {
     household: family?.household ?? null,
     children,
@@ -98,7 +105,7 @@ export function rootAfter(earlier: Root, family: Family | null, pages: Holdings[
     ),
     formerPages: Object.fromEntries(
       Object.entries(earlier.formerPages).filter(([key]) =>
-        outdated.some((page) => keyOf(page) === key),
+        outdated.some((page) => page.key === key),
       ),
     ),
   };
@@ -106,7 +113,8 @@ export function rootAfter(earlier: Root, family: Family | null, pages: Holdings[
 
 /** Of these keys, the ones that nothing needs. */
 export function leftovers({ root, family, pages }: Holdings, keys: readonly string[]): string[] {
-  const needed = new Set([...Array.from(pages.values(), keyOf), ...root.setAside]);
+  const needed = new Set(root.setAside);
+  for (const { key } of pages.values()) needed.add(key);
   const isAside = (key: string) => isFormerAside(key) && isOwnedBy(family, key);
   const isOurs = (key: string) =>
     key === ROOT_ASIDE_KEY || key === RESERVE_KEY || ownerOfKey(key) !== undefined;

@@ -14,7 +14,7 @@ import {
 } from '@/store/format/root';
 import { withTotals } from '@/store/format/upgrades';
 import type { Family, MonthRef } from '@/types/family';
-import { emptyHoldings, hasOutdated, pageId, type HeldPage, type Holdings } from './holdings';
+import { emptyHoldings, outdatedIn, pageId, type HeldPage, type Holdings } from './holdings';
 
 export type Harm = 'unreadable' | 'newer' | 'damaged' | 'missing';
 
@@ -57,7 +57,15 @@ function pageReader(storage: Storage, root: Root) {
   );
   return async ({ ref, place }: Pick<HeldPage, 'ref' | 'place'>) => {
     const key = pageKey(ref, place);
-    const page: HeldPage = { ref, place, text: null, month: null, isOutdated: false, borrowed: [] };
+    const page: HeldPage = {
+      ref,
+      place,
+      key,
+      text: null,
+      month: null,
+      isOutdated: false,
+      borrowed: [],
+    };
     function borrow(taskId: string) {
       const label = labels.get(taskId);
       if (label) page.borrowed.push(label);
@@ -89,7 +97,7 @@ async function readFrom(storage: Storage, rootText: string, keys: readonly strin
 
   const pages = new Map(read.map(({ page }) => [pageId(page.ref), page]));
   const isRootStale =
-    isOutdated || isUncounted || hasOutdated(pages) || root.formerTasks.length > 0;
+    isOutdated || isUncounted || outdatedIn(pages).length > 0 || root.formerTasks.length > 0;
   const holdings = { isSound: true, rootText, root, isRootStale, family, pages, keys };
   if (!family || lost.length === 0) return { family, fault: null, holdings };
   const bests = Object.fromEntries(root.children.map(({ id, best }) => [id, best]));
