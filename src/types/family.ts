@@ -124,7 +124,7 @@ export interface DayRecord {
   sentBack: boolean;
   /** It was `unseen` when a parent counted it, which Undo brings back. */
   wasUnseen: boolean;
-  /** Whatever it earned was carried over from a lost page, so counting it pays nothing. */
+  /** Whatever it earned was carried over from a lost page, so its reward can never rise. */
   settled: boolean;
   /** The nearest later date that was already finished when this one was. */
   finishedAfter: DateKey | null;

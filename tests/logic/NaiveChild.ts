@@ -217,7 +217,9 @@ export class NaiveChild {
     if (day?.state !== 'C') return;
     this.takeBack(day);
     if (date > this.today) {
+      if (this.ahead().length === 1) this.recordSchedule();
       this.days.delete(date);
+      if (this.ahead().length > 0) this.recordSchedule();
       return;
     }
     this.bestBeforeRejection = this.best();
@@ -299,6 +301,7 @@ export class NaiveChild {
   }
 
   stopRepeats() {
+    if (this.ahead().at(-1) > shift(this.today, 1)) return;
     this.removeOff((date, { everyWeeks }) => everyWeeks && date > this.today);
   }
 

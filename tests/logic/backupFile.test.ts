@@ -46,6 +46,7 @@ async function open(file) {
 test.each([
   ['re-indented', indented],
   ['with its keys sorted', JSON.stringify(JSON.parse(TEXT), sortKeys, '\t')],
+  ['with its times in another form', TEXT.replaceAll('.000Z', '+00:00')],
   ['with CRLF', `${indented}\n`.replaceAll('\n', '\r\n')],
   ['with a byte-order mark', `\uFEFF${TEXT}`],
   ['in ASCII with escapes', TEXT.replace(/[^ -~\n]/g, escapeUnit)],

@@ -109,3 +109,29 @@ test('clearing the days ahead takes verified and rejected ones too', async () =>
   await player.apply({ kind: 'clearDaysAhead' });
   expect([datesWhere(player.child, isClosed), player.child.coinBalance]).toEqual([[march(1)], 5]);
 });
+
+test.each([
+  { kind: 'clearDaysAhead' },
+  { kind: 'decide', date: march(12), decision: { type: 'reject' } },
+])('weekends dropped under a stray date are free after $kind', async (change) => {
+  const player = await playerAfter([
+    ...addAva(['Teeth']),
+    ...finishOn(5, 12),
+    { do: 'saveTask', task: 'Teeth', weekdays: [1, 2, 3, 4, 5] },
+    { do: 'look', at: `${march(5)}T20:00` },
+  ]);
+  await player.apply(change);
+  await player.play({ do: 'look', at: `${march(8)}T07:00` });
+  expect(player.look().week).toBe('MMMCRRP');
+});
+
+test('a repeat cannot be stopped under a clock that finished days contradict', async () => {
+  const player = await playerAfter([
+    ...addAva(),
+    { do: 'dayOff', from: march(6), to: march(7), everyWeeks: 1 },
+    ...finishOn(5, 8),
+    { do: 'stopRepeats', at: `${march(3)}T12:00` },
+    { do: 'look', at: `${march(9)}T07:00` },
+  ]);
+  expect(player.look().streak).toBe(2);
+});

@@ -112,8 +112,11 @@ function paidInFull(child, now) {
 async function recoverable(device, clock) {
   const store = await launch(device.copy(), clock);
   await store.settle();
+  await store.actions.signInParent('9999');
+  await store.actions.signInParent(PARENT_PIN);
+  await store.actions.openEarlierFamily();
   const state = store.state.getState();
-  const family = state.earlierFamily?.holdings.family ?? state.rescue?.family ?? knownFamily(state);
+  const family = state.pickerResult?.backup ?? state.rescue?.family ?? knownFamily(state);
   return family && findChild(family, CHILD_ID);
 }
 
@@ -129,16 +132,11 @@ describe.each(Object.entries(MAIN_FAULTS))('a main copy that is %s', (mainFault,
           const device = whole.copy();
           harmMain(device, drawn.months[0]);
           harmSpare(device.spare, drawn.months[1]);
-          const spareAlone = Object.assign(device.copy(), { values: new Map() });
-          let wasRecoverable = await recoverable(device, clock);
+          const wasRecoverable = await recoverable(device, clock);
 
           const store = await launch(device, clock);
           for (let count = 0; count < drawn.retries; count++) await store.actions.load();
-          if (faultOf(store).cause === 'spareUnread') {
-            await store.actions.goOnWithoutSpare();
-            // Starting again takes the room of pages that have no root. The spare must stay.
-            wasRecoverable = await recoverable(spareAlone, clock);
-          }
+          if (faultOf(store).cause === 'spareUnread') await store.actions.goOnWithoutSpare();
           await choose(store.actions, { currentPin, word: 'ERASE' });
           await store.settle();
 

@@ -1,4 +1,6 @@
+import { findRecord } from '@/rules/days/history';
 import { isBackupDue } from '@/rules/recovery/backupReminder';
+import { isDone } from '@/rules/streak/verdict';
 import { ROOT_KEY } from '@/store/format/keys';
 import { generateFamily } from '@tools/fakes/generateFamily';
 import { launch, restoreDraftFor } from '@tools/fakes/launch';
@@ -221,4 +223,78 @@ test('a backup is due after two weeks, a month after the last, and a month after
   expect([await isDueOn('2027-04-15'), await isDueOn('2027-04-16')]).toEqual([false, true]);
   await (await player.asParent()).putOffBackup();
   expect([await isDueOn('2027-05-16'), await isDueOn('2027-05-18')]).toEqual([false, true]);
+});
+
+test('pages with no root outlive a set-up past an unread spare, and go back with its family', async () => {
+  await player.play(finishAt('2027-04-02'));
+  device.values.set(ROOT_KEY, '{');
+  failWhen(device.spare, () => true);
+  const first = await relaunch();
+  await first.load();
+  await first.goOnWithoutSpare();
+  await first.finishOnboarding(...ZED);
+  failWhen(device.spare, () => false);
+  const actions = await relaunch();
+  await player.store.settle();
+  await actions.signInParent('9999');
+  await actions.openEarlierFamily();
+  await actions.restoreBackup({ ...restoreDraftFor([{ id: CHILD_ID }]), currentPin: '9999' });
+  await relaunch();
+  expect(player.look()).toMatchObject({ streak: 4, coins: 20 });
+});
+
+test('an offer made under a wrong date is made again', async () => {
+  const before = player.look();
+  device.values.clear();
+  const actions = await relaunch('2001-01-01T07:00');
+  clock.set('2027-04-01T20:00');
+  await actions.takeSpareCopy();
+  expect(player.look()).toEqual(before);
+});
+
+test('a rejection that outlived the root is not excused', async () => {
+  for (const step of [
+    finishAt('2027-04-02'),
+    finishAt('2027-04-03'),
+    { do: 'reject', date: '2027-04-02' },
+  ])
+    await player.play(step);
+  device.values.delete(ROOT_KEY);
+  await (await relaunch()).takeSpareCopy();
+  expect(player.look().week).toBe('MMCCCXC');
+});
+
+const SECOND = { from: '2027-04-02', to: '2027-04-02', date: '2027-04-02' };
+test.each([
+  ['sent back and done again', [finishAt(SECOND.date)], ['undo', 'sendBack', 'finish']],
+  [
+    'done on a day off',
+    [{ do: 'dayOff', ...SECOND }, finishAt(SECOND.date), finishAt('2027-04-03')],
+    ['cancelDayOff', 'credit'],
+  ],
+  [
+    'counted, with its coins spent',
+    [
+      { do: 'credit', ...SECOND, at: '2027-04-03T07:00' },
+      { do: 'adjust', amount: -5 },
+    ],
+    ['cancelDayOff', 'credit'],
+  ],
+])('a day of a lost page that is %s does not pay twice', async (_name, before, after) => {
+  for (const step of before) await player.play(step);
+  const { coins } = player.look();
+  device.values.delete(keyOfMonth(device, '2027-04'));
+  await (await relaunch()).takeSpareCopy();
+  for (const name of after) await player.play({ do: name, ...SECOND, task: 'Bed' });
+  expect(isDone(findRecord(player.child, SECOND.date).state)).toBe(true);
+  expect(player.look().coins).toBe(coins);
+});
+
+test('a today whose page is lost waits for a visit', async () => {
+  for (const step of [finishAt(SECOND.date), { do: 'sendBack', task: 'Bed' }])
+    await player.play(step);
+  device.values.delete(keyOfMonth(device, '2027-04'));
+  await (await relaunch()).takeSpareCopy();
+  await relaunch('2027-04-03T07:00');
+  expect(player.look().streak).toBe(3);
 });

@@ -2,6 +2,7 @@ import { cancelBreaks, giveBreak } from '@/rules/breaks/breaks';
 import { onlyOn } from '@/rules/calendar/ranges';
 import { coinsOwed, payDay, takeBack } from '@/rules/coins/coins';
 import { forgetNewsOf, tell } from '@/rules/family/news';
+import { afterClearing } from '@/rules/streak/schedule';
 import { bestOf, noteMilestone } from '@/rules/streak/streak';
 import { isDone } from '@/rules/streak/verdict';
 import type { Child, DateKey, DayRecord, Moment } from '@/types/family';
@@ -54,7 +55,7 @@ export function applyDayEvent(child: Child, date: DateKey, event: DayEvent, now:
   let next = withRecord(child, date, record);
   if (result.pay && record) next = payDay(next, record, result.pay, now);
   if (result.takeBack) next = takeBack(next, date, result.takeBack, now);
-  if (result.isCleared) next = forgetStray(next, date);
+  if (result.isCleared) next = forgetStray(afterClearing(child, next, now.today), date);
   if (event.type === 'count') next = noteMilestone(next, date, now.today);
   if (isCompletion(day.record, record)) next = forgetNewsOf(next, date);
   else if (isDone(day.record?.state) !== isDone(record?.state)) {

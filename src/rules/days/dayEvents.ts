@@ -83,6 +83,15 @@ export interface NextDay {
   isCleared?: boolean;
 }
 
+const rewardFor = ({ settled, reward }: DayRecord, terms: Terms) =>
+  settled ? reward : terms.coinsPerDay;
+
+/** What a day keeps when it is opened again. */
+const settlementOf = ({ settled, reward }: DayRecord) => ({
+  settled,
+  reward: settled ? reward : 0,
+});
+
 /** An unfinished day with this list, which completes if every task is ticked. */
 function withList(record: DayRecord, tasks: ListedTask[], terms: Terms, isSeen: boolean): NextDay {
   if (!isAllTicked(tasks)) {
@@ -97,7 +106,7 @@ function withList(record: DayRecord, tasks: ListedTask[], terms: Terms, isSeen: 
       state: 'completed',
       tasks,
       completedAt: terms.instant,
-      reward: terms.coinsPerDay,
+      reward: rewardFor(record, terms),
       paid,
       finishedAfter: terms.nextFinishedDate,
     },
@@ -108,12 +117,17 @@ function withList(record: DayRecord, tasks: ListedTask[], terms: Terms, isSeen: 
 export const noteOf = ({ note = '' }: Decision): string | null =>
   parseInput(noteInput, { note }).note || null;
 
-function sendBack(day: Day, decision: Decision, terms: Terms): NextDay {
+function sendBack(day: Day, record: DayRecord, decision: Decision, terms: Terms): NextDay {
   const { taskIds = [] } = decision;
   const stillDue = tasksStillDue(day);
   const kept = stillDue.filter(({ id }) => !taskIds.includes(id));
   if (kept.length === stillDue.length) throw new Refusal(CHOOSE_A_TASK);
-  const reopened = { ...blankRecord(day.date), sentBack: true, note: noteOf(decision) };
+  const reopened = {
+    ...blankRecord(day.date),
+    ...settlementOf(record),
+    sentBack: true,
+    note: noteOf(decision),
+  };
   return {
     ...withList(reopened, followTasks(kept, day.due), terms, true),
     takeBack: 'Day sent back',
@@ -134,8 +148,8 @@ function undo(record: DayRecord): NextDay {
   const state = record.wasUnseen ? 'unseen' : 'open';
   const uncounted = {
     ...record,
+    ...settlementOf(record),
     state,
-    reward: 0,
     paid: false,
     celebrated: false,
     wasUnseen: false,
@@ -181,13 +195,13 @@ export function nextDay(day: Day, event: DayEvent, terms: Terms): NextDay {
         takeBack: 'Day rejected',
       };
     case 'sendBack':
-      return sendBack(day, event, terms);
+      return sendBack(day, record, event, terms);
     case 'count':
       return {
         record: {
           ...record,
           state: 'counted',
-          reward: record.settled ? 0 : terms.coinsPerDay,
+          reward: rewardFor(record, terms),
           paid: true,
           celebrated: true,
           wasUnseen: record.state === 'unseen',

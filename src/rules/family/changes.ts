@@ -8,6 +8,7 @@ import { datesWhere, isClosed } from '@/rules/days/history';
 import { verifiableDates } from '@/rules/days/review';
 import type { AdjustmentDraft, GoalDraft } from '@/rules/input/inputs';
 import { attempt, Refusal, type Outcome } from '@/rules/input/refusal';
+import { recordSchedule } from '@/rules/streak/schedule';
 import { deleteTask, saveTasks, type IdentifiedDraft } from '@/rules/tasks/tasks';
 import type { BreakShape, Child, DateKey, DateRange, Family, Moment } from '@/types/family';
 import { childOf, updateChild } from './children';
@@ -40,7 +41,7 @@ function makeChange(child: Child, change: Change, now: Context): Child {
     case 'verifyAll':
       return onEach(verifiableDates(child, today), { type: 'verify' });
     case 'clearDaysAhead':
-      return onEach(datesWhere(child, isClosed, today), { type: 'clear' });
+      return recordSchedule(onEach(datesWhere(child, isClosed, today), { type: 'clear' }), today);
     case 'giveBreak':
       return giveBreak(child, change.plan, today);
     case 'cancelBreaks':

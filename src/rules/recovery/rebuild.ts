@@ -2,7 +2,7 @@ import { ledgerTotal } from '@/rules/coins/coins';
 import { datesWhere, isClosed } from '@/rules/days/history';
 import { countCoinsWaiting } from '@/rules/days/review';
 import type { Child, Family, History, Moment, Month, MonthKey, MonthRef } from '@/types/family';
-import { mendChild, monthsLostBy, type Remains } from './salvage';
+import { mendChild, monthsLostBy, type Remains, type Whole } from './salvage';
 
 /** A month that is whole, although its root is lost. */
 export interface FoundMonth {
@@ -34,7 +34,13 @@ function advance(child: Child, months: History): Child {
   };
 }
 
-function rebuildChild(child: Child, lost: MonthKey[], found: History, best: number, now: Moment) {
+function rebuildChild(
+  child: Child,
+  lost: MonthKey[],
+  found: History,
+  whole: Whole | undefined,
+  now: Moment,
+) {
   const lacking = lost.filter((month) => !found[month]);
   // The totals already hold what a month lost from the spare had paid.
   const advanced = advance(
@@ -52,14 +58,14 @@ function rebuildChild(child: Child, lost: MonthKey[], found: History, best: numb
     { ...next, coinBalance: Math.max(0, next.coinBalance) },
     [...lacking, ...behind],
     next,
-    best,
+    whole,
     now,
   );
 }
 
 /** The spare copy's family, with every later month that outlived the main copy's root. */
 export function rebuildFamily(
-  { rest, lost, bests }: Remains,
+  { rest, lost, wholes }: Remains,
   found: FoundMonth[],
   now: Moment,
 ): Family {
@@ -68,7 +74,7 @@ export function rebuildFamily(
       child,
       monthsLostBy(child, lost),
       newestMonths(child, found),
-      bests[child.id] ?? 0,
+      wholes[child.id],
       now,
     ),
   );

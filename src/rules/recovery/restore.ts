@@ -1,9 +1,9 @@
 import { assertPinFree, PARENT } from '@/rules/access/pins';
 import { withDaysOff } from '@/rules/breaks/breaks';
 import { shiftDate } from '@/rules/calendar/dates';
-import { clipRanges, FOREVER } from '@/rules/calendar/ranges';
+import { clipRanges, FOREVER, onlyOn, withoutRange } from '@/rules/calendar/ranges';
 import { awaitVisit } from '@/rules/days/asking';
-import { findRecord, isClosed } from '@/rules/days/history';
+import { datesWhere, isClosed } from '@/rules/days/history';
 import { findChild, updateChild, type ChildRule } from '@/rules/family/children';
 import type { Child, DateKey, DateRange, Family, Household, Moment } from '@/types/family';
 
@@ -56,17 +56,20 @@ export function restoreFamily(
 }
 
 /** The past dates of which a copy saved on this date knows nothing. */
-export function datesSince(child: Child, savedOn: DateKey, today: DateKey): DateRange | undefined {
-  const from = isClosed(findRecord(child, savedOn)?.state) ? shiftDate(savedOn, 1) : savedOn;
-  return clipRanges([{ from, to: shiftDate(today, -1) }], { from: child.addedOn, to: FOREVER })[0];
+export function datesSince(child: Child, savedOn: DateKey, today: DateKey): DateRange[] {
+  const since = clipRanges([{ from: savedOn, to: shiftDate(today, -1) }], {
+    from: child.addedOn,
+    to: FOREVER,
+  });
+  return datesWhere(child, isClosed, shiftDate(savedOn, -1))
+    .map(onlyOn)
+    .reduce(withoutRange, since);
 }
 
 /** Goes on from an older copy. Nobody knows what happened since, so none of it costs a streak. */
 export function resume(family: Family, savedOn: DateKey, now: Moment): Family {
   if (savedOn >= now.today) return family;
-  const excuse: ChildRule = (child, context) => {
-    const unknown = datesSince(child, savedOn, now.today);
-    return awaitVisit(unknown ? withDaysOff(child, unknown) : child, context);
-  };
+  const excuse: ChildRule = (child, context) =>
+    awaitVisit(datesSince(child, savedOn, now.today).reduce(withDaysOff, child), context);
   return family.children.reduce((next, { id }) => updateChild(next, id, excuse, now), family);
 }

@@ -2,6 +2,7 @@ import { withDaysOff } from '@/rules/breaks/breaks';
 import { tasksDueOn } from '@/rules/breaks/cover';
 import { earlierOf, laterOf, monthOf, rangeOfMonth, shiftDate } from '@/rules/calendar/dates';
 import { coinsHeld, ledgerTotal, post } from '@/rules/coins/coins';
+import { awaitVisit } from '@/rules/days/asking';
 import { blankRecord, followTasks } from '@/rules/days/day';
 import { datesWhere, findRecord, isClosed, withEntry, withRecord } from '@/rules/days/history';
 import { countCoinsWaiting } from '@/rules/days/review';
@@ -10,12 +11,24 @@ import { verdictsIn } from '@/rules/streak/verdict';
 import type { Child, DateKey, Family, Moment, MonthKey, MonthRef } from '@/types/family';
 import { coinsAddUp } from './consistency';
 
+export interface Whole {
+  best: number;
+  ledgerMark?: number | undefined;
+}
+
+/** Rises with every entry in any month, so an older copy shows even where its coins add up. */
+export function ledgerMarkOf({ history }: Child): number {
+  let mark = 0;
+  for (const { lastSerial } of Object.values(history)) mark += lastSerial;
+  return mark;
+}
+
 /** A family that was read without some of its months. */
 export interface Remains {
   rest: Family;
   lost: MonthRef[];
-  /** Each child's best streak when the history was whole, by id. */
-  bests: Record<string, number>;
+  /** By child: what the root knows of the history as it was when whole. */
+  wholes: Partial<Record<string, Whole>>;
 }
 
 /** The month's dates from `since` to yesterday become days off. */
@@ -27,14 +40,18 @@ function excuse(child: Child, month: MonthKey, since: DateKey, now: Moment): Chi
 
 /** Any day of a lost page may have been paid there, and the balance holds that. None pays again. */
 function settleMonth(child: Child, month: MonthKey, { today }: Moment): Child {
-  return verdictsIn(child, rangeOfMonth(month), today).reduce((next, { date, verdict }) => {
-    const record =
-      findRecord(child, date) ??
-      (verdict === 'missed' ? { ...blankRecord(date), state: 'open' as const } : undefined);
-    if (!record || (date >= today && !isClosed(record.state))) return next;
-    const paidUp = isClosed(record.state) && { paid: true, reward: coinsHeld(child, date) };
-    return withRecord(next, date, { ...record, ...paidUp, settled: true });
-  }, child);
+  // A day off may have been done too, and can be cancelled and counted.
+  return verdictsIn({ ...child, breaks: [] }, rangeOfMonth(month), today).reduce(
+    (next, { date, verdict }) => {
+      const record =
+        findRecord(child, date) ??
+        (verdict === 'missed' ? { ...blankRecord(date), state: 'open' as const } : undefined);
+      if (!record || (date >= today && !isClosed(record.state))) return next;
+      const paidUp = isClosed(record.state) && { paid: true, reward: coinsHeld(child, date) };
+      return withRecord(next, date, { ...record, ...paidUp, settled: true });
+    },
+    child,
+  );
 }
 
 /** A finished today stays finished, or it could be done and paid a second time. */
@@ -47,6 +64,7 @@ function keepToday(child: Child, now: Moment): Child {
     completedAt: now.instant,
     paid: true,
     celebrated: true,
+    settled: true,
   });
 }
 
@@ -70,11 +88,11 @@ const hasLostToday = (child: Child, { today }: Moment) =>
   child.justFinishedOn === today && !isClosed(findRecord(child, today)?.state);
 
 /** Whether the history, with these months filled in, bears out all that is kept beside it. */
-function isWhole(child: Child, months: MonthKey[]): boolean {
+function isWhole(child: Child, months: MonthKey[], whole: Whole | undefined): boolean {
   const last = child.justFinishedOn;
   const isBehind =
     last !== null && months.includes(monthOf(last)) && !isClosed(findRecord(child, last)?.state);
-  return coinsAddUp(child) && !isBehind;
+  return coinsAddUp(child) && !isBehind && ledgerMarkOf(child) >= (whole?.ledgerMark ?? 0);
 }
 
 /** Takes what another copy has of the lost months, and makes up for what it lacks. */
@@ -82,12 +100,12 @@ export function mendChild(
   child: Child,
   months: MonthKey[],
   copy: Child | undefined,
-  best: number,
+  whole: Whole | undefined,
   now: Moment,
 ) {
   const found = Object.entries(copy?.history ?? {}).filter(([month]) => months.includes(month));
   const filled = { ...child, history: { ...child.history, ...Object.fromEntries(found) } };
-  if (found.length === months.length && isWhole(filled, months)) return filled;
+  if (found.length === months.length && isWhole(filled, months, whole)) return filled;
 
   // A copy that had fallen behind is right up to its last finished day.
   const lastKnown = copy && datesWhere(copy, isClosed).at(-1);
@@ -98,18 +116,21 @@ export function mendChild(
     filled,
   );
   const kept = hasLostToday(filled, now) ? keepToday(excused, now) : excused;
-  return { ...carryCoins(kept, now), bestFloor: Math.max(child.bestFloor, best) };
+  const asked = months.includes(monthOf(now.today))
+    ? awaitVisit(kept, { ...now, requireVerification: false })
+    : kept;
+  return { ...carryCoins(asked, now), bestFloor: Math.max(child.bestFloor, whole?.best ?? 0) };
 }
 
 export const monthsLostBy = ({ id }: Child, lost: MonthRef[]): MonthKey[] =>
   lost.filter(({ childId }) => childId === id).map(({ month }) => month);
 
-function mendFamily({ rest, lost, bests }: Remains, copy: Family | null, now: Moment): Family {
+function mendFamily({ rest, lost, wholes }: Remains, copy: Family | null, now: Moment): Family {
   const children = rest.children.map((child) => {
     const months = monthsLostBy(child, lost);
     if (months.length === 0) return child;
     const twin = copy ? findChild(copy, child.id) : undefined;
-    return mendChild(child, months, twin, bests[child.id] ?? 0, now);
+    return mendChild(child, months, twin, wholes[child.id], now);
   });
   return { ...rest, children };
 }

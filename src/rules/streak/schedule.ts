@@ -80,3 +80,11 @@ export const correctStart = (child: Child, today: DateKey): Child =>
 /** A flight west can put a finished day one date ahead. Further than that, a clock was wrong. */
 export const hasDayFarAhead = (child: Child, today: DateKey): boolean =>
   isDateInDoubt(child, shiftDate(today, 1));
+
+/** Clearing one day does not vouch for the clock, so it asks less and never more. */
+export function afterClearing(before: Child, after: Child, today: DateKey): Child {
+  return {
+    ...after,
+    schedule: recordSchedule(isDateInDoubt(after, today) ? after : before, today).schedule,
+  };
+}

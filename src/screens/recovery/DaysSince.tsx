@@ -10,8 +10,9 @@ export function DaysSince({ profiles, savedOn }: { profiles: Child[]; savedOn: D
   const today = useToday();
   const namesByDates = new Map<string, string[]>();
   for (const child of profiles) {
-    const range = datesSince(child, savedOn, today);
-    const dates = range && rangeText(range, today, DATE.short);
+    const dates = datesSince(child, savedOn, today)
+      .map((range) => rangeText(range, today, DATE.short))
+      .join(', ');
     if (dates) namesByDates.set(dates, [...(namesByDates.get(dates) ?? []), isolate(child.name)]);
   }
   if (namesByDates.size === 0) return null;

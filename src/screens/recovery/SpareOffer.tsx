@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { DATE } from '@/components/labels';
+import { DATE, dayText } from '@/components/labels';
 import { Notice } from '@/components/Notice';
 import { ParentPinField } from '@/components/ParentPinField';
 import { Txt } from '@/components/Txt';
@@ -39,13 +39,16 @@ export function SpareSummary({
   const losses = lossesOf(rescue);
   return (
     <>
+      {losses !== '' && <Notice text={losses} />}
+      {isWholeFamily && copiedOn < today && (
+        <Txt>{`Any tasks, breaks or PINs changed after ${dayText(copiedOn, today, DATE.short)} must be set again.`}</Txt>
+      )}
+      {isWholeFamily && <DaysSince profiles={family.children} savedOn={copiedOn} />}
       <FamilySummary
         title={`With the spare copy of ${formatDate(copiedOn, DATE.withYear)}`}
         profiles={family.children}
         asOf={today}
       />
-      {isWholeFamily && <DaysSince profiles={family.children} savedOn={copiedOn} />}
-      {losses !== '' && <Notice text={losses} />}
     </>
   );
 }
@@ -69,6 +72,9 @@ export function SpareButton({ rescue, onTake }: { rescue: Rescue; onTake: () => 
           {({ field }: Form<CurrentPinDraft>) => (
             <>
               <Txt>{losses}</Txt>
+              {needsPin(rescue) && (
+                <Txt>If the PIN was changed lately, the copy may have the earlier one.</Txt>
+              )}
               {needsPin(rescue) && (
                 <ParentPinField label="Parent PIN" field={field('currentPin')} />
               )}

@@ -24,6 +24,7 @@ import { assertNoRescue, checkEraseGuard, requireKnownFamily } from '@/store/gua
 import { hashPin } from '@/store/pinCheck';
 import { isLargerThan, saving } from '@/store/saving';
 import { knownFamily, type AppState, type PickerResult } from '@/store/state';
+import { readRootlessPages } from '@/store/storage/reading';
 import { rescueRoot } from '@/store/storage/rescue';
 import type { Family, Moment } from '@/types/family';
 
@@ -152,10 +153,10 @@ export function backupActions(engine: Engine) {
 
     /** Offers the family that was found in the spare copy as a backup file would be offered. */
     openEarlierFamily: () =>
-      engine.run('parent', (now) => {
+      engine.run('parent', async (now) => {
         const { earlierFamily } = state.getState();
-        const rescue =
-          earlierFamily && rescueRoot({ found: [], mayHoldMore: false }, earlierFamily, now);
+        const kept = await readRootlessPages(engine.services.storage, engine.writer.keysSetAside);
+        const rescue = earlierFamily && rescueRoot(kept, earlierFamily, now);
         if (!rescue) throw new Refusal('There is no spare copy to use');
         report({ kind: 'opened', backup: { ...rescue.family, saved: now }, isEarlierFamily: true });
       }),

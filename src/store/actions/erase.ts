@@ -20,10 +20,7 @@ export function eraseActions(engine: Engine) {
       engine.run('nobody', async () => {
         if (!isBeyondRepair(state.getState().fault)) throw new Refusal('The data is not damaged');
         await checkEraseGuard(engine, draft);
-        if (!state.getState().isSpareUnread) return engine.commit(null);
-        // No PIN was asked, so a spare copy that nobody has seen stays.
-        await saving(engine.writer.clear());
-        state.setState({ fault: null });
+        await engine.commit(null);
       }),
 
     requestErase: () =>

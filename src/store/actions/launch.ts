@@ -2,7 +2,6 @@ import { cancelErase } from '@/rules/access/eraseWait';
 import { PARENT } from '@/rules/access/pins';
 import { currentPinInput, parseInput, type CurrentPinDraft } from '@/rules/input/inputs';
 import { Refusal } from '@/rules/input/refusal';
-import { resume } from '@/rules/recovery/restore';
 import { continueWithout } from '@/rules/recovery/salvage';
 import type { Engine } from '@/store/engine';
 import { assertNoRescue } from '@/store/guards';
@@ -45,10 +44,18 @@ export function launchActions(engine: Engine) {
     await writer.upgrade().catch(() => {});
   }
 
+  /** An offer holds for the date on which it was made, which may have been a wrong one. */
+  async function currentRescue(now: Moment) {
+    const { rescue } = state.getState();
+    if (rescue && rescue.madeOn !== now.today) await load(now, false);
+    return state.getState().rescue;
+  }
+
   return {
     /** Reads the clock again, from which screens derive the rest, and has the spare looked over. */
     refresh: () =>
-      engine.run('anyone', (now) => {
+      engine.run('anyone', async (now) => {
+        await currentRescue(now);
         const { family, refreshes } = state.getState();
         state.setState({ refreshes: refreshes + 1 });
         if (family) engine.spareCopy.follow(family, now.today);
@@ -58,19 +65,19 @@ export function launchActions(engine: Engine) {
 
     /** For a device whose spare copy never works. The spare is left as it is. */
     goOnWithoutSpare: () =>
-      engine.run('nobody', (now) => {
+      engine.run('nobody', async (now) => {
         if (!state.getState().hasRetried) throw new Refusal('Tap Retry first');
-        return load(now, true);
+        await load(now, true);
+        if (!state.getState().fault) writer.setAsideRootlessPages();
       }),
 
     /** Needs no PIN where it drops nothing, since it gives back the same family with the same PINs. */
     takeSpareCopy: (draft: CurrentPinDraft = { currentPin: '' }) =>
       engine.run('nobody', async (now) => {
-        const { rescue } = state.getState();
+        const rescue = await currentRescue(now);
         if (!rescue) throw new Refusal('There is no spare copy to use');
         if (needsPin(rescue)) await checkParent(rescue.family, draft);
-        // The offer may have been on the screen overnight.
-        await recoverAs(resume(rescue.family, rescue.madeOn, now));
+        await recoverAs(rescue.family);
       }),
 
     continueWithoutLostPages: (draft: CurrentPinDraft) =>

@@ -12,6 +12,8 @@ export const date = v.pipe(v.string(), v.check(isRealDate));
 export const instant = v.pipe(
   v.string(),
   v.check((text) => !Number.isNaN(Date.parse(text))),
+  // Another program may write the same instant in another zone.
+  v.transform((text) => new Date(text).toISOString()),
 );
 export const weekdays = v.array(v.picklist(ALL_WEEKDAYS));
 

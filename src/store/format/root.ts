@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { ledgerMarkOf } from '@/rules/recovery/salvage';
 import { bestOf } from '@/rules/streak/streak';
 import type { Child, Family, MonthRef } from '@/types/family';
 import { FORMAT, parseJson, parseStored, seal, unseal } from './envelope';
@@ -24,6 +25,8 @@ const childSchema = v.object({
   coinsWaiting: v.nullable(count),
   /** Read only if a month is lost, so that the loss cannot lower it. */
   best: count,
+  /** Likewise, to tell an older copy of that month. Earlier formats had none. */
+  ledgerMark: v.optional(count),
   /** The pages that must exist. Without this list a lost page would read as missed days. */
   places: v.record(v.string(), v.pipe(v.string(), v.regex(/^[a-z.]{12}$/))),
 });
@@ -72,19 +75,27 @@ export function decodeRoot(text: string) {
 export function packChild(child: Child, places: MonthPlace[]) {
   const { history: _history, tasks, ...fields } = child;
 
-  return { ...fields, tasks: packTasks(tasks), best: bestOf(child), places: packPlaces(places) };
+  return {
+    ...fields,
+    tasks: packTasks(tasks),
+    best: bestOf(child),
+    ledgerMark: ledgerMarkOf(child),
+    places: packPlaces(places),
+  };
 }
 
 /** The family without any history. */
 export const unpackFamily = ({ household, children }: Root): Family | null =>
   household && {
     household,
-    children: children.map(({ best: _best, places: _places, tasks, ...fields }) => ({
-      ...fields,
-      tasks: unpackTasks(tasks),
-      coinsWaiting: fields.coinsWaiting ?? 0,
-      history: {},
-    })),
+    children: children.map(
+      ({ best: _best, ledgerMark: _mark, places: _places, tasks, ...fields }) => ({
+        ...fields,
+        tasks: unpackTasks(tasks),
+        coinsWaiting: fields.coinsWaiting ?? 0,
+        history: {},
+      }),
+    ),
   };
 
 export const liveLabelsOf = (children: Root['children']) =>

@@ -1,5 +1,12 @@
 import type { Storage } from '@/services/types';
-import { pageKey, PLACES, RESERVE_KEY, ROOT_ASIDE_KEY, ROOT_KEY } from '@/store/format/keys';
+import {
+  ownerOfKey,
+  pageKey,
+  PLACES,
+  RESERVE_KEY,
+  ROOT_ASIDE_KEY,
+  ROOT_KEY,
+} from '@/store/format/keys';
 import { encodePage } from '@/store/format/page';
 import { EMPTY_ROOT, encodeRoot, type Root } from '@/store/format/root';
 import { isFull, isLargerThan } from '@/store/saving';
@@ -111,6 +118,16 @@ export class Writer {
       }
     }
     this.held.root = { ...root, setAside: Array.from(new Set([...root.setAside, ...kept])) };
+  }
+
+  /** Pages with no root are the newest history of whatever family an unread spare copy holds. */
+  setAsideRootlessPages(): void {
+    const { isSound, root, keys } = this.held;
+    if (!isSound) this.held.root = { ...root, setAside: keys.filter(ownerOfKey) };
+  }
+
+  get keysSetAside(): string[] {
+    return this.held.root.setAside;
   }
 
   /** Stores each outdated page in the present format where it is, and then the root. */

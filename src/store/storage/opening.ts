@@ -51,11 +51,12 @@ export function createOpener({ storage, claim }: Services, readSpare: () => Prom
     if (isFirstFailure || (!main.fault && !isEmpty(main))) return withoutSpare(main);
 
     const spareReading = await readSpare();
-    const isSpareUnread = spareReading.fault?.cause === 'unreadable';
+    const isSpareUnread = hasFailedRead(spareReading);
     if (!main.fault || isBeyondRepair(main.fault)) {
       // With no family in the main copy, nothing is started or erased while the spare may have one.
       if (spareReading.fault?.cause === 'newer') main = failedReading('newer');
-      else if (isSpareUnread) main = skipsSpare ? main : failedReading('spareUnread');
+      else if (spareReading.fault?.cause === 'unreadable')
+        main = skipsSpare ? { ...main, fault: null } : failedReading('spareUnread');
       // Android deletes a database that will not open, which looks just like a fresh install.
       else if (!main.fault && spareReading.holdings.keys.length > 0)
         main = failedReading('missing', { rootText: null });

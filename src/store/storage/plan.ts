@@ -92,12 +92,16 @@ export function rootAfter(earlier: Root, family: Family | null, pages: Holdings[
   for (const { ref, place } of pages.values())
     (places[ref.childId] ??= []).push([ref.month, place]);
   const children = family?.children.map((child) => packChild(child, places[child.id] ?? [])) ?? [];
+  const awaitsSpare = (key: string) =>
+    family?.household.isSpareUnread && !earlier.children.some(({ id }) => id === ownerOfKey(key));
   return {
     household: family?.household ?? null,
     children,
     // A damaged root names every child, so it goes when any of them does.
     setAside: earlier.setAside.filter((key) =>
-      key === ROOT_ASIDE_KEY ? keepsEveryChild(earlier, family) : isOwnedBy(family, key),
+      key === ROOT_ASIDE_KEY
+        ? keepsEveryChild(earlier, family)
+        : isOwnedBy(family, key) || awaitsSpare(key),
     ),
     formerTasks: formerTasksOf(
       outdated.flatMap((page) => page.borrowed),

@@ -100,8 +100,10 @@ async function readFrom(storage: Storage, rootText: string, keys: readonly strin
     isOutdated || isUncounted || outdatedIn(pages).length > 0 || root.formerTasks.length > 0;
   const holdings = { isSound: true, rootText, root, isRootStale, family, pages, keys };
   if (!family || lost.length === 0) return { family, fault: null, holdings };
-  const bests = Object.fromEntries(root.children.map(({ id, best }) => [id, best]));
-  const fault = { cause: 'lostPages', rest: family, lost, bests } as const;
+  const wholes = Object.fromEntries(
+    root.children.map(({ id, best, ledgerMark }) => [id, { best, ledgerMark }]),
+  );
+  const fault = { cause: 'lostPages', rest: family, lost, wholes } as const;
   return { family: null, fault, holdings };
 }
 

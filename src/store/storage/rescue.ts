@@ -43,7 +43,7 @@ function dateOfCopy(
 const remainsOf = ({ family, fault }: Reading) =>
   fault?.cause === 'lostPages'
     ? fault
-    : family && { rest: family, lost: [] as LostPage[], bests: {} };
+    : family && { rest: family, lost: [] as LostPage[], wholes: {} };
 
 const isAmong = (refs: MonthRef[], ref: MonthRef) =>
   refs.some((other) => pageId(other) === pageId(ref));

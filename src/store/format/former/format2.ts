@@ -1,17 +1,16 @@
 import * as v from 'valibot';
 import { weekdayOf } from '@/rules/calendar/dates';
 import { checksumOfBackup, parseJson, parseStored } from '@/store/format/envelope';
-import { amount, date, weekdays } from '@/store/format/fields';
+import { amount, date, instant, weekdays } from '@/store/format/fields';
 
 // Only what the upgrade reads is checked here. The rest is listed because a backup's checksum
 // depends on the order of its fields.
 const kept = v.unknown();
 
 const childSchema = v.object({
-  ...v.entriesFromList(
-    ['id', 'name', 'colour', 'coinsPerDay', 'bestFloor', 'addedOn', 'createdAt', 'tasks'],
-    kept,
-  ),
+  ...v.entriesFromList(['id', 'name', 'colour', 'coinsPerDay', 'bestFloor', 'addedOn'], kept),
+  createdAt: instant,
+  tasks: kept,
   schedule: v.array(v.object({ from: date, weekdays })),
   daysOff: v.array(v.object({ from: date, to: date })),
   news: v.array(v.object({ kind: v.string(), from: date, to: date, coins: amount, note: kept })),
@@ -94,10 +93,8 @@ export function upgradePage2(data: string): string {
 
 const backupSchema = v.object({
   checksum: v.number(),
-  saved: v.object(v.entriesFromList(['today', 'instant'], kept)),
-  household: v.object(
-    v.entriesFromList(['verseEnabled', 'requireVerification', 'createdAt'], kept),
-  ),
+  saved: v.object({ today: kept, instant }),
+  household: v.object({ verseEnabled: kept, requireVerification: kept, createdAt: instant }),
   children: v.array(
     v.object({
       ...childSchema.entries,
