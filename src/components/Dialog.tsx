@@ -71,8 +71,12 @@ export function Dialog(props: DialogProps) {
             </KeyboardRoomContext>
             <View style={styles.footer}>
               {(problem ?? outlook) && (
-                <Pinned share={0.3}>
-                  {problem ? <Problem message={problem} /> : <Txt kind="bold">{outlook}</Txt>}
+                <Pinned share={isMade ? 0.13 : 0.3}>
+                  {problem ? (
+                    <Problem message={problem} isBare={isMade} />
+                  ) : (
+                    <Txt kind="bold">{outlook}</Txt>
+                  )}
                 </Pinned>
               )}
               <Row gap="sm" wraps>

@@ -8,13 +8,21 @@ import { ChevronDown, ChevronUp } from './icons';
 import { outOfView, type ScrollWatch } from './scrollWatch';
 
 /** Says how many of these items are out of view, and brings the next one when it is tapped. */
-export function MoreCue({ watch, ids }: { watch: ScrollWatch; ids: string[] }) {
+export function MoreCue({
+  watch,
+  ids,
+  label,
+}: {
+  watch: ScrollWatch;
+  ids: string[];
+  label?: string;
+}) {
   const { nextId, ...cue } = useStore(
     watch.sight,
     useShallow((sight) => {
       const { above, below } = outOfView(sight, ids);
       return {
-        count: above.length + below.length,
+        label: label ?? `${above.length + below.length} more`,
         nextId: below[0] ?? above[0],
         isBelow: below.length > 0,
       };
@@ -25,15 +33,15 @@ export function MoreCue({ watch, ids }: { watch: ScrollWatch; ids: string[] }) {
 
 interface CueProps {
   watch: ScrollWatch;
-  count: number;
+  label: string;
   nextId: string;
   isBelow: boolean;
 }
 
-const Cue = memo(function Cue({ watch, count, nextId, isBelow }: CueProps) {
+const Cue = memo(function Cue({ watch, label, nextId, isBelow }: CueProps) {
   return (
     <Button
-      label={`${count} more`}
+      label={label}
       icon={isBelow ? ChevronDown : ChevronUp}
       guards="control"
       onPress={() => watch.bring(nextId)}

@@ -27,9 +27,16 @@ export function Notice({ text, tone = 'caution' }: NoticeProps) {
   );
 }
 
-/** Shows why an action failed, if it did. */
-export function Problem({ message }: { message: string | undefined }) {
+/** Shows why an action failed, if it did. `isBare` is for the little room above a keyboard. */
+export function Problem({ message, isBare }: { message: string | undefined; isBare?: boolean }) {
   useAnnouncement(message);
+  if (message && isBare) {
+    return (
+      <Txt kind="small" role="alert" color={tones.danger.text}>
+        {message}
+      </Txt>
+    );
+  }
   return message ? <Notice tone="danger" text={message} /> : null;
 }
 

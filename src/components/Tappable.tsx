@@ -16,7 +16,6 @@ const REACH = { button: 56, choice: 24 };
 export interface TappableProps extends TouchableOpacityProps {
   role?: 'button' | 'checkbox' | 'radio' | 'switch';
   onPress?: () => unknown;
-
   guards?: Guard | (() => Guard);
   ref?: Ref<View>;
 }

@@ -19,7 +19,6 @@ function Shield() {
         collapsable={false}
         testID="tap-shield"
         onStartShouldSetResponder={() => true}
-
         style={{ left: x - reach, top: y - reach, width: 2 * reach, height: 2 * reach }}
       />
     </View>

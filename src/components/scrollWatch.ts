@@ -34,13 +34,13 @@ export function createScrollWatch(firstId?: string) {
   const views = new Map<string, View | null>();
   const refs: Record<string, (view: View | null) => void> = {};
   let scroller: ScrollView | null = null;
-  let wantedId = firstId;
+  let wanted = { id: firstId, lead: LEAD };
 
-  function bring(id: string, animated = true) {
+  function bring(id: string, animated = true, mostLead = LEAD) {
     const { spans, height } = sight.getState();
     const span = spans[id];
     if (!span) return;
-    const lead = Math.max(0, Math.min(LEAD, height - (span.bottom - span.top)));
+    const lead = Math.max(0, Math.min(mostLead, height - (span.bottom - span.top)));
     scroller?.scrollTo({ y: Math.max(0, span.top - lead), animated });
   }
 
@@ -56,9 +56,9 @@ export function createScrollWatch(firstId?: string) {
     bring,
     refFor: (id: string) => (refs[id] ??= (view) => void views.set(id, view)),
 
-    /** Holds through the next change of layout. */
+    /** Holds through the next change of layout, and scrolls no further than that needs. */
     keepInView(id: string | undefined) {
-      wantedId = id;
+      wanted = { id, lead: Infinity };
     },
 
     async noteLayout(area: ScrollView | null, content: View | null) {
@@ -68,10 +68,10 @@ export function createScrollWatch(firstId?: string) {
         view && content && (await measure(view, content)),
       ]);
       sight.setState({ spans: Object.fromEntries(await Promise.all(measured)) });
-      if (!wantedId || sight.getState().height === 0) return;
-      const { above, below } = outOfView(sight.getState(), [wantedId]);
-      if (above.length + below.length > 0) bring(wantedId, false);
-      wantedId = undefined;
+      if (!wanted.id || sight.getState().height === 0) return;
+      const { above, below } = outOfView(sight.getState(), [wanted.id]);
+      if (above.length + below.length > 0) bring(wanted.id, false, wanted.lead);
+      wanted.id = undefined;
     },
   };
 }

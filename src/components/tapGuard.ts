@@ -41,6 +41,7 @@ export function startGuard(): void {
 /** A touch on the guarded spot starts the wait afresh, up to the limit. */
 export function prolongGuard(x: number, y: number): void {
   const { tap } = useTapGuard.getState();
-  if (tap && Math.max(Math.abs(x - tap.x), Math.abs(y - tap.y)) <= tap.reach)
+  if (tap && Math.max(Math.abs(x - tap.x), Math.abs(y - tap.y)) <= tap.reach) {
     releaseAfter('gap', DOUBLE_TAP_MS);
+  }
 }

@@ -1,5 +1,5 @@
-import { addAva, finishOn, march } from '../histories';
-import { expect, test } from './fixtures';
+import { addAva, finishOn, march, playerAfter } from '../histories';
+import { expect, MONDAY, test } from './fixtures';
 
 // Real touches at fixed points, as a finger makes them: nothing waits for what is underneath.
 test.use({ hasTouch: true, viewport: { width: 375, height: 667 } });
@@ -148,4 +148,30 @@ test('a swipe from the task that was just ticked scrolls', async ({ app, page, c
   await send('touchEnd');
   await expect(app.checkbox('A')).not.toBeInViewport();
   await app.see('1 of 10 done');
+});
+
+test('rows hold still when a task that was sent back is ticked, or its save fails', async ({
+  app,
+}) => {
+  const player = await playerAfter([
+    ...addAva(['Brush your teeth', 'Pack school bag']),
+    ...finishOn(1),
+  ]);
+  await player.decide(march(1), {
+    type: 'sendBack',
+    taskIds: player.child.tasks.map(({ id }) => id),
+  });
+  await app.page.setViewportSize({ width: 375, height: 699 });
+  await app.open(MONDAY, player.device);
+  await app.signInChild();
+  const place = await app.checkbox('Pack school bag').boundingBox();
+  for (const [fails, text] of [
+    [true, /^Couldn't save/],
+    [false, '1 of 2 done'],
+  ]) {
+    await app.failSaves(fails);
+    await app.tick('Brush your teeth');
+    await app.see(text);
+    expect(await app.checkbox('Pack school bag').boundingBox()).toEqual(place);
+  }
 });

@@ -84,8 +84,9 @@ function inspector(page, folder) {
     );
     await page.screenshot({ path: `test-results/screens/${folder}/${name}.png` });
     expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
-    if (folder === 'doubled')
+    if (folder === 'doubled') {
       expect.soft(await page.evaluate(findLargeTextFaults), name).toEqual([]);
+    }
     const { violations } = await new AxeBuilder({ page }).analyze();
     const serious = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -62,8 +62,9 @@ export class NaiveChild {
   verdict(date, isToday = date === this.today) {
     const day = this.days.get(date);
     if (day?.state === 'C' || day?.state === 'V') return day.state;
-    if (this.off.get(date)?.some(({ parts }) => parts.length === 0) && date >= this.start)
+    if (this.off.get(date)?.some(({ parts }) => parts.length === 0) && date >= this.start) {
       return 'O';
+    }
     if (day?.state === 'X') return 'X';
     if (isToday && this.due().length > 0) return 'P';
     if (date < this.start) return '-';
@@ -280,8 +281,9 @@ export class NaiveChild {
       }
     }
     const last = everyWeeks ? '9999' : to;
-    if ((ids || leaves || returns) && last >= this.today && last >= this.start)
+    if ((ids || leaves || returns) && last >= this.today && last >= this.start) {
       this.recordSchedule({ from, to: last });
+    }
   }
 
   removeOff(isRemoved) {
@@ -344,7 +346,8 @@ export class NaiveChild {
     this[step.do](step);
     if (['open', 'toggle', 'finish', 'restore'].includes(step.do)) return;
     if (this.due().join() !== wasDue) this.followToday();
-    if (this.hasTasksToDo() && standing().some((is, index) => is && !was[index]))
+    if (this.hasTasksToDo() && standing().some((is, index) => is && !was[index])) {
       this.showList(true);
+    }
   }
 }

@@ -74,3 +74,8 @@ test('an addition cannot be undone below 0', async () => {
   await player.play({ do: 'reject', date: march(1) });
   expect((await undo()).message).toBe("Ava has 2 coins. The balance can't go below 0");
 });
+
+test('less than its price does not buy it', async () => {
+  await spend({ amount: '3', reason: KITE.title });
+  expect(player.child).toMatchObject({ goal: KITE, coinBalance: 7 });
+});

@@ -23,6 +23,10 @@ test.each([
   [news('day', 1, -5, 'Not made'), [decide(1, 'reject', { note: ' Not made ' })]],
   [news('day', 9, -5, 'Wrong date'), [decide(9, 'reject', { note: 'Wrong date' })]],
   [news('day', 3, -5, 'Pillow too'), [sendBack]],
+  [
+    news('day', 3, -5),
+    [decide(3, 'reject'), read, decide(3, 'undo'), play({ do: 'sendBack', task: 'Bed' })],
+  ],
   [news('day', 2, 5), [decide(2, 'count')]],
   [news('day', 1, 5), [decide(1, 'reject', { note: 'No' }), read, decide(1, 'undo')]],
 

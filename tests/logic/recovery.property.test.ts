@@ -90,8 +90,9 @@ async function live({ requireVerification, sinceCopy, verifiesAll }) {
     finishAt('2027-04-01'),
   ]);
   await player.store.settle();
-  for (const step of sinceCopy)
+  for (const step of sinceCopy) {
     await player.play({ ...step, at: `${shiftDate(player.today, 1)}T19:00` });
+  }
   if (verifiesAll) await player.apply({ kind: 'verifyAll' });
   return player;
 }
@@ -100,8 +101,9 @@ async function live({ requireVerification, sinceCopy, verifiesAll }) {
 function paidInFull(child, now) {
   const context = { ...now, requireVerification: false };
   let next = cancelBreaks(child, { from: child.addedOn, to: now.today }, now.today);
-  for (const id of untickedIds(tasksOf(dayOf(next, now.today, now.today))))
+  for (const id of untickedIds(tasksOf(dayOf(next, now.today, now.today)))) {
     next = toggleTask(next, id, now.today, context);
+  }
   for (const date of datesIn({ from: child.addedOn, to: now.today })) {
     for (const type of ['count', 'verify']) next = ifAllowed(next, date, { type }, context);
   }
@@ -159,10 +161,11 @@ describe.each(Object.entries(MAIN_FAULTS))('a main copy that is %s', (mainFault,
           expect(paid.filter((date) => coinsHeld(utmost, date) > coinsHeld(child, date))).toEqual(
             [],
           );
-          if (keepsBalance)
+          if (keepsBalance) {
             expect(child.coinBalance + child.coinsWaiting).toBe(
               truth.coinBalance + truth.coinsWaiting,
             );
+          }
         }
       }
     });

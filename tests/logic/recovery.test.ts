@@ -196,8 +196,9 @@ test('Verify all on a nearly full storage is all or nothing, and suggests one ch
     /^Couldn't save[^]*one child at a time/,
   );
   expect(familyOf(await launch(large.device.copy(), clock))).toEqual(unpacked(large.family));
-  for (const id of ids)
+  for (const id of ids) {
     expect((await store.actions.apply([id], { kind: 'verifyAll' })).ok).toBe(true);
+  }
 });
 
 test("a backup's name has the local date and time, and the work is shown meanwhile", async () => {
@@ -206,8 +207,9 @@ test("a backup's name has the local date and time, and the work is shown meanwhi
   const shown = [];
   clock.letScreenDraw = async () => void shown.push(current().fileWork);
   const actions = await player.asParent();
-  for (const act of [actions.saveBackup, actions.openBackup, actions.restoreBackup])
+  for (const act of [actions.saveBackup, actions.openBackup, actions.restoreBackup]) {
     await act(ERASE);
+  }
   expect(save.mock.calls[0][0]).toBe('habit-tracker-2027-04-01-213005.json');
   expect([...shown, current().fileWork]).toEqual(['saving', 'opening', 'restoring', null]);
 });
@@ -257,8 +259,9 @@ test('a rejection that outlived the root is not excused', async () => {
     finishAt('2027-04-02'),
     finishAt('2027-04-03'),
     { do: 'reject', date: '2027-04-02' },
-  ])
+  ]) {
     await player.play(step);
+  }
   device.values.delete(ROOT_KEY);
   await (await relaunch()).takeSpareCopy();
   expect(player.look().week).toBe('MMCCCXC');
@@ -291,8 +294,9 @@ test.each([
 });
 
 test('a today whose page is lost waits for a visit', async () => {
-  for (const step of [finishAt(SECOND.date), { do: 'sendBack', task: 'Bed' }])
+  for (const step of [finishAt(SECOND.date), { do: 'sendBack', task: 'Bed' }]) {
     await player.play(step);
+  }
   device.values.delete(keyOfMonth(device, '2027-04'));
   await (await relaunch()).takeSpareCopy();
   await relaunch('2027-04-03T07:00');

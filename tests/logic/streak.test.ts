@@ -83,6 +83,11 @@ test('the milestones are 3, 7, 14, 30, 100 and 365 days', () => {
 
 test.each([
   ['the first day ever', finishOn(1), false],
+  [
+    'the day after an undone rejection in the best run',
+    [...finishOn(1, 3, 4, 5), reject(5), { do: 'undo', date: march(5) }, ...finishOn(6)],
+    false,
+  ],
   ['the second day ever', finishOn(1, 2), false],
   ['the day after passing the best', finishOn(1, 2, 4, 5, 6, 7), false],
   [

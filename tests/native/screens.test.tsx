@@ -18,8 +18,9 @@ test("every parent's screen mounts and works", async () => {
   await visit('Settings', 'Daily verse', 'Back');
 
   await tap('Days off');
-  for (const name of ['Sat 6 Mar 2027', 'Leaves in the evening', 'Every week'])
+  for (const name of ['Sat 6 Mar 2027', 'Leaves in the evening', 'Every week']) {
     await press('checkbox', name);
+  }
   await visit('Give this day off', 'Every week. Next: Sat 6 Mar', 'Back');
 
   await visit(/^Ava, /, 'Last 14 days');

@@ -183,8 +183,9 @@ export class Player {
         return this.apply({ kind: 'cancelBreaks', range: { from: step.from, to: step.to } });
       case 'stopRepeats':
         for (const { shape } of child?.breaks ?? []) {
-          if (shape.repeat)
+          if (shape.repeat) {
             await this.apply({ kind: 'cancelBreaks', range: afterToday(this.today), only: shape });
+          }
         }
         return;
       case 'adjust': {

@@ -19,19 +19,20 @@ const postManual = (child: Child, amount: number, reason: string, now: Moment) =
 const belowZero = ({ name, coinBalance }: Child) =>
   `${isolate(name)} has ${plural(coinBalance, 'coin')}. The balance can't go below 0`;
 
-/** Spending on the goal's title buys the goal. */
+/** Spending the goal's price on its title buys the goal. */
 export function adjustCoins(child: Child, draft: AdjustmentDraft, now: Moment): Child {
   const { direction, amount: size, reason } = parseInput(adjustmentInput, draft);
   const coins = direction === 'add' ? size : -size;
   if (child.coinBalance + coins < 0) throw fieldRefusal('amount', belowZero(child));
   const isSpending = direction === 'spend';
-  const boughtGoal =
+  const named =
     isSpending && child.goal && isSameName(reason, child.goal.title) ? child.goal : null;
+  const boughtGoal = named && size >= named.price ? named : null;
   const news: News = { kind: isSpending ? 'spent' : 'coins', date: now.today, coins, note: reason };
   return {
     ...tell(postManual(child, coins, reason, now), news),
     goal: boughtGoal ? null : child.goal,
-    lastSpentOn: isSpending && !boughtGoal ? reason : child.lastSpentOn,
+    lastSpentOn: isSpending && !named ? reason : child.lastSpentOn,
     lastAdjustment: { news, boughtGoal },
   };
 }

@@ -12,7 +12,7 @@ export const coinsToGo = ({ price }: Goal, balance: number): number => Math.max(
 /** Whether finishing this date earned the last of the goal's coins, counting those that wait. */
 export function bringsGoalInReach(child: Child, date: DateKey): boolean {
   const { goal, coinBalance, coinsWaiting } = child;
-  const { coins, areWaiting } = coinsFromFinishing(child, date);
-  const earned = coinBalance + (areWaiting ? coinsWaiting : 0);
+  const { coins } = coinsFromFinishing(child, date);
+  const earned = coinBalance + coinsWaiting;
   return goal !== null && coinsToGo(goal, earned) === 0 && coinsToGo(goal, earned - coins) > 0;
 }

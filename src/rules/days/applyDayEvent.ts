@@ -60,6 +60,8 @@ export function applyDayEvent(child: Child, date: DateKey, event: DayEvent, now:
   if (isCompletion(day.record, record)) next = forgetNewsOf(next, date);
   else if (isDone(day.record?.state) !== isDone(record?.state)) {
     const note = 'note' in event ? noteOf(event) : null;
+    // A send back asks for something, so no unread news may cancel it out.
+    if (event.type === 'sendBack') next = forgetNewsOf(next, date);
     next = tell(next, { kind: 'day', date, coins: next.coinBalance - child.coinBalance, note });
   }
   return {

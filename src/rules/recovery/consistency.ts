@@ -20,8 +20,9 @@ function faultOf(child: Child): string | undefined {
   const dateLists = Object.values(child.history).map((month) => month.days().map((d) => d.date));
   const hasBadDates = dateLists.some((dates) => !isAscending(dates) || !dates.every(isRealDate));
   if (hasBadDates) return 'days are repeated or impossible';
-  if (child.tasks.length > MOST_TASKS || hasTwins(child.tasks))
+  if (child.tasks.length > MOST_TASKS || hasTwins(child.tasks)) {
     return 'tasks are repeated or too many';
+  }
   if (!isAscending(child.schedule.map(({ from }) => from))) return 'schedule is out of order';
   return coinsAddUp(child) ? undefined : 'coins do not add up';
 }

@@ -15,8 +15,9 @@ function newestMonths(child: Child, found: FoundMonth[]): History {
   const newest: History = {};
   for (const { ref, month } of found) {
     const rival = newest[ref.month] ?? child.history[ref.month];
-    if (ref.childId === child.id && month.lastSerial >= (rival?.lastSerial ?? 0))
+    if (ref.childId === child.id && month.lastSerial >= (rival?.lastSerial ?? 0)) {
       newest[ref.month] = month;
+    }
   }
   return newest;
 }

@@ -47,10 +47,10 @@ export function streakOf(child: Child, today: DateKey): Streak {
 /** Whether this is the day on which the run passes the best of the earlier ones. */
 export function isNewBest(child: Child, today: DateKey): boolean {
   const { length, longestEnded } = walkRuns(child, today);
-  // With nothing ended or rejected, a floor can only have come from this very run.
-  const hasEarlierRun =
-    longestEnded > 0 || datesWhere(child, (state) => state === 'rejected').length > 0;
-  return hasEarlierRun && length > 1 && length === Math.max(longestEnded, child.bestFloor) + 1;
+  // With no day still rejected, the floor may have come from this very run.
+  const hasRejection = datesWhere(child, (state) => state === 'rejected').length > 0;
+  const earlierBest = Math.max(longestEnded, hasRejection ? child.bestFloor : 0);
+  return earlierBest > 0 && length === earlierBest + 1 && length > child.bestFloor;
 }
 
 /** Notes a milestone that counting this date reached, and that neither run beside it had. */

@@ -8,6 +8,7 @@ import { StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
 import { useActions, useChild, useStreak } from '@/hooks/useAppStore';
 import { useHasWaited } from '@/hooks/useHasWaited';
+import { useLayout } from '@/hooks/useLayout';
 import type { RouteProps } from '@/navigation/routes';
 import { bringsGoalInReach } from '@/rules/coins/goal';
 import { awaitsCelebration, dayOf } from '@/rules/days/day';
@@ -27,6 +28,7 @@ export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
   const { markCelebrated } = useActions();
   const child = useChild(childId);
   const streak = useStreak(child);
+  const { isShort } = useLayout();
   const canLeave = useHasWaited(IGNORE_TAPS_MS);
   const { solid, onSolid, deep } = palettes[child.colour];
   // As they were on opening, since being celebrated clears both.
@@ -54,22 +56,35 @@ export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
           onPress={navigation.goBack}
           style={[styles.grow, styles.content]}
         >
-          <Txt kind="giantEmoji" aria-hidden>
-            {milestone ? '🏆' : '🎉'}
-          </Txt>
+          {!(isShort && child.goal) && (
+            <Txt kind="giantEmoji" aria-hidden>
+              {milestone ? '🏆' : '🎉'}
+            </Txt>
+          )}
           <Txt kind="title" color={onSolid} centred>{`Well done, ${isolate(child.name)}!`}</Txt>
           <View style={styles.card}>
             {isForDay && <Reward child={child} date={date} color={deep} />}
             <StreakTotal streak={streak} color={colour.ink} kind="title" />
             {milestone !== null && (
-              <Txt kind="heading" color={deep} centred>{`${milestone} days in a row!`}</Txt>
+              <Txt
+                kind="heading"
+                color={deep}
+                centred
+              >{`${milestone < streak.current ? 'You passed ' : ''}${milestone} days in a row!`}</Txt>
             )}
             {isForDay && isNewBest(child, date) && (
               <Txt kind="heading" color={deep} centred>
                 New best!
               </Txt>
             )}
-            {child.goal && <GoalBar goal={child.goal} coins={child.coinBalance} color={deep} />}
+            {child.goal && (
+              <GoalBar
+                goal={child.goal}
+                coins={child.coinBalance + child.coinsWaiting}
+                color={deep}
+                hasTitle={!isShort}
+              />
+            )}
             {isForDay && child.goal && bringsGoalInReach(child, date) && (
               <Txt
                 kind="heading"

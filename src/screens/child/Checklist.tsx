@@ -76,12 +76,7 @@ function DayList({ childId, today, isNewDay, onCelebrate }: DayListProps) {
       header={
         <>
           <ChecklistHeader childId={childId} />
-          <NewsCard
-            childId={childId}
-            isNewDay={isNewDay}
-            isHidden={isShort && failure !== null}
-            onOutcome={report}
-          />
+          <NewsCard childId={childId} isNewDay={isNewDay} onOutcome={report} />
         </>
       }
       footer={hasTasks && <ChecklistFooter childId={childId} palette={palette} watch={watch} />}

@@ -44,6 +44,9 @@ export function SpareSummary({
         <Txt>{`Any tasks, breaks or PINs changed after ${dayText(copiedOn, today, DATE.short)} must be set again.`}</Txt>
       )}
       {isWholeFamily && <DaysSince profiles={family.children} savedOn={copiedOn} />}
+      {!isWholeFamily && copiedOn < today && (
+        <Txt>Any days that are newer than the copy become days off. Coins are kept.</Txt>
+      )}
       <FamilySummary
         title={`With the spare copy of ${formatDate(copiedOn, DATE.withYear)}`}
         profiles={family.children}

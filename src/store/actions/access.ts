@@ -29,8 +29,9 @@ export function accessActions(engine: Engine) {
   }
 
   function lockIfIdle() {
-    if (hasGone(state.getState().session, clock.nowMs() - touchedAtMs, hasScreenReader))
+    if (hasGone(state.getState().session, clock.nowMs() - touchedAtMs, hasScreenReader)) {
       leave(NOBODY);
+    }
   }
 
   return {

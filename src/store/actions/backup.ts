@@ -40,8 +40,9 @@ const fileNameAt = ({ today, instant, utcOffset }: Moment) =>
   `habit-tracker-${today}-${onTheWall(instant, utcOffset).time.replaceAll(':', '')}.json`;
 
 async function openFile(file: PickedFile): Promise<PickerResult> {
-  if (file.size > MOST_BACKUP_BYTES)
+  if (file.size > MOST_BACKUP_BYTES) {
     return { kind: 'notOpened', message: BACKUP_PROBLEMS.tooLarge };
+  }
   const bytes = await file.bytes();
   const read = attempt(() => decodeBackup(bytes));
   return read.ok

@@ -19,8 +19,9 @@ export function launchActions(engine: Engine) {
   // here locks nobody out, and the next launch tries again.
   async function restoreSalt({ household }: Family) {
     const stored = await services.secrets.load().catch(() => null);
-    if (stored !== household.pinSalt)
+    if (stored !== household.pinSalt) {
       await services.secrets.save(household.pinSalt).catch(() => {});
+    }
   }
 
   const checkParent = (family: Family, draft: CurrentPinDraft) =>

@@ -118,8 +118,9 @@ export function decodeBackup(bytes: Uint8Array): Backup {
   const json = parseText(new TextDecoder().decode(bytes));
   if (!v.is(headSchema, json)) throw new Refusal(BACKUP_PROBLEMS.foreign);
   if (Number(json.format) > FORMAT) throw new Refusal(BACKUP_PROBLEMS.newer);
-  if (!v.is(formatSchema, json.format))
+  if (!v.is(formatSchema, json.format)) {
     throw inconsistent('its format is not one that the app has saved');
+  }
   const { contents, isIntact } = parseFile(json, json.format);
   const children = contents.children.map(({ months, tasks, ...child }) => ({
     ...child,

@@ -39,8 +39,9 @@ export function createOpener({ storage, claim }: Services, readSpare: () => Prom
 
   return async (now: Moment, skipsSpare: boolean): Promise<Opening> => {
     const isOurs = await claim().catch(() => null);
-    if (!isOurs)
+    if (!isOurs) {
       return withoutSpare(failedReading(isOurs === null ? 'unreadable' : 'openElsewhere'));
+    }
 
     let main = await readStorage(storage);
     // After a failed read, iOS answers null for values that are still there.
@@ -55,11 +56,13 @@ export function createOpener({ storage, claim }: Services, readSpare: () => Prom
     if (!main.fault || isBeyondRepair(main.fault)) {
       // With no family in the main copy, nothing is started or erased while the spare may have one.
       if (spareReading.fault?.cause === 'newer') main = failedReading('newer');
-      else if (spareReading.fault?.cause === 'unreadable')
+      else if (spareReading.fault?.cause === 'unreadable') {
         main = skipsSpare ? { ...main, fault: null } : failedReading('spareUnread');
+      }
       // Android deletes a database that will not open, which looks just like a fresh install.
-      else if (!main.fault && spareReading.holdings.keys.length > 0)
+      else if (!main.fault && spareReading.holdings.keys.length > 0) {
         main = failedReading('missing', { rootText: null });
+      }
     }
     return { ...main, isSpareUnread, rescue: await rescueFrom(main, spareReading, now) };
   };

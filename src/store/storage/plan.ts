@@ -89,8 +89,9 @@ export const keepsEveryChild = (earlier: Root, family: Family | null): boolean =
 export function rootAfter(earlier: Root, family: Family | null, pages: Holdings['pages']): Root {
   const outdated = outdatedIn(pages);
   const places: Record<string, MonthPlace[]> = {};
-  for (const { ref, place } of pages.values())
+  for (const { ref, place } of pages.values()) {
     (places[ref.childId] ??= []).push([ref.month, place]);
+  }
   const children = family?.children.map((child) => packChild(child, places[child.id] ?? [])) ?? [];
   const awaitsSpare = (key: string) =>
     family?.household.isSpareUnread && !earlier.children.some(({ id }) => id === ownerOfKey(key));

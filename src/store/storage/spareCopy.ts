@@ -37,8 +37,9 @@ export function createSpareCopy(
 
   async function read(): Promise<SpareReading> {
     let found = await readStorage(storage);
-    if (found.fault?.cause === 'lostPages' && hasFailedRead(found))
+    if (found.fault?.cause === 'lostPages' && hasFailedRead(found)) {
       found = await readStorage(storage);
+    }
     const stamp = await storage.load(COPIED_KEY).catch(() => null);
     return { ...found, copiedOn: stamp && isRealDate(stamp) ? stamp : null };
   }
@@ -64,8 +65,9 @@ export function createSpareCopy(
       reading = await read();
       writer.startFrom(reading);
       const { root, keys } = reading.holdings;
-      for (const id of [...root.children.map((child) => child.id), ...keys.map(ownerOfKey)])
+      for (const id of [...root.children.map((child) => child.id), ...keys.map(ownerOfKey)]) {
         if (id) childIds.add(id);
+      }
     }
     const { isSpareUnread, pinSalt } = family.household;
     const isAnothers =

@@ -22,12 +22,13 @@ export function ChecklistFooter({ childId, palette, watch }: ChecklistFooterProp
     isMorningDone: isBetweenRoutines(tasks),
     isRejected: day.record?.state === 'rejected',
   }));
-  if (isRejected)
+  if (isRejected) {
     return (
       <Txt kind="largeBold" centred>
         Today was not counted.
       </Txt>
     );
+  }
   return (
     <View style={styles.footer}>
       <MorningPraise isDue={isMorningDone} palette={palette} />

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Button, RoundButton } from '@/components/Button';
-import { FittedName } from '@/components/FittedName';
+import { FittedName, SMALLEST_NAME, widestWord } from '@/components/FittedName';
 import { GoalBar } from '@/components/GoalBar';
 import { LogOut } from '@/components/icons';
 import { Row } from '@/components/Row';
@@ -31,8 +31,10 @@ export const ChecklistHeader = memo(function ChecklistHeader({ childId }: { chil
     streak: knownStreak(child, today),
   }));
   const { solid, onSolid } = palettes[profile.colour];
-  const hasAvatar = width / fontScale >= ROOM_FOR_AVATAR;
-  const room = width - TAKEN - (hasAvatar ? AVATAR + space.sm + EXIT.worded : EXIT.round);
+  const beside = width - TAKEN - AVATAR - space.sm - EXIT.worded;
+  const hasAvatar =
+    width / fontScale >= ROOM_FOR_AVATAR && beside >= SMALLEST_NAME * widestWord(profile.name);
+  const room = hasAvatar ? beside : width - TAKEN - EXIT.round;
   return (
     <View style={[styles.bar, { backgroundColor: solid }]}>
       <Row gap="sm">

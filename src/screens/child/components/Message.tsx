@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RoundButton } from '@/components/Button';
 import { Coin } from '@/components/Coin';
 import { X } from '@/components/icons';
-import { coinsText } from '@/components/labels';
+import { coinsText, titlesText } from '@/components/labels';
 import { Pinned } from '@/components/Pinned';
 import { Fill, Row } from '@/components/Row';
 import { TaskIcon } from '@/components/TaskIcon';
@@ -23,7 +24,8 @@ export interface Words {
 
 // Below this, a long message must leave room for the tallest task.
 const LOW_WINDOW = 560;
-const MOST_TASKS_NAMED = 3;
+// Beyond this, the tasks are shown by their pictures alone.
+const MOST_TITLE_LETTERS = 40;
 
 function coinsLine({ coins = 0, tasks }: Words): string {
   if (tasks) return `for ${coinsText(coins)}`;
@@ -31,10 +33,18 @@ function coinsLine({ coins = 0, tasks }: Words): string {
 }
 
 /** One thing to tell the child, with the parent's own words. */
-export function Message({ onDismiss, ...words }: Words & { onDismiss: () => void }) {
+export function Message({ onDismiss, ...first }: Words & { onDismiss: () => void }) {
+  // It keeps its first words, since a change in its height would move the list under a finger.
+  const [words] = useState(first);
   const { emoji, text, coins, tasks = [], note } = words;
   const { height } = useWindowDimensions();
   useAnnouncement(text);
+  // The pictures of tasks to do come before it, for a child who cannot read.
+  const quote = note && (
+    <Txt kind="large">
+      {height < LOW_WINDOW ? `“${isolate(note)}”` : `Your parent says: ${isolate(note)}`}
+    </Txt>
+  );
   return (
     <Row gap="sm" testID="message" style={styles.card}>
       <Fill>
@@ -43,11 +53,12 @@ export function Message({ onDismiss, ...words }: Words & { onDismiss: () => void
             <Txt aria-hidden kind="heading">{`${emoji} `}</Txt>
             <Txt kind="largeBold">{text}</Txt>
           </Txt>
+          {tasks.length === 0 && quote}
           <Row gap="sm" wraps style={styles.details}>
             {tasks.map(({ id, icon, title }) => (
               <Row key={id} gap="xs" accessible role="img" aria-label={title}>
                 <TaskIcon icon={icon} side={32} />
-                {tasks.length <= MOST_TASKS_NAMED && <Txt kind="large">{title}</Txt>}
+                {titlesText(tasks).length <= MOST_TITLE_LETTERS && <Txt kind="large">{title}</Txt>}
               </Row>
             ))}
             {Boolean(coins) && (
@@ -57,7 +68,7 @@ export function Message({ onDismiss, ...words }: Words & { onDismiss: () => void
               </Row>
             )}
           </Row>
-          {note && <Txt kind="large">{`Your parent says: ${isolate(note)}`}</Txt>}
+          {tasks.length > 0 && quote}
         </Pinned>
       </Fill>
       <RoundButton label="OK" icon={X} onPress={onDismiss} />

@@ -9,24 +9,28 @@ interface NewsCardProps {
   childId: string;
   /** Midnight passed while the list was open. */
   isNewDay: boolean;
-  isHidden: boolean;
   onOutcome: (outcome: Outcome) => void;
 }
 
 /** One message at a time, each until the child dismisses it. */
-export function NewsCard({ childId, isNewDay, isHidden, onOutcome }: NewsCardProps) {
+export function NewsCard({ childId, isNewDay, onOutcome }: NewsCardProps) {
   const actions = useActions();
   const [greets, setGreets] = useState(isNewDay);
   const next = useFromChild(childId, (child, today) => {
     const news = nextNews(child, today);
-    return news && { news, words: describeNews(child, news, today) };
+    return news && { news, left: child.news.length, words: describeNews(child, news, today) };
   });
-  if (isHidden) return null;
-  if (greets)
+
+  if (greets) {
     return <Message emoji="🌅" text="A new day has begun!" onDismiss={() => setGreets(false)} />;
+  }
   return (
     next && (
-      <Message {...next.words} onDismiss={() => actions.dismissNews(next.news).then(onOutcome)} />
+      <Message
+        key={next.left}
+        {...next.words}
+        onDismiss={() => actions.dismissNews(next.news).then(onOutcome)}
+      />
     )
   );
 }

@@ -23,8 +23,9 @@ function describeDay(child: Child, { date, coins, note }: News, today: DateKey):
       coins: Math.max(0, child.coinsPerDay - coinsHeld(child, date)),
     };
   }
-  if (record?.sentBack || day.when === 'past')
+  if (record?.sentBack || day.when === 'past') {
     return say('💬', `${capitalised(name)} was not finished after all.`);
+  }
   return say('📅', `${capitalised(name)} was done too early, so it starts again.`);
 }
 
@@ -32,8 +33,9 @@ function describeDay(child: Child, { date, coins, note }: News, today: DateKey):
 export function describeNews(child: Child, news: News, today: DateKey): Words {
   const { kind, coins, note } = news;
   if (kind === 'day') return describeDay(child, news, today);
-  if (kind === 'spent')
+  if (kind === 'spent') {
     return { emoji: '🛍️', text: `You spent ${coinsText(-coins)} on ${isolate(note ?? '')}` };
+  }
   const text =
     coins > 0 ? `You got ${coinsText(coins)}!` : `Your parent took off ${coinsText(-coins)}.`;
   return { emoji: '💰', text, note };

@@ -31,8 +31,9 @@ function Outlook({ childId, form }: { childId: string; form: Form<AdjustmentDraf
   const draft = useDraft(form, (typed) => ({ ...typed, reason: '…' }));
   const [preview] = usePreview([childId], { kind: 'adjustCoins', draft }).previews;
   const [before = 0, after = 0] = [preview?.before.coinBalance, preview?.after.coinBalance];
+  const buys = preview?.before.goal && !preview.after.goal ? ', and buys the goal' : '';
   const sum = preview ? `${Math.abs(after - before)}: coins ${before} → ${after}` : 'coins';
-  return <Txt kind="bold" centred>{`Save ${draft.direction}s ${sum}`}</Txt>;
+  return <Txt kind="bold" centred>{`Save ${draft.direction}s ${sum}${buys}`}</Txt>;
 }
 
 function Balance({ childId }: { childId: string }) {

@@ -1,23 +1,32 @@
 import { Txt } from '@/components/Txt';
-import { useToday } from '@/hooks/useAppStore';
+import { knownStreak, useToday } from '@/hooks/useAppStore';
 import type { Preview } from '@/rules/family/changes';
-import { streakOf } from '@/rules/streak/streak';
 import { isolate } from '@/rules/input/text';
 import type { DateKey } from '@/types/family';
 
+export const changesTotals = ({ before, after }: Preview, today: DateKey): boolean =>
+  before.coinBalance !== after.coinBalance ||
+  knownStreak(before, today).current !== knownStreak(after, today).current;
+
 function describe({ before, after }: Preview, today: DateKey): string {
-  const [was, will] = [streakOf(before, today), streakOf(after, today)];
+  const [was, will] = [knownStreak(before, today), knownStreak(after, today)];
   const coins = `coins ${before.coinBalance} → ${after.coinBalance}`;
   return `Streak ${was.current} → ${will.current}, ${coins}`;
 }
 
 /** The result of a change, before it is made. With several children, each line has a name. */
-export function ChangePreview({ previews }: { previews: Preview[] }) {
+export function ChangePreview({
+  previews,
+  isNamed = previews.length > 1,
+}: {
+  previews: Preview[];
+  isNamed?: boolean;
+}) {
   const today = useToday();
-  const isOne = previews.length === 1;
+
   return previews.map((preview) => (
-    <Txt key={preview.before.id} kind={isOne ? 'largeBold' : 'bold'}>
-      {(isOne ? '' : `${isolate(preview.before.name)}: `) + describe(preview, today)}
+    <Txt key={preview.before.id} kind={isNamed ? 'bold' : 'largeBold'}>
+      {(isNamed ? `${isolate(preview.before.name)}: ` : '') + describe(preview, today)}
     </Txt>
   ));
 }

@@ -28,7 +28,7 @@ export function DayDetail({ navigation, route }: RouteProps<'Day'>) {
   const day = dayOf(child, date, today);
   const tasks = tasksOf(day);
   const types = decisionsFor(day);
-  const reason = reasonFor(day);
+  const reason = reasonFor(child, day);
   const suspicion = suspicionOf(day, today);
   return (
     <Screen

@@ -21,6 +21,8 @@ export function TasksOffDialog({ childId, onClose }: { childId: string; onClose:
   return (
     <Dialog
       title="Only some tasks"
+      // At the top, so that its rows hold still as the outlook grows.
+      hasFields
       onClose={onClose}
       outlook={useEditEffect(childId, change)?.text}
       problem={useProblem(form)}

@@ -1,4 +1,6 @@
-import { coinsText, progressText } from '@/components/labels';
+import { coinsText, progressText, titlesText } from '@/components/labels';
+import { dueAmong } from '@/rules/breaks/cover';
+import { weekdayOf } from '@/rules/calendar/dates';
 import { coinsHeld, coinsOwed } from '@/rules/coins/coins';
 import { progressOf, tasksOf, wasPassedOver, type Day } from '@/rules/days/day';
 import { decisionsFor } from '@/rules/days/dayEvents';
@@ -62,7 +64,7 @@ export const headingOf = (child: Child, day: Day) => ({
 });
 
 /** Why a day is not held against the child, where its verdict alone does not say. */
-export function reasonFor(day: Day): string | null {
+export function reasonFor(child: Child, day: Day): string | null {
   const cause = day.record?.sentBack
     ? 'A task was sent back'
     : 'These tasks became due during the day';
@@ -71,6 +73,12 @@ export function reasonFor(day: Day): string | null {
   }
   if (day.verdict === 'pending' && day.record?.state === 'unseen') {
     return `${cause}. Today cannot be missed unless the checklist is opened again.`;
+  }
+  const off = dueAmong(child.tasks, weekdayOf(day.date), {}).filter(
+    (task) => !day.due.includes(task),
+  );
+  if (day.when === 'today' && off.length > 0) {
+    return `Off today: ${titlesText(off)}. You can cancel that under Days off.`;
   }
   return decisionsFor(day).length === 0
     ? 'Nothing was asked on this day, so there is nothing to change.'

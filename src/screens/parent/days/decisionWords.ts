@@ -24,8 +24,9 @@ function explainUndo({ record, isOff }: Day): string {
 }
 
 function explainDayOff({ verdict }: Day): string {
-  if (verdict === 'rejected')
+  if (verdict === 'rejected') {
     return 'It no longer breaks the streak. It stays rejected, and pays nothing.';
+  }
   const pays =
     verdict === 'pending' ? 'If the list is finished, it still pays.' : 'It pays nothing.';
   return `It neither counts nor breaks the streak. ${pays}`;

@@ -1,63 +1,28 @@
 import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { capitalised, DATE, rangeText } from '@/components/labels';
+import { MoreCue } from '@/components/MoreCue';
 import { Screen } from '@/components/Screen';
+import { createScrollWatch } from '@/components/scrollWatch';
 import { Txt } from '@/components/Txt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
 import { useDraft, useForm, useProblem } from '@/hooks/useForm';
 import { usePreview } from '@/hooks/usePreview';
 import type { RouteProps } from '@/navigation/routes';
-import { cancelBreaks, type BreakPlan } from '@/rules/breaks/breaks';
-import { earlierOf, laterOf } from '@/rules/calendar/dates';
-import type { Preview } from '@/rules/family/changes';
-import { isolate } from '@/rules/input/text';
+import { cancelBreaks } from '@/rules/breaks/breaks';
 import { distinctTasks, likenessOf } from '@/rules/tasks/tasks';
-import { ChangePreview } from '@/screens/parent/components/ChangePreview';
+import { ChangePreview, changesTotals } from '@/screens/parent/components/ChangePreview';
 import { ChildChips } from '@/screens/parent/components/ChildChips';
-import { describeEdit } from '@/screens/parent/tasks/useEditEffect';
 import { colour } from '@/theme/tokens';
-import type { Child, DateKey, DateRange } from '@/types/family';
+import type { DateKey } from '@/types/family';
 import { BreakOptions, type BreakChoices } from './BreakOptions';
+import { BreakOutlook, savedText } from './BreakOutlook';
 import { CancelDialog, type Cancellation } from './CancelDialog';
 import { PlannedDaysOff } from './PlannedDaysOff';
 import { endsAfterTap, rangeOf, RangePicker } from './RangePicker';
-
-/** Says whom a break would leave as they are. */
-function unchangedText(previews: Preview[], { to, everyWeeks, taskIds }: BreakPlan): string {
-  const reasonFor = ({ addedOn, tasks }: Child) => {
-    if (to < addedOn && !everyWeeks) return 'had not been added by then';
-    return taskIds && !tasks.some(({ id }) => taskIds.includes(id))
-      ? 'has none of these tasks'
-      : 'has this off already';
-  };
-  return previews
-    .filter(({ before, after }) => before === after)
-    .map(({ before }) => `${isolate(before.name)} ${reasonFor(before)}.`)
-    .join(' ');
-}
-
-/** Dates before any of the children was added are left out. */
-const savedRange = ({ from, to }: DateRange, chosen: Child[]): DateRange => ({
-  from: laterOf(from, chosen.map(({ addedOn }) => addedOn).reduce(earlierOf, to)),
-  to,
-});
-
-function Outlook({ previews, plan }: { previews: Preview[]; plan: BreakPlan }) {
-  const today = useToday();
-  const effects = previews.flatMap((preview) => {
-    const effect = describeEdit(preview, today);
-    return effect?.changesToday ? `${isolate(preview.before.name)}: ${effect.text}` : [];
-  });
-  const remarks = [...effects, unchangedText(previews, plan)].join(' ').trim();
-  return (
-    <>
-      {remarks !== '' && <Txt>{remarks}</Txt>}
-      <ChangePreview previews={previews} />
-    </>
-  );
-}
 
 export function DaysOff({ navigation, route }: RouteProps<'DaysOff'>) {
   const { apply } = useActions();
@@ -71,6 +36,7 @@ export function DaysOff({ navigation, route }: RouteProps<'DaysOff'>) {
   });
   const { childIds, ends, choices } = useDraft(form, (draft) => draft);
   const problem = useProblem(form);
+  const [watch] = useState(() => createScrollWatch());
   const [cancelling, setCancelling] = useState<Cancellation | null>(null);
   const [saved, setSaved] = useState<string>();
   useAnnouncement(saved);
@@ -120,10 +86,7 @@ export function DaysOff({ navigation, route }: RouteProps<'DaysOff'>) {
       onPress={() =>
         form.submit(
           () => apply(childIds, change),
-          () =>
-            finish(
-              `Saved. Off: ${rangeText(savedRange(change.plan, chosen), today, DATE.short)}. ${unchangedText(previews, change.plan)}`.trim(),
-            ),
+          () => finish(savedText(previews, change.plan, choices, today)),
         )
       }
     />
@@ -131,17 +94,22 @@ export function DaysOff({ navigation, route }: RouteProps<'DaysOff'>) {
 
   return (
     <Screen
-      header={<Header title="Days off" onBack={navigation.goBack} />}
+      header={
+        <Header title="Days off" onBack={navigation.goBack} wraps>
+          {range && <MoreCue watch={watch} ids={['choices']} label="Options" />}
+        </Header>
+      }
       problem={problem}
       outlook={
         change &&
         (refusal ? (
           <Txt kind="bold">{refusal}</Txt>
         ) : (
-          <Outlook previews={previews} plan={change.plan} />
+          <BreakOutlook previews={previews} plan={change.plan} />
         ))
       }
       footer={footer}
+      watch={watch}
     >
       <ChildChips
         picks="any"
@@ -157,11 +125,18 @@ export function DaysOff({ navigation, route }: RouteProps<'DaysOff'>) {
       </Txt>
       {range && (
         <BreakOptions
+          ref={watch.refFor('choices')}
           tasks={likeTasks}
           value={choices}
           onChange={(next) => form.edit({ choices: next })}
         />
       )}
+      <View>
+        <ChangePreview
+          isNamed={previews.length > 1}
+          previews={previews.filter((preview) => !changesTotals(preview, today))}
+        />
+      </View>
       {range && chosen.some((child) => cancelBreaks(child, range, today) !== child) && (
         <Button
           label="Cancel days off in these dates"
