@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { coinsToGo } from '@/rules/coins/goal';
-import { space } from '@/theme/tokens';
+import { colour, space } from '@/theme/tokens';
 import type { Goal } from '@/types/family';
 import { Meter } from './Meter';
 import { Fill, Row } from './Row';
@@ -45,7 +45,7 @@ export function GoalBar({ goal, coins, color, hasTitle = true }: GoalBarProps) {
           </Row>
         )}
       </Fill>
-      <TaskIcon icon={goal.icon} side={hasTitle ? 44 : 32} />
+      <TaskIcon icon={goal.icon} side={hasTitle ? 44 : 32} ground={colour.cautionTint} />
     </Row>
   );
 }
