@@ -16,7 +16,7 @@ const ARC_LENGTH = 2 * Math.PI * ARC_RADIUS;
 
 function Arc({ share, color }: { share: number; color: string }) {
   return (
-    <Svg width={26} height={26} testID="effort" style={styles.arc}>
+    <Svg width={26} height={26} style={styles.arc}>
       <Circle
         cx={13}
         cy={13}

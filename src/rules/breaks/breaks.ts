@@ -17,6 +17,9 @@ export interface BreakPlan extends DateRange {
   taskIds?: string[];
 }
 
+export const hasPartDays = (plan: BreakPlan): boolean =>
+  Boolean(plan.taskIds || plan.leavesInEvening || plan.returnsForEvening);
+
 const LONGEST_PERIOD_DAYS = 14;
 
 /** The same date next year. Only compared with, so 29 February does no harm. */
@@ -87,7 +90,7 @@ export function giveBreak(child: Child, plan: BreakPlan, today: DateKey): Child 
     repeat: plan.everyWeeks ? { from, to, weeks: plan.everyWeeks } : null,
   };
   const range = { from, to: shape.repeat ? FOREVER : to };
-  if (!shape.taskIds && !shape.leavesOn && !shape.returnsOn) return withBreak(child, shape, range);
+  if (!hasPartDays(plan)) return withBreak(child, shape, range);
 
   // What is left of a past day can no longer be done, so all of that day is off.
   const excused = beforeToday([range], today)

@@ -97,6 +97,10 @@ export const dueAmong = (tasks: Task[], weekday: number, cover: Partial<Cover>):
       weekdays.includes(weekday) && !cover[slot] && !cover.taskIds?.includes(id),
   );
 
+/** What a date would ask with no break. */
+export const usualTasksOn = ({ tasks }: Child, date: DateKey): Task[] =>
+  dueAmong(tasks, weekdayOf(date), {});
+
 /** The halves of a date that would have tasks, but for a break. */
 export function halvesOffOn(child: Child, date: DateKey): Slot[] {
   const cover = coverOn(child, date);
@@ -104,7 +108,7 @@ export function halvesOffOn(child: Child, date: DateKey): Slot[] {
   const record = findRecord(child, date);
   // A day that was finished before the break was given keeps its list.
   const listed = record && isClosed(record.state) ? record.tasks : tasksDueOn(child, date);
-  const usual = dueAmong(child.tasks, weekdayOf(date), {});
+  const usual = usualTasksOn(child, date);
   const has = (tasks: TaskLabel[], slot: Slot) => tasks.some((task) => task.slot === slot);
   return SLOTS.filter((slot) => has(usual, slot) && !has(listed, slot));
 }

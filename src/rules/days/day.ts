@@ -102,5 +102,7 @@ export const progressBySlot = (tasks: ListedTask[]) =>
 export const isBetweenRoutines = (tasks: ListedTask[]): boolean =>
   isAllTicked(inSlot(tasks, 'morning')) && !isAllTicked(tasks);
 
-export const untickedIds = (tasks: ListedTask[]): string[] =>
-  tasks.flatMap(({ id, tickedAt }) => (tickedAt ? [] : id));
+export const untickedOf = (tasks: ListedTask[]): ListedTask[] =>
+  tasks.filter(({ tickedAt }) => tickedAt === null);
+
+export const untickedIds = (tasks: ListedTask[]): string[] => untickedOf(tasks).map(({ id }) => id);

@@ -1,14 +1,14 @@
 import { recentVerdicts, type JudgedDate } from '@/rules/streak/verdict';
 import { findTaskLike, likenessOf } from '@/rules/tasks/tasks';
 import type { Child, DateKey, ListedTask, TaskLabel } from '@/types/family';
-import { progressOf } from './day';
+import { progressOf, untickedOf } from './day';
 import { findRecord } from './history';
 
 const RECENT_DAYS = 7;
 const OFTEN = 3;
 
 export const tasksLeftOn = (child: Child, date: DateKey): ListedTask[] =>
-  findRecord(child, date)?.tasks.filter(({ tickedAt }) => tickedAt === null) ?? [];
+  untickedOf(findRecord(child, date)?.tasks ?? []);
 
 /** How much of a missed day was done, from 0 to 1. */
 export function effortOn(child: Child, { date, verdict }: JudgedDate): number {

@@ -1,6 +1,6 @@
 import { capitalised, coinsText, dayText } from '@/components/labels';
 import { coinsHeld } from '@/rules/coins/coins';
-import { dayOf, tasksOf } from '@/rules/days/day';
+import { dayOf, tasksOf, untickedOf } from '@/rules/days/day';
 import { allows } from '@/rules/days/dayEvents';
 import { isolate } from '@/rules/input/text';
 import { isDone } from '@/rules/streak/verdict';
@@ -16,7 +16,7 @@ function describeDay(child: Child, { date, coins, note }: News, today: DateKey):
   if (isDone(record?.state)) return say('🎉', `Good news: ${name} counts!`);
   if (record?.state === 'rejected') return say('💬', `Your parent did not count ${name}.`);
   if (record?.sentBack && allows(day, 'ask')) {
-    const tasks = tasksOf(day).filter(({ tickedAt }) => !tickedAt);
+    const tasks = untickedOf(tasksOf(day));
     return {
       ...say('🔁', 'Have another go!'),
       tasks,

@@ -1,6 +1,5 @@
 import { coinsText, progressText, titlesText } from '@/components/labels';
-import { dueAmong } from '@/rules/breaks/cover';
-import { weekdayOf } from '@/rules/calendar/dates';
+import { usualTasksOn } from '@/rules/breaks/cover';
 import { coinsHeld, coinsOwed } from '@/rules/coins/coins';
 import { progressOf, tasksOf, wasPassedOver, type Day } from '@/rules/days/day';
 import { decisionsFor } from '@/rules/days/dayEvents';
@@ -74,9 +73,7 @@ export function reasonFor(child: Child, day: Day): string | null {
   if (day.verdict === 'pending' && day.record?.state === 'unseen') {
     return `${cause}. Today cannot be missed unless the checklist is opened again.`;
   }
-  const off = dueAmong(child.tasks, weekdayOf(day.date), {}).filter(
-    (task) => !day.due.includes(task),
-  );
+  const off = usualTasksOn(child, day.date).filter((task) => !day.due.includes(task));
   if (day.when === 'today' && off.length > 0) {
     return `Off today: ${titlesText(off)}. You can cancel that under Days off.`;
   }

@@ -1,7 +1,7 @@
 import { DATE, rangeText } from '@/components/labels';
 import { Txt } from '@/components/Txt';
 import { useToday } from '@/hooks/useAppStore';
-import type { BreakPlan } from '@/rules/breaks/breaks';
+import { hasPartDays, type BreakPlan } from '@/rules/breaks/breaks';
 import { earlierOf, laterOf } from '@/rules/calendar/dates';
 import type { Preview } from '@/rules/family/changes';
 import { isolate } from '@/rules/input/text';
@@ -42,8 +42,8 @@ export function BreakOutlook({ previews, plan }: { previews: Preview[]; plan: Br
     const effect = describeEdit(preview, today);
     return effect?.changesToday ? `${isolate(preview.before.name)}: ${effect.text}` : [];
   });
-  const isPart = plan.taskIds ?? (plan.leavesInEvening || plan.returnsForEvening);
-  const past = isPart && plan.from < today ? 'Dates that are past become whole days off.' : '';
+  const past =
+    hasPartDays(plan) && plan.from < today ? 'Dates that are past become whole days off.' : '';
   const remarks = [past, ...effects, unchangedText(previews, plan)].join(' ').trim();
   return (
     <>
