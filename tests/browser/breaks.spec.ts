@@ -123,3 +123,10 @@ test('a second tap clears a date, and a break as long as its period says why not
   await app.tap('Give these days off');
   await app.see(/must be shorter than 1 week$/, 'No days off are planned.');
 });
+
+test("undoing today's day off leaves the evening that was off before", async ({ app }) => {
+  await app.signInParent();
+  await giveOff(app, ['Ava', 'Fri 5 Mar 2027', 'Leaves in the evening'], 'Give this day off');
+  await app.tap('Back', 'Give today off to Ava', 'Give the day off', 'Undo', 'Cancel the day off');
+  await expect(app.button(/^Ava, Not started.*Morning 0 of 3$/)).toBeVisible();
+});

@@ -229,7 +229,8 @@ export class NaiveChild {
 
   credit({ date }) {
     const { isUnseen, isSentBack, list } = this.days.get(date) ?? {};
-    const isPassedOver = this.verdict(date) === 'R' && isUnseen && isSentBack && list.length > 0;
+    const isPassedOver =
+      'RO'.includes(this.verdict(date)) && isUnseen && isSentBack && list.length > 0;
     if (date >= this.today || (this.verdict(date) !== 'M' && !isPassedOver)) return;
     const hadRecord = this.days.has(date);
     const day = this.recordOf(date);
@@ -303,7 +304,7 @@ export class NaiveChild {
   }
 
   stopRepeats() {
-    if (this.ahead().at(-1) > shift(this.today, 1)) return;
+    if (this.ahead().length > 0) return;
     this.removeOff((date, { everyWeeks }) => everyWeeks && date > this.today);
   }
 

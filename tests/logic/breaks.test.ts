@@ -125,13 +125,24 @@ test.each([
   expect(player.look().week).toBe('MMMCRRP');
 });
 
-test('a repeat cannot be stopped under a clock that finished days contradict', async () => {
+test.each([3, 7])('a repeat cannot be stopped on %i March, with the 8th finished', async (day) => {
   const player = await playerAfter([
     ...addAva(),
-    { do: 'dayOff', from: march(6), to: march(7), everyWeeks: 1 },
-    ...finishOn(5, 8),
-    { do: 'stopRepeats', at: `${march(3)}T12:00` },
-    { do: 'look', at: `${march(9)}T07:00` },
+    { do: 'dayOff', from: march(9), to: march(10), everyWeeks: 1 },
+    ...finishOn(7, 8),
+    { do: 'stopRepeats', at: `${march(day)}T12:00` },
+    { do: 'look', at: `${march(11)}T07:00` },
   ]);
   expect(player.look().streak).toBe(2);
+});
+
+test('a day off that was done, and sent back after bedtime, can be counted', async () => {
+  const player = await playerAfter([
+    ...addAva(),
+    { do: 'dayOff', from: march(2), to: march(2) },
+    ...finishOn(1, 2),
+    { do: 'sendBack', task: 'Bed' },
+    { do: 'credit', date: march(2), at: `${march(3)}T07:00` },
+  ]);
+  expect(player.look()).toEqual({ streak: 2, best: 2, coins: 10, week: '----CVP' });
 });

@@ -4,7 +4,7 @@ import { clipRanges, FOREVER, onlyOn, withoutRange, withRange } from '@/rules/ca
 import { CHOOSE_A_TASK } from '@/rules/input/inputs';
 import { Refusal } from '@/rules/input/refusal';
 import { plural } from '@/rules/input/text';
-import { hasDayFarAhead, recordSchedule } from '@/rules/streak/schedule';
+import { isDateInDoubt, recordSchedule } from '@/rules/streak/schedule';
 import type { Break, BreakShape, Child, DateKey, DateRange } from '@/types/family';
 import { partReader, WHOLE_DAYS, type Part } from './cover';
 
@@ -109,9 +109,9 @@ export function cancelBreaks(
 ): Child {
   assertInOrder(range);
   // A stop names no dates, so under a clock that is behind it would reach days already lived.
-  if (range.to === FOREVER && hasDayFarAhead(child, today)) {
+  if (range.to === FOREVER && isDateInDoubt(child, today)) {
     throw new Refusal(
-      "A later day is finished already. First say on the Parent Panel whether today's date is right",
+      "A day after today is finished already. First put the device's date right, or clear that day",
     );
   }
   const shorten = (one: Break): Break => {

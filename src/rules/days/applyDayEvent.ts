@@ -47,9 +47,9 @@ export function applyDayEvent(child: Child, date: DateKey, event: DayEvent, now:
     coinsPerDay: child.coinsPerDay,
     nextFinishedDate: day.when === 'today' ? (firstClosedAfter(child, date) ?? null) : null,
   });
-  if (result.isOff !== undefined) {
-    return (result.isOff ? giveBreak : cancelBreaks)(child, onlyOn(date), now.today);
-  }
+  if (event.type === 'dayOff') return giveBreak(child, onlyOn(date), now.today);
+  if (event.type === 'cancelDayOff')
+    return cancelBreaks(child, onlyOn(date), now.today, event.only);
   if (record === day.record) return child;
 
   let next = withRecord(child, date, record);

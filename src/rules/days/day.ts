@@ -73,8 +73,10 @@ export const tasksStillDue = ({ record, due }: Day): ListedTask[] =>
   record?.tasks.filter((task) => due.some(({ id }) => id === task.id)) ?? [];
 
 /** A past day that asked for tasks which the child never saw. */
-export const wasPassedOver = ({ when, verdict, record }: Day): boolean =>
-  when === 'past' && verdict === 'rest' && record?.state === 'unseen';
+export const endedUnseen = ({ when, verdict, record }: Day): boolean =>
+  when === 'past' && verdict !== 'beforeStart' && record?.state === 'unseen';
+
+export const wasPassedOver = (day: Day): boolean => endedUnseen(day) && day.verdict === 'rest';
 
 export const awaitsCelebration = ({ record }: Day): boolean =>
   isDone(record?.state) && !record?.celebrated;

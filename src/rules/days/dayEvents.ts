@@ -1,15 +1,15 @@
 import { DAY_COMPLETE_REASON } from '@/rules/coins/coins';
 import { CHOOSE_A_TASK, noteInput, parseInput } from '@/rules/input/inputs';
 import { Refusal } from '@/rules/input/refusal';
-import type { DateKey, DayRecord, ListedTask, Moment } from '@/types/family';
+import type { BreakShape, DateKey, DayRecord, ListedTask, Moment } from '@/types/family';
 import {
   awaitsCelebration,
   blankRecord,
+  endedUnseen,
   followTasks,
   isAllTicked,
   tasksOf,
   tasksStillDue,
-  wasPassedOver,
   type Day,
 } from './day';
 import { isClosed, isWaiting } from './history';
@@ -31,6 +31,8 @@ export interface Decision {
   note?: string;
   /** The tasks to send back. */
   taskIds?: string[];
+  /** The one break that a cancelled day off leaves. Without it, the date leaves all of them. */
+  only?: BreakShape;
 }
 
 /**
@@ -55,7 +57,7 @@ const ALLOWS: Record<DayEvent['type'], (day: Day) => boolean> = {
   verify: awaitsDecision,
   reject: awaitsDecision,
   sendBack: (day) => awaitsDecision(day) && day.when === 'today' && tasksStillDue(day).length > 0,
-  count: (day) => day.verdict === 'missed' || (wasPassedOver(day) && Boolean(day.record?.sentBack)),
+  count: (day) => day.verdict === 'missed' || (endedUnseen(day) && Boolean(day.record?.sentBack)),
   dayOff: (day) => day.when !== 'future' && ['pending', 'missed', 'rejected'].includes(day.verdict),
   cancelDayOff: (day) => day.isOff,
   undo: (day) => isClosed(day.record?.state) && !awaitsDecision(day),
@@ -78,7 +80,6 @@ export interface NextDay {
   /** Each holds the reason for its ledger entry. */
   pay?: string;
   takeBack?: string;
-  isOff?: boolean;
   /** A day done ahead of time is gone, as if it had never been. */
   isCleared?: boolean;
 }
@@ -210,7 +211,8 @@ export function nextDay(day: Day, event: DayEvent, terms: Terms): NextDay {
       };
     case 'dayOff':
     case 'cancelDayOff':
-      return { record: day.record, isOff: event.type === 'dayOff' };
+      // Breaks are kept beside the history.
+      return { record: day.record };
     case 'undo':
       return undo(record);
   }

@@ -9,7 +9,7 @@ import { useField, type FormField } from '@/hooks/useForm';
 import { usePreview } from '@/hooks/usePreview';
 import { formatDate } from '@/rules/calendar/dates';
 import { dayOf, tasksStillDue } from '@/rules/days/day';
-import { allows, type Decision, type DecisionType } from '@/rules/days/dayEvents';
+import { allows, type Decision } from '@/rules/days/dayEvents';
 import type { Change } from '@/rules/family/changes';
 import { isolate } from '@/rules/input/text';
 import { ChangePreview } from '@/screens/parent/components/ChangePreview';
@@ -17,9 +17,7 @@ import { TaskPicker } from '@/screens/parent/components/TaskPicker';
 import type { Child, DateKey, DayRef, TaskLabel } from '@/types/family';
 import { DECISION_WORDS } from './decisionWords';
 
-export interface AskedDecision extends DayRef {
-  type: DecisionType;
-}
+export type AskedDecision = DayRef & Pick<Decision, 'type' | 'only'>;
 
 export const whoseDay = (child: Child, date: DateKey): string =>
   `${isolate(child.name)}'s ${formatDate(date, DATE.short)}`;
@@ -34,7 +32,8 @@ interface DecisionDialogProps extends AskedDecision {
   onClose: () => void;
 }
 
-export function DecisionDialog({ childId, date, type, onOnlySome, ...ends }: DecisionDialogProps) {
+export function DecisionDialog(props: DecisionDialogProps) {
+  const { childId, date, type, only, onOnlySome, ...ends } = props;
   const { apply } = useActions();
   const child = useChild(childId);
   const today = useToday();
@@ -46,7 +45,7 @@ export function DecisionDialog({ childId, date, type, onOnlySome, ...ends }: Dec
   const changeOf = (details: Omit<Decision, 'type'>): Change => ({
     kind: 'decide',
     date,
-    decision: { ...details, type },
+    decision: { ...details, type, only },
   });
   // Which tasks go back makes no difference to the streak or the coins.
   const { previews } = usePreview([childId], changeOf({ taskIds: choices.map(({ id }) => id) }));

@@ -1,7 +1,8 @@
 import type { ButtonProps } from '@/components/Button';
 import { TODAY_WAITS } from '@/components/labels';
+import { WHOLE_DAYS } from '@/rules/breaks/cover';
 import type { Day } from '@/rules/days/day';
-import { allows, type DecisionType } from '@/rules/days/dayEvents';
+import { allows, Decision, type DecisionType } from '@/rules/days/dayEvents';
 import { isDone } from '@/rules/streak/verdict';
 
 interface DecisionWords {
@@ -14,7 +15,7 @@ interface DecisionWords {
   title: (whose: string) => string;
   explain: (day: Day) => string;
   /** What the undo bar says, and the decision that takes this one back. */
-  undo?: { done: string; type: DecisionType };
+  undo?: { done: string } & Pick<Decision, 'type' | 'only'>;
 }
 
 function explainUndo({ record, isOff }: Day): string {
@@ -80,13 +81,13 @@ export const DECISION_WORDS: Record<DecisionType, DecisionWords> = {
     confirmLabel: 'Give the day off',
     title: (whose) => `Make ${whose} a day off?`,
     explain: explainDayOff,
-    undo: { done: 'given off', type: 'cancelDayOff' },
+    undo: { done: 'given off', type: 'cancelDayOff', only: WHOLE_DAYS },
   },
   cancelDayOff: {
     label: 'Cancel day off',
     look: 'secondary',
     confirmLabel: 'Cancel the day off',
-    title: (whose) => `Make ${whose} a usual day?`,
+    title: (whose) => `Cancel the day off on ${whose}?`,
     explain: explainCancelling,
   },
   undo: {

@@ -27,7 +27,7 @@ export function useDecisions() {
   const undo = last && DECISION_WORDS[last.type].undo;
   const offer =
     child && undo && allows(dayOf(child, last.date, today), undo.type)
-      ? { text: `${whoseDay(child, last.date)} was ${undo.done}.`, ...last, type: undo.type }
+      ? { text: `${whoseDay(child, last.date)} was ${undo.done}.`, ...last, ...undo }
       : null;
   useAnnouncement(offer?.text);
 
