@@ -54,3 +54,12 @@ export function clockText(time: string, is24Hours: boolean): string {
 
 export const titlesText = (tasks: { title: string }[]): string =>
   tasks.map(({ title }) => isolate(title)).join(', ');
+
+/** Each text once, with the names of those whom it is about. Blank texts are left out. */
+export function namesByText(items: { name: string; text: string }[]): [string, string[]][] {
+  const names = new Map<string, string[]>();
+  for (const { name, text } of items) {
+    if (text) names.set(text, [...(names.get(text) ?? []), isolate(name)]);
+  }
+  return Array.from(names);
+}

@@ -57,6 +57,11 @@ export interface SchedulePeriod {
   evenings: number[];
 }
 
+/** A break's first turn, which comes again, halves and all, every so many weeks. */
+export interface Repeat extends DateRange {
+  weeks: 1 | 2;
+}
+
 /** What a break covers. With nothing set, that is whole days. */
 export interface BreakShape {
   /** The only tasks that it covers. */
@@ -65,8 +70,7 @@ export interface BreakShape {
   leavesOn: DateKey | null;
   /** On this date it covers only the morning. */
   returnsOn: DateKey | null;
-  /** The first turn, which comes again, halves and all, every so many weeks. */
-  repeat: (DateRange & { weeks: 1 | 2 }) | null;
+  repeat: Repeat | null;
 }
 
 export interface Break {

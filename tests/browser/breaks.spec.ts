@@ -130,3 +130,32 @@ test("undoing today's day off leaves the evening that was off before", async ({ 
   await app.tap('Back', 'Give today off to Ava', 'Give the day off', 'Undo', 'Cancel the day off');
   await expect(app.button(/^Ava, Not started.*Morning 0 of 3$/)).toBeVisible();
 });
+
+test('stopping a repeat names the dates of the stay that it cuts short', async ({ app }) => {
+  await app.signInParent();
+  await giveOff(
+    app,
+    ['Ava', 'Fri 5 Mar 2027', 'Fri 12 Mar 2027', 'Leaves in the evening', 'Every second week'],
+    'Give these days off',
+  );
+  await app.see('Every second week. Next: today to Fri 12 Mar');
+  await app.tap('Back', /^Ava, /);
+  await expect(app.text('Off today')).toHaveCount(EVENING.length);
+  await app.relaunch(`${march(7)}T08:00`);
+  await app.signInParent();
+  await app.tap('Days off', /^Stop for Ava: Every second week. Now: today to Fri 12 Mar/);
+  await app.see('This cuts the present one short: tomorrow to Fri 12 Mar will not be off.');
+});
+
+test('a break that would take nothing off is not offered, and says why', async ({ app }) => {
+  await app.openChildDetail();
+  await app.tap(/^Edit Homework/);
+  await app.choose('School days');
+  await app.tap('Save', 'Days off');
+  await app.tick(/^Sat 6 Mar/, /^Sun 7 Mar/, 'Only some tasks', /^Homework/);
+  await app.see('Ava has none of these tasks on these dates.', 'There is nothing to save.');
+  await app.tick('Only some tasks');
+  await app.tap('Give these days off');
+  await app.tick(/^Sat 6 Mar/, /^Sun 7 Mar/, 'Leaves in the evening');
+  await app.see(/^Ava has these whole days off already/, 'There is nothing to save.');
+});

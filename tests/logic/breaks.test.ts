@@ -34,10 +34,27 @@ test('a repeat is one row, which is skipped and stopped without touching another
   await player.apply({ kind: 'cancelBreaks', range, only: shape });
   expect(starts()).toEqual([march(20), march(7)]);
   await player.play({ do: 'stopRepeats', at: `${march(20)}T09:00` });
-  expect(starts()).toEqual([]);
+  expect(planned()).toEqual([{ shape, range: { from: march(20), to: march(20) } }]);
   expect([20, 21].map((day) => isPartlyOff(coverOn(player.child, march(day))))).toEqual([
     true,
     false,
+  ]);
+});
+
+test.each([
+  [4, undefined, 5],
+  [5, undefined, 5],
+  [6, 6, 19],
+  [12, 12, 19],
+  [13, undefined, 19],
+])('on %i March, alternate weeks run from %s and next begin on %i', async (day, running, next) => {
+  const player = await playerAfter(addAva());
+  await give(player, 5, 12, { everyWeeks: 2, ...SLEEPOVER });
+  expect(plannedBreaks(player.child, march(day))).toMatchObject([
+    {
+      running: running && { from: march(running), to: march(12) },
+      range: { from: march(next), to: march(next + 7) },
+    },
   ]);
 });
 

@@ -68,7 +68,11 @@ export const withDaysOff = (child: Child, range: DateRange): Child =>
   withBreak(child, WHOLE_DAYS, range);
 
 /** The dates of a range on which a break takes off one of these parts. */
-function datesCovered(shape: BreakShape, range: DateRange, passes: (part: Part | null) => boolean) {
+export function datesCovered(
+  shape: BreakShape,
+  range: DateRange,
+  passes: (part: Part | null) => boolean,
+) {
   const partOn = partReader(shape);
   return datesIn(range)
     .filter((date) => passes(partOn(dayNumber(date))))

@@ -101,14 +101,23 @@ export const dueAmong = (tasks: Task[], weekday: number, cover: Partial<Cover>):
 export const usualTasksOn = ({ tasks }: Child, date: DateKey): Task[] =>
   dueAmong(tasks, weekdayOf(date), {});
 
-/** The halves of a date that would have tasks, but for a break. */
-export function halvesOffOn(child: Child, date: DateKey): Slot[] {
-  const cover = coverOn(child, date);
-  if (!isPartlyOff(cover)) return [];
+/** The tasks that a date would list, but for a break. */
+export function tasksOffOn(child: Child, date: DateKey): Task[] {
+  if (!isPartlyOff(coverOn(child, date))) return [];
   const record = findRecord(child, date);
   // A day that was finished before the break was given keeps its list.
-  const listed = record && isClosed(record.state) ? record.tasks : tasksDueOn(child, date);
-  const usual = usualTasksOn(child, date);
+  const listed = [
+    ...tasksDueOn(child, date),
+    ...(record && isClosed(record.state) ? record.tasks : []),
+  ];
+  return usualTasksOn(child, date).filter((task) => !listed.some(({ id }) => id === task.id));
+}
+
+/** The halves of a date that a break has emptied. */
+export function halvesOffOn(child: Child, date: DateKey): Slot[] {
+  const off = tasksOffOn(child, date);
+  if (off.length === 0) return [];
+  const left = usualTasksOn(child, date).filter((task) => !off.includes(task));
   const has = (tasks: TaskLabel[], slot: Slot) => tasks.some((task) => task.slot === slot);
-  return SLOTS.filter((slot) => has(usual, slot) && !has(listed, slot));
+  return SLOTS.filter((slot) => has(off, slot) && !has(left, slot));
 }

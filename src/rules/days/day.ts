@@ -78,6 +78,10 @@ export const endedUnseen = ({ when, verdict, record }: Day): boolean =>
 
 export const wasPassedOver = (day: Day): boolean => endedUnseen(day) && day.verdict === 'rest';
 
+/** Today has tasks to do, and cannot be missed until the child has seen them. */
+export const awaitsVisit = ({ verdict, record }: Day): boolean =>
+  verdict === 'pending' && record?.state === 'unseen';
+
 export const awaitsCelebration = ({ record }: Day): boolean =>
   isDone(record?.state) && !record?.celebrated;
 

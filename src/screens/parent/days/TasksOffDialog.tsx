@@ -32,7 +32,8 @@ export function TasksOffDialog({ childId, onClose }: { childId: string; onClose:
       }}
     >
       <Txt>
-        The rest of the list finishes today, and pays in full. With nothing left, it is a rest day.
+        The rest of the list finishes today, and pays in full. With nothing left, today neither
+        counts nor breaks the streak.
       </Txt>
       <TaskPicker label="Not needed today" tasks={tasks} {...chosen} />
     </Dialog>

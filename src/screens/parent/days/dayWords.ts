@@ -1,7 +1,7 @@
 import { coinsText, progressText, titlesText } from '@/components/labels';
-import { usualTasksOn } from '@/rules/breaks/cover';
+import { tasksOffOn } from '@/rules/breaks/cover';
 import { coinsHeld, coinsOwed } from '@/rules/coins/coins';
-import { progressOf, tasksOf, wasPassedOver, type Day } from '@/rules/days/day';
+import { awaitsVisit, progressOf, tasksOf, wasPassedOver, type Day } from '@/rules/days/day';
 import { decisionsFor } from '@/rules/days/dayEvents';
 import { effortOn } from '@/rules/days/effort';
 import type { Suspicion } from '@/rules/days/review';
@@ -66,14 +66,14 @@ export const headingOf = (child: Child, day: Day) => ({
 export function reasonFor(child: Child, day: Day): string | null {
   const cause = day.record?.sentBack
     ? 'A task was sent back'
-    : 'These tasks became due during the day';
+    : 'The list was changed or restored during the day';
   if (wasPassedOver(day)) {
     return `${cause}, and the checklist was not opened afterwards. So the day is passed over: it neither counts nor breaks the streak.`;
   }
-  if (day.verdict === 'pending' && day.record?.state === 'unseen') {
+  if (awaitsVisit(day)) {
     return `${cause}. Today cannot be missed unless the checklist is opened again.`;
   }
-  const off = usualTasksOn(child, day.date).filter((task) => !day.due.includes(task));
+  const off = tasksOffOn(child, day.date);
   if (day.when === 'today' && off.length > 0) {
     return `Off today: ${titlesText(off)}. You can cancel that under Days off.`;
   }

@@ -1,28 +1,31 @@
-import { DATE, rangeText } from '@/components/labels';
+import { DATE, namesByText, rangeText } from '@/components/labels';
 import { Txt } from '@/components/Txt';
 import { useToday } from '@/hooks/useAppStore';
 import { hasPartDays, type BreakPlan } from '@/rules/breaks/breaks';
+import { IdleReason, idleReasonOf } from '@/rules/breaks/idle';
 import { earlierOf, laterOf } from '@/rules/calendar/dates';
 import type { Preview } from '@/rules/family/changes';
 import { isolate } from '@/rules/input/text';
 import { ChangePreview, changesTotals } from '@/screens/parent/components/ChangePreview';
 import { describeEdit } from '@/screens/parent/tasks/useEditEffect';
-import type { Child, DateKey } from '@/types/family';
+import type { DateKey } from '@/types/family';
 import { choicesText, type BreakChoices } from './BreakOptions';
 
+const IDLE_WORDS: Record<IdleReason, string> = {
+  notAdded: 'had not been added by then',
+  notDue: 'has none of these tasks on these dates',
+  offAlready: 'has this off already',
+  whollyOff: 'has these whole days off already. Cancel that first',
+};
+
 /** Says whom a break would leave as they are. */
-function unchangedText(previews: Preview[], { to, everyWeeks, taskIds }: BreakPlan): string {
-  const reasonFor = ({ addedOn, tasks }: Child) => {
-    if (to < addedOn && !everyWeeks) return 'had not been added by then';
-    return taskIds && !tasks.some(({ id }) => taskIds.includes(id))
-      ? 'has none of these tasks'
-      : 'has this off already';
-  };
-  return previews
-    .filter(({ before, after }) => before === after)
-    .map(({ before }) => `${isolate(before.name)} ${reasonFor(before)}.`)
+const unchangedText = (previews: Preview[], plan: BreakPlan, today: DateKey): string =>
+  previews
+    .flatMap((preview) => {
+      const reason = idleReasonOf(preview, plan, today);
+      return reason ? `${isolate(preview.before.name)} ${IDLE_WORDS[reason]}.` : [];
+    })
     .join(' ');
-}
 
 export function savedText(
   previews: Preview[],
@@ -33,18 +36,20 @@ export function savedText(
   // Dates before any of the children was added are left out.
   const firstAdded = previews.map(({ before }) => before.addedOn).reduce(earlierOf, plan.to);
   const dates = rangeText({ from: laterOf(plan.from, firstAdded), to: plan.to }, today, DATE.short);
-  return `Saved. Off: ${dates}${choicesText(choices)}. ${unchangedText(previews, plan)}`.trim();
+  return `Saved. Off: ${dates}${choicesText(choices)}. ${unchangedText(previews, plan, today)}`.trim();
 }
 
 export function BreakOutlook({ previews, plan }: { previews: Preview[]; plan: BreakPlan }) {
   const today = useToday();
-  const effects = previews.flatMap((preview) => {
-    const effect = describeEdit(preview, today);
-    return effect?.changesToday ? `${isolate(preview.before.name)}: ${effect.text}` : [];
-  });
+  const effects = namesByText(
+    previews.map((preview) => {
+      const effect = describeEdit(preview, today);
+      return { name: preview.before.name, text: effect?.changesToday ? effect.text : '' };
+    }),
+  ).map(([text, names]) => `${names.join(', ')}: ${text}`);
   const past =
     hasPartDays(plan) && plan.from < today ? 'Dates that are past become whole days off.' : '';
-  const remarks = [past, ...effects, unchangedText(previews, plan)].join(' ').trim();
+  const remarks = [past, ...effects, unchangedText(previews, plan, today)].join(' ').trim();
   return (
     <>
       {remarks !== '' && <Txt>{remarks}</Txt>}

@@ -1,8 +1,11 @@
-import { capitalised, DATE, rangeText } from '@/components/labels';
+import { capitalised, DATE, rangeText, TODAY_WAITS } from '@/components/labels';
+import { Notice } from '@/components/Notice';
 import { Txt } from '@/components/Txt';
 import { useToday } from '@/hooks/useAppStore';
+import { usePreview } from '@/hooks/usePreview';
 import { isWithin } from '@/rules/calendar/dates';
-import { FOREVER } from '@/rules/calendar/ranges';
+import { clipRanges, FOREVER } from '@/rules/calendar/ranges';
+import { awaitsVisit, dayOf } from '@/rules/days/day';
 import { ChangeDialog } from '@/screens/parent/components/ChangeDialog';
 import type { BreakShape, DateRange } from '@/types/family';
 
@@ -11,6 +14,8 @@ export interface Cancellation {
   range: DateRange;
   /** The one break that loses these dates. Without it, all do. */
   only?: BreakShape;
+  /** The turn of a repeat that is running. */
+  running?: DateRange | undefined;
 }
 
 interface CancelDialogProps extends Cancellation {
@@ -18,9 +23,12 @@ interface CancelDialogProps extends Cancellation {
   onClose: () => void;
 }
 
-export function CancelDialog({ range, only, ...dialog }: CancelDialogProps) {
+export function CancelDialog({ range, only, running, ...dialog }: CancelDialogProps) {
   const today = useToday();
   const dates = capitalised(rangeText(range, today, DATE.short));
+  const change = { kind: 'cancelBreaks', range, only } as const;
+  const { previews } = usePreview(dialog.childIds, isWithin(today, range) ? change : null);
+  const [cutShort] = clipRanges(running ? [running] : [], range);
   const { text, ...words } =
     range.to === FOREVER
       ? {
@@ -38,18 +46,17 @@ export function CancelDialog({ range, only, ...dialog }: CancelDialogProps) {
             : `${dates} will be judged as usual. A past day that was only partly off stays as it was.`,
         };
   return (
-    <ChangeDialog
-      {...dialog}
-      {...words}
-      look="destructive"
-      change={{ kind: 'cancelBreaks', range, only }}
-    >
+    <ChangeDialog {...dialog} {...words} look="destructive" change={change}>
       <Txt>{text}</Txt>
-      {isWithin(today, range) && (
-        <Txt>
-          If today had nothing left to do, it cannot be missed until the checklist is opened again.
-        </Txt>
+      {cutShort && (
+        <Notice
+          text={`This cuts the present one short: ${rangeText(cutShort, today, DATE.short)} will not be off.`}
+        />
       )}
+      {previews.length > 0 &&
+        previews.every(({ after }) => awaitsVisit(dayOf(after, today, today))) && (
+          <Txt>{TODAY_WAITS}</Txt>
+        )}
     </ChangeDialog>
   );
 }

@@ -13,6 +13,7 @@ import { useDraft, useForm, useProblem } from '@/hooks/useForm';
 import { usePreview } from '@/hooks/usePreview';
 import type { RouteProps } from '@/navigation/routes';
 import { cancelBreaks } from '@/rules/breaks/breaks';
+import { idleReasonOf } from '@/rules/breaks/idle';
 import { distinctTasks, likenessOf } from '@/rules/tasks/tasks';
 import { ChangePreview, changesTotals } from '@/screens/parent/components/ChangePreview';
 import { ChildChips } from '@/screens/parent/components/ChildChips';
@@ -53,7 +54,8 @@ export function DaysOff({ navigation, route }: RouteProps<'DaysOff'>) {
     tasks.filter((task) => choices.taskIds?.includes(likenessOf(task))).map(({ id }) => id);
   const change = range && ({ kind: 'giveBreak', plan: { ...range, ...choices, taskIds } } as const);
   const { previews, refusal } = usePreview(childIds, change);
-  const changesNothing = !refusal && previews.every(({ before, after }) => before === after);
+  const changesNothing =
+    !refusal && previews.every((preview) => change && idleReasonOf(preview, change.plan, today));
 
   function finish(text?: string) {
     setSaved(text);

@@ -38,14 +38,13 @@ function PlannedRow({
   onCancel,
 }: PlannedDaysOffProps & { child: Child; planned: PlannedBreak }) {
   const today = useToday();
-  const { shape, range } = planned;
+  const { shape, range, everyWeeks, running } = planned;
   const next = rangeText(range, today, DATE.short);
-  const dates = shape.repeat
-    ? `${BREAK_WORDS[shape.repeat.weeks]}. Next: ${next}`
-    : capitalised(next);
+  const now = running ? ` Now: ${rangeText(running, today, DATE.short)}.` : '';
+  const dates = everyWeeks ? `${BREAK_WORDS[everyWeeks]}.${now} Next: ${next}` : capitalised(next);
   const details = detailsOf(planned, child);
   const cancel = (cancelled: DateRange) => () =>
-    onCancel({ childIds: [child.id], range: cancelled, only: shape });
+    onCancel({ childIds: [child.id], range: cancelled, only: shape, running });
   const button = (label: string, cancelled: DateRange) => (
     <Button
       isCompact
@@ -70,7 +69,7 @@ function PlannedRow({
             </Txt>
           )}
         </Fill>
-        {!shape.repeat && (
+        {!everyWeeks && (
           <RoundButton
             label={`Cancel days off for ${child.name}: ${dates}`}
             icon={X}
@@ -78,7 +77,7 @@ function PlannedRow({
           />
         )}
       </GroupRow>
-      {shape.repeat && (
+      {everyWeeks && (
         <Row gap="sm" wraps style={styles.buttons}>
           {button('Skip the next one', range)}
           {button('Stop', afterToday(today))}

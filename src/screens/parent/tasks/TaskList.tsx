@@ -10,7 +10,7 @@ import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import { useActions, useFromChild, useFromFamily, useToday } from '@/hooks/useAppStore';
 import type { Routes } from '@/navigation/routes';
-import { plannedBreaks, timeOffFor } from '@/rules/breaks/planned';
+import { timesOff } from '@/rules/breaks/planned';
 import { taskLimitProblem } from '@/rules/tasks/tasks';
 import { Group } from '@/screens/parent/components/Group';
 import { useLimit } from '@/screens/parent/components/useLimit';
@@ -22,7 +22,7 @@ import { siblingsWithTasks } from './taskSources';
 
 interface TaskLineProps {
   task: Task;
-  /** When it is off, if a break names it. */
+  /** When it is off, if a break covers it. */
   offText: string | undefined;
   onEdit: (taskId: string) => void;
   onDelete: (taskId: string) => void;
@@ -71,9 +71,9 @@ export const TaskList = memo(function TaskList({ childId, onEdit, onAddFrom }: T
   const { newId } = useActions();
   const today = useToday();
   const canCopy = useFromFamily((family) => siblingsWithTasks(family, childId).length > 0);
-  const { tasks, planned, problem } = useFromChild(childId, (child) => ({
+  const { tasks, off, problem } = useFromChild(childId, (child) => ({
     tasks: child.tasks,
-    planned: plannedBreaks(child, today),
+    off: timesOff(child, today),
     problem: taskLimitProblem(child),
   }));
   const { unlessFull, limitDialog } = useLimit(problem);
@@ -90,7 +90,7 @@ export const TaskList = memo(function TaskList({ childId, onEdit, onAddFrom }: T
           <TaskLine
             key={task.id}
             task={task}
-            offText={offTextOf(timeOffFor(planned, task.id), today)}
+            offText={offTextOf(off[task.id], today)}
             onEdit={onEdit}
             onDelete={setDeletingId}
           />
