@@ -32,7 +32,7 @@ export function EraseDialog({
       {({ field }) => (
         <>
           <Txt>
-            All data will be lost: every child, task, coin and streak, and the spare copy. This
+            All data will be lost: every child, task, coin and streak, and their spare copy. This
             cannot be undone.
           </Txt>
           {onSaveBackup && (

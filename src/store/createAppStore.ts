@@ -11,18 +11,19 @@ import { createEngine } from './engine';
 
 export function createAppStore(services: Services) {
   const engine = createEngine(services);
+  const launch = launchActions(engine);
   return {
     state: engine.state,
     clock: services.clock,
     settle: engine.settle,
     actions: {
-      ...launchActions(engine),
+      ...launch,
       ...accessActions(engine),
       ...checklistActions(engine),
       ...profileActions(engine),
       ...changeActions(engine),
       ...settingsActions(engine),
-      ...eraseActions(engine),
+      ...eraseActions(engine, launch.load),
       ...backupActions(engine),
     },
   };

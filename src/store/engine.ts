@@ -1,13 +1,13 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { NOBODY, type Session } from '@/rules/access/session';
+import { type Session } from '@/rules/access/session';
 import { onTheWall } from '@/rules/calendar/dates';
 import { failureOf, Refusal, type Outcome } from '@/rules/input/refusal';
 import type { Clock, Services } from '@/services/types';
 import type { Family, Moment } from '@/types/family';
 import { SAVE_ERROR, saving } from './saving';
-import type { AppState } from './state';
+import { NO_FAMILY, type AppState } from './state';
 import { createSpareCopy } from './storage/spareCopy';
 import { Writer } from './storage/Writer';
 
@@ -43,13 +43,10 @@ export function createEngine(services: Services) {
     hasRetried: false,
     isSpareUnread: false,
     isSpareFailing: false,
-    earlierFamily: null,
-    family: null,
-    session: NOBODY,
+    ...NO_FAMILY,
     isInBackground: false,
     now: readClock(services.clock),
     refreshes: 0,
-    attempts: {},
     pickerResult: null,
     fileWork: null,
     savedAfterWait: null,
@@ -111,7 +108,7 @@ export function createEngine(services: Services) {
 
   async function commit(family: Family | null): Promise<void> {
     await saving(writer.commit(family));
-    const signedOut = !family && { session: NOBODY, attempts: {}, earlierFamily: null };
+    const signedOut = !family && NO_FAMILY;
     state.setState({ family, fault: null, rescue: null, isSpareUnread: false, ...signedOut });
     spareCopy.follow(family, state.getState().now.today);
   }

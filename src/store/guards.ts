@@ -1,5 +1,12 @@
 import { PARENT } from '@/rules/access/pins';
-import { eraseAllInput, eraseInput, parseInput, type EraseAllDraft } from '@/rules/input/inputs';
+import {
+  CurrentPinDraft,
+  currentPinInput,
+  eraseAllInput,
+  eraseInput,
+  parseInput,
+  type EraseAllDraft,
+} from '@/rules/input/inputs';
 import { Refusal } from '@/rules/input/refusal';
 import type { Family } from '@/types/family';
 import type { Engine } from './engine';
@@ -12,6 +19,9 @@ export function requireKnownFamily({ state }: Engine): Family {
   if (!family) throw new Refusal('Finish setting up first');
   return family;
 }
+
+export const checkParentPin = (engine: Engine, family: Family, draft: CurrentPinDraft) =>
+  checkPin(engine, family, PARENT, parseInput(currentPinInput, draft).currentPin);
 
 /** While the spare copy can mend a fault, nothing else may be done about it. */
 export function assertNoRescue({ state }: Engine): void {

@@ -1,5 +1,5 @@
 import type { PinAttempt } from '@/rules/access/pins';
-import type { Session } from '@/rules/access/session';
+import { NOBODY, type Session } from '@/rules/access/session';
 import type { Backup } from '@/rules/recovery/restore';
 import type { Family, Moment } from '@/types/family';
 import type { Opening } from './storage/opening';
@@ -10,7 +10,7 @@ import type { SpareHealth } from './storage/spareCopy';
 export type PickerResult =
   | { kind: 'saved'; name: string }
   | { kind: 'notSaved' | 'notOpened'; message: string }
-  | { kind: 'opened'; backup: Backup; isEarlierFamily?: boolean }
+  | { kind: 'opened'; backup: Backup }
   | { kind: 'restored' };
 
 export interface AppState extends SpareHealth, Pick<Opening, 'rescue' | 'isSpareUnread'> {
@@ -34,6 +34,8 @@ export interface AppState extends SpareHealth, Pick<Opening, 'rescue' | 'isSpare
   /** The family as it was when a backup was saved without the PIN. */
   savedAfterWait: Family | null;
 }
+
+export const NO_FAMILY = { family: null, session: NOBODY, attempts: {}, earlierFamily: null };
 
 /** The family whose PINs guard this device, whether or not all of its history has opened. */
 export const knownFamily = ({ family, fault }: AppState): Family | null =>

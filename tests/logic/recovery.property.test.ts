@@ -46,6 +46,8 @@ const SPARE_FAULTS = {
   full: (spare) => (spare.capacity = 0),
 };
 
+const ERASE_NEW = { currentPin: '9999', word: 'ERASE' };
+
 /** Whether the screen offers one is the store's to say, so all are tried. */
 const CHOICES = {
   'use the spare copy': (actions, guard) => actions.takeSpareCopy(guard),
@@ -61,6 +63,13 @@ const CHOICES = {
       { ...CHILD, name: 'Zed' },
       false,
     );
+  },
+  async 'set up, and erase with the new PIN'(actions, guard, { settle }) {
+    await CHOICES['erase and set up'](actions, guard);
+    await settle();
+    await actions.signInParent('9999');
+    await actions.dropEarlierFamily(ERASE_NEW);
+    await actions.eraseAll(ERASE_NEW);
   },
 };
 
@@ -114,11 +123,14 @@ function paidInFull(child, now) {
 async function recoverable(device, clock) {
   const store = await launch(device.copy(), clock);
   await store.settle();
-  await store.actions.signInParent('9999');
-  await store.actions.signInParent(PARENT_PIN);
-  await store.actions.openEarlierFamily();
+  for (const currentPin of [ERASE_NEW.currentPin, PARENT_PIN]) {
+    if (!store.state.getState().earlierFamily) break;
+    await store.actions.signInParent(currentPin);
+    await store.actions.eraseAll({ ...ERASE_NEW, currentPin });
+    await store.settle();
+  }
   const state = store.state.getState();
-  const family = state.pickerResult?.backup ?? state.rescue?.family ?? knownFamily(state);
+  const family = state.rescue?.family ?? knownFamily(state);
   return family && findChild(family, CHILD_ID);
 }
 
@@ -139,7 +151,7 @@ describe.each(Object.entries(MAIN_FAULTS))('a main copy that is %s', (mainFault,
           const store = await launch(device, clock);
           for (let count = 0; count < drawn.retries; count++) await store.actions.load();
           if (faultOf(store).cause === 'spareUnread') await store.actions.goOnWithoutSpare();
-          await choose(store.actions, { currentPin, word: 'ERASE' });
+          await choose(store.actions, { currentPin, word: 'ERASE' }, store);
           await store.settle();
 
           if (!currentPin) {

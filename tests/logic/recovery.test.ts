@@ -3,7 +3,7 @@ import { isBackupDue } from '@/rules/recovery/backupReminder';
 import { isDone } from '@/rules/streak/verdict';
 import { ROOT_KEY } from '@/store/format/keys';
 import { generateFamily } from '@tools/fakes/generateFamily';
-import { launch, restoreDraftFor } from '@tools/fakes/launch';
+import { launch, PARENT_PIN, restoreDraftFor } from '@tools/fakes/launch';
 import { CHILD, CHILD_ID } from '@tools/replay/player';
 import { addAva, finishOn, march, playerAfter, unpacked } from '../histories';
 import {
@@ -40,6 +40,17 @@ async function relaunch(at) {
 }
 const current = () => player.store.state.getState();
 const ZED = [{ pin: '9999', repeatedPin: '9999' }, { ...CHILD, name: 'Zed' }, false];
+const ERASE_ZED = { ...ERASE, currentPin: '9999' };
+const ADD_A_COIN = { kind: 'adjustCoins', draft: { direction: 'add', amount: '1', reason: 'Hi' } };
+
+async function goPastSpare() {
+  failWhen(device.spare, () => true);
+  const actions = await relaunch();
+  await actions.load();
+  await actions.goOnWithoutSpare();
+  failWhen(device.spare, () => false);
+  return actions;
+}
 
 test.each([
   ['the main copy', () => device.values.clear()],
@@ -75,30 +86,76 @@ describe('a family that is set up past a spare that would not open', () => {
   let actions;
   beforeEach(async () => {
     device.values.clear();
-    failWhen(device.spare, () => true);
-    actions = await relaunch();
-    await actions.load();
-    await actions.goOnWithoutSpare();
+    actions = await goPastSpare();
     await actions.finishOnboarding(...ZED);
-    failWhen(device.spare, () => false);
     await player.store.settle();
     await actions.signInParent('9999');
   });
 
-  test('can go back to the family in it', async () => {
-    await actions.openEarlierFamily();
-    await actions.restoreBackup({ ...restoreDraftFor([{ id: CHILD_ID }]), currentPin: '9999' });
+  test.each([
+    ['with its own PIN', () => actions.eraseAll(ERASE_ZED)],
+    [
+      'after the wait',
+      async () => {
+        actions.signOut();
+        await actions.requestErase();
+        clock.ms += 4 * DAY_MS;
+        await actions.saveBackupAfterWait();
+        await actions.eraseAfterWait(ERASE);
+      },
+    ],
+    [
+      'while the spare fails again',
+      async () => {
+        failWhen(device.spare, (operation) => operation === 'keys');
+        await actions.eraseAll(ERASE_ZED);
+        await player.store.settle();
+        expect(current().fault.cause).toBe('spareUnread');
+        failWhen(device.spare, () => false);
+        await actions.load();
+      },
+    ],
+  ])('is erased %s, and the earlier one comes back with its PINs', async (_name, erase) => {
+    await actions.apply([player.family.children[0].id], ADD_A_COIN);
+    await erase();
     await player.store.settle();
+    expect([textIn(device), current().session.role]).toEqual(['', 'nobody']);
+    await actions.takeSpareCopy();
     expect(player.look()).toMatchObject({ streak: 3, coins: 15 });
-    expect(await familyInSpare(device, clock)).toEqual(unpacked(player.family));
+    expect((await actions.signInParent(PARENT_PIN)).ok).toBe(true);
   });
 
-  test('replaces it only when a parent says so', async () => {
+  test("replaces it only with that family's PIN", async () => {
+    expect((await actions.dropEarlierFamily(ERASE_ZED)).message).toBe('Try again');
+    await player.store.settle();
     expect(textIn(device.spare)).not.toContain('Zed');
-    await actions.dropEarlierFamily();
+    await actions.dropEarlierFamily(ERASE);
     await player.store.settle();
     expect(await familyInSpare(device, clock)).toEqual(unpacked(player.family));
   });
+});
+
+test('a restore that fails past an unread spare leaves the spare alone', async () => {
+  const before = textIn(device.spare);
+  device.values.clear();
+  const actions = await goPastSpare();
+  await actions.openBackup();
+  failWhen(device, (operation, key) => operation === 'save' && key.includes('2027-04'));
+  expect((await actions.restoreBackup(restoreDraftFor([{ id: CHILD_ID }]))).ok).toBe(false);
+  await player.store.settle();
+  expect(textIn(device.spare)).toBe(before);
+});
+
+test('an unread spare that turns out empty is used, and erased with the family', async () => {
+  for (const { values } of [device, device.spare]) values.clear();
+  const actions = await goPastSpare();
+  await actions.finishOnboarding(...ZED);
+  await player.store.settle();
+  expect(textIn(device.spare)).toContain('Zed');
+  await actions.signInParent('9999');
+  await actions.eraseAll(ERASE_ZED);
+  await player.store.settle();
+  expect(textIn(device.spare)).toBe('');
 });
 
 test('a page of the spare that fails once is read again, and a missing one is named', async () => {
@@ -143,10 +200,7 @@ describe('with a spare that cannot be saved', () => {
 
   test('a child whom it does not know is dropped only with the PIN', async () => {
     await (await player.asParent()).saveChild('ben', { ...CHILD, name: 'Ben', pin: '2222' });
-    await player.store.actions.apply(['ben'], {
-      kind: 'adjustCoins',
-      draft: { direction: 'add', amount: '1', reason: 'Hi' },
-    });
+    await player.store.actions.apply(['ben'], ADD_A_COIN);
     device.values.delete(ROOT_KEY);
     const actions = await relaunch();
     expect((await actions.takeSpareCopy()).ok).toBe(false);
@@ -230,17 +284,12 @@ test('a backup is due after two weeks, a month after the last, and a month after
 test('pages with no root outlive a set-up past an unread spare, and go back with its family', async () => {
   await player.play(finishAt('2027-04-02'));
   device.values.set(ROOT_KEY, '{');
-  failWhen(device.spare, () => true);
-  const first = await relaunch();
-  await first.load();
-  await first.goOnWithoutSpare();
-  await first.finishOnboarding(...ZED);
-  failWhen(device.spare, () => false);
+  await (await goPastSpare()).finishOnboarding(...ZED);
   const actions = await relaunch();
   await player.store.settle();
   await actions.signInParent('9999');
-  await actions.openEarlierFamily();
-  await actions.restoreBackup({ ...restoreDraftFor([{ id: CHILD_ID }]), currentPin: '9999' });
+  await actions.eraseAll(ERASE_ZED);
+  await actions.takeSpareCopy();
   await relaunch();
   expect(player.look()).toMatchObject({ streak: 4, coins: 20 });
 });

@@ -87,7 +87,8 @@ export function LoadFault({ fault }: { fault: Fault }) {
         >
           <Txt>
             If this device has been used before, ask a parent first. The spare copy is left as it
-            is, and if it opens later with a family in it, Settings offers that family back.
+            is, and if it opens later with a family in it, Settings says how to go back to that
+            family.
           </Txt>
         </ConfirmDialog>
       )}

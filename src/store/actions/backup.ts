@@ -24,8 +24,6 @@ import { assertNoRescue, checkEraseGuard, requireKnownFamily } from '@/store/gua
 import { hashPin } from '@/store/pinCheck';
 import { isLargerThan, saving } from '@/store/saving';
 import { knownFamily, type AppState, type PickerResult } from '@/store/state';
-import { readRootlessPages } from '@/store/storage/reading';
-import { rescueRoot } from '@/store/storage/rescue';
 import type { Family, Moment } from '@/types/family';
 
 const NOT_SAVED = "The file couldn't be written there. Choose another folder, or free some space";
@@ -117,12 +115,12 @@ export function backupActions(engine: Engine) {
   async function restore(draft: RestoreDraft, now: Moment) {
     const { pickerResult, isSpareUnread } = state.getState();
     if (pickerResult?.kind !== 'opened') throw new Refusal('Choose a backup file first');
-    const { backup, isEarlierFamily } = pickerResult;
+    const { backup } = pickerResult;
     await checkEraseGuard(engine, draft);
     const current = knownFamily(state.getState());
     const device = {
       pinSalt: current?.household.pinSalt ?? crypto.uuid(),
-      isSpareUnread: !isEarlierFamily && (current?.household.isSpareUnread ?? isSpareUnread),
+      isSpareUnread: current?.household.isSpareUnread ?? isSpareUnread,
     };
     const family = restoreFamily(
       backup,
@@ -151,19 +149,6 @@ export function backupActions(engine: Engine) {
       engine.change('parent', (family, now) =>
         patchHousehold(family, { backupPutOffAt: now.instant }),
       ),
-
-    /** Offers the family that was found in the spare copy as a backup file would be offered. */
-    openEarlierFamily: () =>
-      engine.run('parent', async (now) => {
-        const { earlierFamily } = state.getState();
-        const kept = await readRootlessPages(engine.services.storage, engine.writer.keysSetAside);
-        const rescue = earlierFamily && rescueRoot(kept, earlierFamily, now);
-        if (!rescue) throw new Refusal('There is no spare copy to use');
-        report({ kind: 'opened', backup: { ...rescue.family, saved: now }, isEarlierFamily: true });
-      }),
-
-    dropEarlierFamily: () =>
-      engine.change('parent', (family) => patchHousehold(family, { isSpareUnread: false })),
 
     /** Picks a file and checks all of it. Nothing changes until `restoreBackup`. */
     async openBackup(): Promise<Outcome> {

@@ -1,11 +1,9 @@
 import { cancelErase } from '@/rules/access/eraseWait';
-import { PARENT } from '@/rules/access/pins';
-import { currentPinInput, parseInput, type CurrentPinDraft } from '@/rules/input/inputs';
+import { type CurrentPinDraft } from '@/rules/input/inputs';
 import { Refusal } from '@/rules/input/refusal';
 import { continueWithout } from '@/rules/recovery/salvage';
 import type { Engine } from '@/store/engine';
-import { assertNoRescue } from '@/store/guards';
-import { checkPin } from '@/store/pinCheck';
+import { assertNoRescue, checkParentPin } from '@/store/guards';
 import { saving } from '@/store/saving';
 import { createOpener } from '@/store/storage/opening';
 import { needsPin } from '@/store/storage/rescue';
@@ -23,9 +21,6 @@ export function launchActions(engine: Engine) {
       await services.secrets.save(household.pinSalt).catch(() => {});
     }
   }
-
-  const checkParent = (family: Family, draft: CurrentPinDraft) =>
-    checkPin(engine, family, PARENT, parseInput(currentPinInput, draft).currentPin);
 
   async function recoverAs(family: Family) {
     await saving(writer.setAsideDamage());
@@ -77,7 +72,7 @@ export function launchActions(engine: Engine) {
       engine.run('nobody', async (now) => {
         const rescue = await currentRescue(now);
         if (!rescue) throw new Refusal('There is no spare copy to use');
-        if (needsPin(rescue)) await checkParent(rescue.family, draft);
+        if (needsPin(rescue)) await checkParentPin(engine, rescue.family, draft);
         await recoverAs(rescue.family);
       }),
 
@@ -86,7 +81,7 @@ export function launchActions(engine: Engine) {
         const { fault } = state.getState();
         if (fault?.cause !== 'lostPages') throw new Refusal('No history is lost');
         assertNoRescue(engine);
-        await checkParent(fault.rest, draft);
+        await checkParentPin(engine, fault.rest, draft);
         await recoverAs(cancelErase(continueWithout(fault, now)));
       }),
   };

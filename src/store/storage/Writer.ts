@@ -75,8 +75,10 @@ export class Writer {
     const before = this.held;
     const earlierLitter = this.litter;
     this.litter = 'unknown';
-    // Pages with no root would read as a family whose root is lost.
-    if (changes.length > 0 && before.isSound && !before.rootText) await this.saveRoot(EMPTY_ROOT);
+    // Pages with no root would read as a family whose root is lost. But an empty root reads as an
+    // erase, which would take an unread spare copy with it.
+    const isFirst = changes.length > 0 && before.isSound && !before.rootText;
+    if (isFirst && !family?.household.isSpareUnread) await this.saveRoot(EMPTY_ROOT);
     const written: HeldPage[] = [];
     for (const change of changes) written.push(await this.putBeside(before, change));
     const pages = pagesAfter(before, family, written);
@@ -126,8 +128,13 @@ export class Writer {
     if (!isSound) this.held.root = { ...root, setAside: keys.filter(ownerOfKey) };
   }
 
-  get keysSetAside(): string[] {
-    return this.held.root.setAside;
+  /** Removes the family but not what is set aside, and leaves no root to say that it was erased. */
+  async withdraw(): Promise<void> {
+    await this.settleDoubt();
+    const { pages } = this.held;
+    await this.storage.remove(ROOT_KEY);
+    this.held = emptyHoldings({ isSound: true, rootText: null });
+    this.litter = Array.from(pages.values(), ({ key }) => key);
   }
 
   /** Stores each outdated page in the present format where it is, and then the root. */

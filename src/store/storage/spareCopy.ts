@@ -3,8 +3,8 @@ import { isRealDate } from '@/rules/calendar/dates';
 import { findChild } from '@/rules/family/children';
 import type { Services } from '@/services/types';
 import { COPIED_KEY, ownerOfKey } from '@/store/format/keys';
-import type { DateKey, Family } from '@/types/family';
-import { failedReading, hasFailedRead, mayYetOpen, readStorage } from './reading';
+import type { DateKey, Family, Household } from '@/types/family';
+import { failedReading, hasFailedRead, mayYetOpen, Reading, readStorage } from './reading';
 import type { SpareReading } from './rescue';
 import { Writer } from './Writer';
 
@@ -18,6 +18,13 @@ export interface SpareHealth {
   /** Found in a spare copy that would not open when this family was set up. It is left as it is. */
   earlierFamily: SpareReading | null;
 }
+
+const holdsAnother = ({ holdings }: Reading, { isSpareUnread, pinSalt }: Household) =>
+  isSpareUnread && (holdings.root.household?.pinSalt ?? pinSalt) !== pinSalt;
+
+/** This household was set up past the spare, and its PIN gives no right to what may be in there. */
+export const mayHoldAnother = (spare: Reading, household: Household): boolean =>
+  holdsAnother(spare, household) || (household.isSpareUnread && mayYetOpen(spare.fault?.cause));
 
 /** A second storage in the same format, which follows the main one from a queue of its own. */
 export function createSpareCopy(
@@ -69,11 +76,8 @@ export function createSpareCopy(
         if (id) childIds.add(id);
       }
     }
-    const { isSpareUnread, pinSalt } = family.household;
-    const isAnothers =
-      isSpareUnread && (reading.holdings.root.household?.pinSalt ?? pinSalt) !== pinSalt;
-    report({ earlierFamily: isAnothers ? reading : null });
-    if (isAnothers || (isSpareUnread && mayYetOpen(reading.fault?.cause))) return false;
+    report({ earlierFamily: holdsAnother(reading, family.household) ? reading : null });
+    if (mayHoldAnother(reading, family.household)) return false;
 
     if (await write(family, today, reading).catch(() => false)) return true;
     if (Array.from(childIds).every((id) => findChild(family, id))) return false;
@@ -106,6 +110,10 @@ export function createSpareCopy(
       if (isStuck) report({ isSpareFailing: true });
       if (!isDue) clock.later(catchUp, DELAY_MS);
       isDue = true;
+    },
+
+    stopFollowing(): void {
+      wanted = undefined;
     },
 
     read: (): Promise<SpareReading> =>

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Notice } from '@/components/Notice';
+import { ParentPinField } from '@/components/ParentPinField';
 import { Txt } from '@/components/Txt';
 import { useActions, useAppState, useToday } from '@/hooks/useAppStore';
 import { FamilySummary } from '@/screens/recovery/FamilySummary';
 
 /** Says nothing while the spare copy keeps up. */
 export function SpareStatus() {
-  const { openEarlierFamily, dropEarlierFamily } = useActions();
+  const { dropEarlierFamily } = useActions();
   const isFailing = useAppState((state) => state.isSpareFailing);
   const earlier = useAppState((state) =>
     state.family?.household.isSpareUnread ? state.earlierFamily : null,
@@ -34,22 +35,28 @@ export function SpareStatus() {
     <>
       <Notice
         text={
-          'The spare copy holds an earlier family\nUntil you choose, the present one has no spare copy.'
+          'The spare copy holds an earlier family\nTo go back to it, erase all data below: that leaves it, and offers it next. Until then, or until you delete it, the present family has no spare copy.'
         }
       />
       {summary}
-      <Button label="Go back to that family" look="secondary" onPress={openEarlierFamily} />
+
       <Button label="Delete that family" look="warning" onPress={() => setIsDropping(true)} />
       {isDropping && (
         <ConfirmDialog
           title="Delete that family?"
           confirmLabel="Delete"
           look="destructive"
+          fields={{ currentPin: '' }}
           onConfirm={dropEarlierFamily}
           onClose={() => setIsDropping(false)}
         >
-          {summary}
-          <Txt>This cannot be undone.</Txt>
+          {({ field }) => (
+            <>
+              {summary}
+              <Txt>This cannot be undone.</Txt>
+              <ParentPinField label="That family's parent PIN" field={field('currentPin')} />
+            </>
+          )}
         </ConfirmDialog>
       )}
     </>
