@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { type Session } from '@/rules/access/session';
+import type { Session } from '@/rules/access/session';
 import { onTheWall } from '@/rules/calendar/dates';
 import { failureOf, Refusal, type Outcome } from '@/rules/input/refusal';
 import type { Clock, Services } from '@/services/types';

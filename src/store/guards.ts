@@ -1,6 +1,6 @@
 import { PARENT } from '@/rules/access/pins';
 import {
-  CurrentPinDraft,
+  type CurrentPinDraft,
   currentPinInput,
   eraseAllInput,
   eraseInput,
@@ -11,7 +11,7 @@ import { Refusal } from '@/rules/input/refusal';
 import type { Family } from '@/types/family';
 import type { Engine } from './engine';
 import { checkPin } from './pinCheck';
-import { knownFamily } from './state';
+import { knownFamily, mustRetry } from './state';
 import { isBeyondRepair } from './storage/opening';
 
 export function requireKnownFamily({ state }: Engine): Family {
@@ -23,9 +23,14 @@ export function requireKnownFamily({ state }: Engine): Family {
 export const checkParentPin = (engine: Engine, family: Family, draft: CurrentPinDraft) =>
   checkPin(engine, family, PARENT, parseInput(currentPinInput, draft).currentPin);
 
-/** While the spare copy can mend a fault, nothing else may be done about it. */
-export function assertNoRescue({ state }: Engine): void {
-  if (state.getState().rescue) throw new Refusal('Use the spare copy first');
+export function assertRetried({ state }: Engine): void {
+  if (mustRetry(state.getState())) throw new Refusal('Tap Retry first');
+}
+
+/** While the spare copy can mend a fault, or may yet, nothing else may be done about it. */
+export function assertNoRescue(engine: Engine): void {
+  if (engine.state.getState().rescue) throw new Refusal('Use the spare copy first');
+  assertRetried(engine);
 }
 
 /** What stands before anything that drops this device's data: erasing and restoring alike. */

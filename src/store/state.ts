@@ -44,3 +44,7 @@ export const knownFamily = ({ family, fault }: AppState): Family | null =>
 /** Erasing without the PIN waits for a backup of the very data that it would erase. */
 export const isSavedAfterWait = (state: AppState): boolean =>
   state.savedAfterWait !== null && state.savedAfterWait === knownFamily(state);
+
+/** The spare copy did not answer, which may pass, so nothing but Retry is on offer yet. */
+export const mustRetry = ({ isSpareUnread, hasRetried }: AppState): boolean =>
+  isSpareUnread && !hasRetried;

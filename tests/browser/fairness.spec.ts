@@ -135,3 +135,16 @@ test('dates before a child was added are not called saved', async ({ app }) => {
   await app.tick('Tue 2 Mar 2027', 'Ben');
   await app.see('Ben had not been added by then.', 'There is nothing to save.');
 });
+
+test('a backup dated after today questions the date, and follows once it is set', async ({
+  app,
+  page,
+}) => {
+  await app.open('2026-06-01T08:00');
+  await app.pickBackup(release2.file);
+  await app.see('Is today Mon 1 Jun 2026?');
+  await app.relaunch(at(7, '08:00'));
+  await app.pickBackup(release2.file);
+  await app.see(/become days off/);
+  await expect(page.getByText(/^Is today/)).toHaveCount(0);
+});

@@ -86,7 +86,7 @@ test('the family comes back from the spare copy after local storage is emptied',
   await app.see(
     'Some of your data is missing',
     '10 coins, Streak 2',
-    'With the spare copy of Tue 2 Mar 2027',
+    /spare copy from Tue 2 Mar 2027/,
   );
   await expect(page.getByRole('button')).toHaveText(['Use the spare copy', 'Retry']);
   await app.tap('Use the spare copy');

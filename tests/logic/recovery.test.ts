@@ -351,3 +351,81 @@ test('a today whose page is lost waits for a visit', async () => {
   await relaunch('2027-04-03T07:00');
   expect(player.look().streak).toBe(3);
 });
+
+test('with a lost page, a spare that fails once leaves only Retry', async () => {
+  await (await relaunch()).requestErase();
+  device.values.delete(keyOfMonth(device, '2027-03'));
+  jest.spyOn(device.spare.storage, 'keys').mockRejectedValueOnce(new Error('Busy'));
+  const actions = await relaunch('2027-04-05T19:00');
+  for (const act of [
+    actions.continueWithoutLostPages,
+    actions.openBackup,
+    actions.saveBackupAfterWait,
+  ]) {
+    expect((await act(ERASE)).message).toBe('Tap Retry first');
+  }
+  await actions.load();
+  expect(current().rescue.lacking).toEqual([]);
+});
+
+test('a spare that has lost its root still gives a lost page', async () => {
+  const before = unpacked(player.family);
+  device.values.delete(keyOfMonth(device, '2027-03'));
+  device.spare.values.delete(ROOT_KEY);
+  await (await relaunch()).takeSpareCopy();
+  expect(unpacked(player.family)).toEqual(before);
+});
+
+describe('with a spare that is behind', () => {
+  async function lose(key) {
+    device.values.delete(key);
+    await (await relaunch()).takeSpareCopy();
+  }
+
+  test('a day counted on the lost page does not end the streak again', async () => {
+    await player.play(finishAt('2027-04-03'));
+    await player.store.settle();
+    await player.play({ do: 'credit', ...SECOND });
+    await lose(keyOfMonth(device, '2027-04'));
+    expect(player.look()).toEqual({ streak: 4, best: 5, coins: 25, week: 'MMCCCOC' });
+  });
+
+  test('days that nobody has verified since go on waiting', async () => {
+    for (const step of [{ do: 'set', requireVerification: true }, finishAt(SECOND.date)])
+      await player.play(step);
+    await player.store.settle();
+    await player.play(finishAt('2027-04-03'));
+    await lose(keyOfMonth(device, '2027-04'));
+    expect(player.child).toMatchObject({ coinBalance: 20, coinsWaiting: 5 });
+    await player.apply({ kind: 'verifyAll' });
+    expect(player.child).toMatchObject({ coinBalance: 25, coinsWaiting: 0 });
+  });
+
+  test('days lived after a restore outlive the root, though their ledger is shorter', async () => {
+    for (const amount of [1, 2, 3]) await player.play({ do: 'adjust', amount });
+    await player.store.settle();
+    await player.store.actions.openBackup();
+    await player.store.actions.restoreBackup(ERASE);
+    await player.play(finishAt(SECOND.date));
+    await lose(ROOT_KEY);
+    expect(player.look()).toMatchObject({ streak: 4, coins: 20 });
+  });
+
+  test('a damaged month that it never had is named', async () => {
+    await player.play(finishAt('2027-05-01'));
+    device.values.set(keyOfMonth(device, '2027-05'), '{');
+    device.values.delete(ROOT_KEY);
+    await relaunch();
+    expect(current().rescue.lacking).toEqual([
+      { childId: CHILD_ID, month: '2027-05', harm: 'damaged' },
+    ]);
+  });
+
+  test('a date from a clock that was ahead still leaves the days since excused', async () => {
+    await relaunch('2028-04-01T19:00');
+    await player.store.settle();
+    device.values.clear();
+    await (await relaunch('2027-04-05T07:00')).takeSpareCopy();
+    expect(player.look()).toMatchObject({ streak: 3, week: 'CCCOOOP' });
+  });
+});

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { ledgerTotal } from '@/rules/coins/coins';
 import { datesWhere, isClosed } from '@/rules/days/history';
 import { countCoinsWaiting } from '@/rules/days/review';
@@ -10,17 +11,32 @@ export interface FoundMonth {
   month: Month;
 }
 
+/** A shorter ledger alone does not tell, since restoring a backup shortens it too. */
+function isBehind(month: Month, other: Month | undefined): boolean {
+  if (!other || month.lastSerial >= other.lastSerial) return false;
+  return month.entries().every((entry, index) => isEqual(entry, other.entries()[index]));
+}
+
 /** A month can be found twice after a commit that was cut short. The ledger tells the later one. */
 function newestMonths(child: Child, found: FoundMonth[]): History {
   const newest: History = {};
   for (const { ref, month } of found) {
-    const rival = newest[ref.month] ?? child.history[ref.month];
-    if (ref.childId === child.id && month.lastSerial >= (rival?.lastSerial ?? 0)) {
+    const rival = newest[ref.month];
+    if (ref.childId !== child.id || isBehind(month, child.history[ref.month])) continue;
+    if (month.lastSerial >= (rival?.lastSerial ?? 0)) {
       newest[ref.month] = month;
     }
   }
   return newest;
 }
+
+export const withOnlyMonths = (family: Family, found: FoundMonth[]): Family => ({
+  ...family,
+  children: family.children.map((child) => ({
+    ...child,
+    history: newestMonths({ ...child, history: {} }, found),
+  })),
+});
 
 /** The child with these later months, and totals that have moved as their ledgers have. */
 function advance(child: Child, months: History): Child {

@@ -1,12 +1,21 @@
 import { withDaysOff } from '@/rules/breaks/breaks';
 import { tasksDueOn } from '@/rules/breaks/cover';
 import { earlierOf, laterOf, monthOf, rangeOfMonth, shiftDate } from '@/rules/calendar/dates';
+import { clipRanges, onlyOn } from '@/rules/calendar/ranges';
 import { coinsHeld, ledgerTotal, post } from '@/rules/coins/coins';
 import { awaitVisit } from '@/rules/days/asking';
 import { blankRecord, followTasks } from '@/rules/days/day';
-import { datesWhere, findRecord, isClosed, withEntry, withRecord } from '@/rules/days/history';
+import {
+  datesWhere,
+  findRecord,
+  isClosed,
+  isWaiting,
+  withEntry,
+  withRecord,
+} from '@/rules/days/history';
 import { countCoinsWaiting } from '@/rules/days/review';
 import { findChild } from '@/rules/family/children';
+import { summaryOfRuns } from '@/rules/streak/streak';
 import { verdictsIn } from '@/rules/streak/verdict';
 import type { Child, DateKey, Family, Moment, MonthKey, MonthRef } from '@/types/family';
 import { coinsAddUp } from './consistency';
@@ -14,14 +23,21 @@ import { coinsAddUp } from './consistency';
 export interface Whole {
   best: number;
   ledgerMark?: number | undefined;
+  /** The first date of the run that the last finished day belongs to. */
+  runBegan?: DateKey | null | undefined;
 }
 
 /** Rises with every entry in any month, so an older copy shows even where its coins add up. */
-export function ledgerMarkOf({ history }: Child): number {
+function ledgerMarkOf({ history }: Child): number {
   let mark = 0;
   for (const { lastSerial } of Object.values(history)) mark += lastSerial;
   return mark;
 }
+
+export const wholeOf = (child: Child) => ({
+  ...summaryOfRuns(child),
+  ledgerMark: ledgerMarkOf(child),
+});
 
 /** A family that was read without some of its months. */
 export interface Remains {
@@ -38,8 +54,11 @@ function excuse(child: Child, month: MonthKey, since: DateKey, now: Moment): Chi
   return withDaysOff(child, { from: laterOf(from, since), to: earlierOf(to, yesterday) });
 }
 
-/** Any day of a lost page may have been paid there, and the balance holds that. None pays again. */
-function settleMonth(child: Child, month: MonthKey, { today }: Moment): Child {
+/**
+ * Any day of a lost page may have been paid there, and the balance holds that. None pays again, but
+ * for those that are known to wait still.
+ */
+function settleMonth(child: Child, month: MonthKey, stillWait: boolean, { today }: Moment): Child {
   // A day off may have been done too, and can be cancelled and counted.
   return verdictsIn({ ...child, breaks: [] }, rangeOfMonth(month), today).reduce(
     (next, { date, verdict }) => {
@@ -47,12 +66,20 @@ function settleMonth(child: Child, month: MonthKey, { today }: Moment): Child {
         findRecord(child, date) ??
         (verdict === 'missed' ? { ...blankRecord(date), state: 'open' as const } : undefined);
       if (!record || (date >= today && !isClosed(record.state))) return next;
+      if (stillWait && isWaiting(record.state)) return next;
       const paidUp = isClosed(record.state) && { paid: true, reward: coinsHeld(child, date) };
       return withRecord(next, date, { ...record, ...paidUp, settled: true });
     },
     child,
   );
 }
+
+/** A day of these months that breaks the run must have been mended on the lost page. */
+const keepRun = (child: Child, months: MonthKey[], began: DateKey, { today }: Moment): Child =>
+  clipRanges(months.map(rangeOfMonth), { from: began, to: today })
+    .flatMap((range) => verdictsIn(child, range, today))
+    .filter(({ verdict }) => verdict === 'missed' || verdict === 'rejected')
+    .reduce((next, { date }) => withDaysOff(next, onlyOn(date)), child);
 
 /** A finished today stays finished, or it could be done and paid a second time. */
 function keepToday(child: Child, now: Moment): Child {
@@ -95,6 +122,12 @@ function isWhole(child: Child, months: MonthKey[], whole: Whole | undefined): bo
   return coinsAddUp(child) && !isBehind && ledgerMarkOf(child) >= (whole?.ledgerMark ?? 0);
 }
 
+/** No coin has moved since these months were copied, and none has ceased to wait. */
+const isNothingPaidSince = (child: Child, whole: Whole | undefined) =>
+  ledgerMarkOf(child) === whole?.ledgerMark &&
+  ledgerTotal(child) === child.coinBalance &&
+  countCoinsWaiting(child) <= child.coinsWaiting;
+
 /** Takes what another copy has of the lost months, and makes up for what it lacks. */
 export function mendChild(
   child: Child,
@@ -107,15 +140,17 @@ export function mendChild(
   const filled = { ...child, history: { ...child.history, ...Object.fromEntries(found) } };
   if (found.length === months.length && isWhole(filled, months, whole)) return filled;
 
-  // A copy that had fallen behind is right up to its last finished day.
+  // A copy that had fallen behind is right up to its last finished day, but for a mend made since.
   const lastKnown = copy && datesWhere(copy, isClosed).at(-1);
   const sinceOf = (month: MonthKey) =>
     lastKnown && copy.history[month] ? shiftDate(lastKnown, 1) : child.addedOn;
+  const stillWait = isNothingPaidSince(filled, whole);
   const excused = months.reduce(
-    (next, month) => excuse(settleMonth(next, month, now), month, sinceOf(month), now),
+    (next, month) => excuse(settleMonth(next, month, stillWait, now), month, sinceOf(month), now),
     filled,
   );
-  const kept = hasLostToday(filled, now) ? keepToday(excused, now) : excused;
+  const joined = whole?.runBegan ? keepRun(excused, months, whole.runBegan, now) : excused;
+  const kept = hasLostToday(filled, now) ? keepToday(joined, now) : joined;
   const asked = months.includes(monthOf(now.today))
     ? awaitVisit(kept, { ...now, requireVerification: false })
     : kept;

@@ -25,7 +25,13 @@ export const isFlameLit = (streak: Streak): boolean =>
 const bestIn = ({ bestFloor }: Child, { length, longestEnded }: Runs) =>
   Math.max(bestFloor, length, longestEnded);
 
-export const bestOf = (child: Child): number => bestIn(child, walkRuns(child));
+/** Of all the finished days, whatever today is. */
+export function summaryOfRuns(child: Child): { best: number; runBegan: DateKey | null } {
+  const runs = walkRuns(child);
+  return { best: bestIn(child, runs), runBegan: runs.length > 0 ? dateOfDay(runs.began) : null };
+}
+
+export const bestOf = (child: Child): number => summaryOfRuns(child).best;
 
 export function streakOf(child: Child, today: DateKey): Streak {
   const { verdictOn } = judgeOf(child, today);

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
 import { useActions, useAppState } from '@/hooks/useAppStore';
 import { useSubmit } from '@/hooks/useSubmit';
+import { mustRetry } from '@/store/state';
 import { isBeyondRepair } from '@/store/storage/opening';
 import type { Fault } from '@/store/storage/reading';
 import { needsPin } from '@/store/storage/rescue';
@@ -25,7 +26,7 @@ const Other = (props: ButtonProps) => <Button look="secondary" {...props} />;
 export function LoadFault({ fault }: { fault: Fault }) {
   const actions = useActions();
   const rescue = useAppState((state) => state.rescue);
-  const hasRetried = useAppState((state) => state.hasRetried);
+  const hasOnlyRetry = useAppState(mustRetry);
   const isSpareUnread = useAppState((state) => state.isSpareUnread);
   const wait = useEraseWait();
   const { submit, failure } = useSubmit();
@@ -48,14 +49,13 @@ export function LoadFault({ fault }: { fault: Fault }) {
         </>
       }
     >
-      <Intro icon={TriangleAlert} {...explainFault(fault, rescue !== null)} />
+      <Intro icon={rescue ? undefined : TriangleAlert} {...explainFault(fault, rescue?.copiedOn)} />
       {wait && <EraseWaitNotice wait={wait} />}
-      {rescue ? (
-        <SpareSummary rescue={rescue} isWholeFamily={!hasLostPages} />
-      ) : (
+      {rescue && <SpareSummary rescue={rescue} isWholeFamily={!hasLostPages} />}
+      {!rescue && !hasOnlyRetry && (
         <>
           {isSpareUnread && hasLostPages && (
-            <Notice text="The spare copy did not answer, and may hold this history. Tap Retry first: any other choice replaces it." />
+            <Notice text="The spare copy did not answer, and may hold this history. Any choice but Retry replaces it." />
           )}
           {hasLostPages && (
             <Other label="Continue without it" onPress={() => setAsking('continue')} />
@@ -70,12 +70,12 @@ export function LoadFault({ fault }: { fault: Fault }) {
               onPress={() => setAsking('erase')}
             />
           )}
-          {fault.cause === 'spareUnread' && hasRetried && (
+          {fault.cause === 'spareUnread' && (
             <Other label="Go on without the spare copy" onPress={() => setAsking('skip')} />
           )}
         </>
       )}
-      {hasLostPages && (!rescue || needsPin(rescue)) && (
+      {hasLostPages && !hasOnlyRetry && (!rescue || needsPin(rescue)) && (
         <Other label="Forgot PIN?" onPress={() => setAsking('forgot')} />
       )}
       {asking === 'skip' && (

@@ -7,7 +7,6 @@ import { ParentPinField } from '@/components/ParentPinField';
 import { Txt } from '@/components/Txt';
 import { useActions, useToday } from '@/hooks/useAppStore';
 import type { Form } from '@/hooks/useForm';
-import { formatDate } from '@/rules/calendar/dates';
 import type { CurrentPinDraft } from '@/rules/input/inputs';
 import { needsPin, type Rescue } from '@/store/storage/rescue';
 import { DaysSince } from './DaysSince';
@@ -18,7 +17,7 @@ import { FamilySummary } from './FamilySummary';
 function lossesOf({ family, lacking, dropsChild, dropsUnread }: Rescue): string {
   return [
     lacking.length > 0 &&
-      `The spare copy lacks some history. ${nameLostPages(lacking, family)} Those days become days off, and coins are kept.`,
+      `The spare copy lacks some history. ${nameLostPages(lacking, family)} Those days become days off.`,
     dropsChild && 'A child who was added after this copy is not in it, and their history would go.',
     dropsUnread &&
       'What could not be opened may be newer, and would go. Try Retry or an update first.',
@@ -39,19 +38,18 @@ export function SpareSummary({
   const losses = lossesOf(rescue);
   return (
     <>
+      <FamilySummary title="With the spare copy" profiles={family.children} asOf={today} />
       {losses !== '' && <Notice text={losses} />}
       {isWholeFamily && copiedOn < today && (
         <Txt>{`Any tasks, breaks or PINs changed after ${dayText(copiedOn, today, DATE.short)} must be set again.`}</Txt>
       )}
       {isWholeFamily && <DaysSince profiles={family.children} savedOn={copiedOn} />}
       {!isWholeFamily && copiedOn < today && (
-        <Txt>Any days that are newer than the copy become days off. Coins are kept.</Txt>
+        <Txt>
+          Any days that are newer than the copy become days off. Coins are kept, and any that can no
+          longer be verified are paid.
+        </Txt>
       )}
-      <FamilySummary
-        title={`With the spare copy of ${formatDate(copiedOn, DATE.withYear)}`}
-        profiles={family.children}
-        asOf={today}
-      />
     </>
   );
 }

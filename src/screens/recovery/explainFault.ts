@@ -3,7 +3,7 @@ import { formatDate } from '@/rules/calendar/dates';
 import { childOf } from '@/rules/family/children';
 import { isolate } from '@/rules/input/text';
 import type { Fault, Harm, LostPage, LostPages } from '@/store/storage/reading';
-import type { Family } from '@/types/family';
+import type { DateKey, Family } from '@/types/family';
 
 const UNCHANGED = 'Nothing has been changed.';
 const ASK = `${UNCHANGED} Please ask a parent.`;
@@ -65,9 +65,14 @@ const explainLostPages = ({ lost, rest }: LostPages) => ({
   advice: ASK,
 });
 
-export function explainFault(fault: Fault, hasSpare: boolean): { title: string; text: string } {
+export function explainFault(
+  fault: Fault,
+  copiedOn: DateKey | undefined,
+): { title: string; text: string } {
   const { title, text, advice } =
     fault.cause === 'lostPages' ? explainLostPages(fault) : EXPLANATIONS[fault.cause];
-  const offer = hasSpare ? ' The app has kept a spare copy, which you can use.' : '';
+  const offer = copiedOn
+    ? ` The app has kept a spare copy from ${formatDate(copiedOn, DATE.withYear)}.`
+    : '';
   return { title, text: `${text} ${advice}${offer}` };
 }

@@ -20,7 +20,7 @@ import {
   encodeBackup,
   MOST_BACKUP_BYTES,
 } from '@/store/format/backup';
-import { assertNoRescue, checkEraseGuard, requireKnownFamily } from '@/store/guards';
+import { assertNoRescue, assertRetried, checkEraseGuard, requireKnownFamily } from '@/store/guards';
 import { hashPin } from '@/store/pinCheck';
 import { isLargerThan, saving } from '@/store/saving';
 import { knownFamily, type AppState, type PickerResult } from '@/store/state';
@@ -91,6 +91,7 @@ export function backupActions(engine: Engine) {
   function fileAfterWait(now: Moment) {
     const family = requireKnownFamily(engine);
     assertWaitIsOver(family, now);
+    assertRetried(engine);
     const { fault, rescue } = state.getState();
     return fileOf(
       fault?.cause === 'lostPages' ? (rescue?.family ?? continueWithout(fault, now)) : family,

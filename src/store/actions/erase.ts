@@ -1,20 +1,20 @@
 import { assertWaitIsOver, requestErase } from '@/rules/access/eraseWait';
 import { patchHousehold } from '@/rules/family/household';
 import {
-  CurrentPinDraft,
+  type CurrentPinDraft,
   eraseInput,
   parseInput,
   type EraseAllDraft,
   type EraseDraft,
 } from '@/rules/input/inputs';
-import { Outcome, Refusal } from '@/rules/input/refusal';
+import { type Outcome, Refusal } from '@/rules/input/refusal';
 import type { Engine } from '@/store/engine';
 import { checkEraseGuard, checkParentPin, requireKnownFamily } from '@/store/guards';
 import { saving } from '@/store/saving';
 import { isSavedAfterWait, NO_FAMILY } from '@/store/state';
 import { isBeyondRepair } from '@/store/storage/opening';
 import { mayHoldAnother } from '@/store/storage/spareCopy';
-import { Family } from '@/types/family';
+import type { Family } from '@/types/family';
 
 /** `load` reads the device afresh. */
 export function eraseActions(engine: Engine, load: () => Promise<Outcome>) {

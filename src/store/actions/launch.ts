@@ -1,9 +1,9 @@
 import { cancelErase } from '@/rules/access/eraseWait';
-import { type CurrentPinDraft } from '@/rules/input/inputs';
+import type { CurrentPinDraft } from '@/rules/input/inputs';
 import { Refusal } from '@/rules/input/refusal';
 import { continueWithout } from '@/rules/recovery/salvage';
 import type { Engine } from '@/store/engine';
-import { assertNoRescue, checkParentPin } from '@/store/guards';
+import { assertNoRescue, assertRetried, checkParentPin } from '@/store/guards';
 import { saving } from '@/store/saving';
 import { createOpener } from '@/store/storage/opening';
 import { needsPin } from '@/store/storage/rescue';
@@ -62,7 +62,7 @@ export function launchActions(engine: Engine) {
     /** For a device whose spare copy never works. The spare is left as it is. */
     goOnWithoutSpare: () =>
       engine.run('nobody', async (now) => {
-        if (!state.getState().hasRetried) throw new Refusal('Tap Retry first');
+        assertRetried(engine);
         await load(now, true);
         if (!state.getState().fault) writer.setAsideRootlessPages();
       }),

@@ -70,12 +70,14 @@ export function encodeBackup({ household, children }: Family, saved: Moment): st
 
 function parseText(text: string): unknown {
   if (text.trim() === '') throw new Refusal(BACKUP_PROBLEMS.empty);
+  // Before parsing, which takes seconds for another program's large export.
+  const start = text.slice(0, 200).replace(/\s/g, '');
+  if (!text.includes(`"${APP}"`) && !`{"app":"${APP}"`.startsWith(start))
+    throw new Refusal(BACKUP_PROBLEMS.foreign);
   try {
     return JSON.parse(text);
   } catch {
-    const start = text.slice(0, 200).replace(/\s/g, '');
-    const isOurs = text.includes(`"${APP}"`) || `{"app":"${APP}"`.startsWith(start);
-    throw new Refusal(isOurs ? BACKUP_PROBLEMS.cut : BACKUP_PROBLEMS.foreign);
+    throw new Refusal(BACKUP_PROBLEMS.cut);
   }
 }
 

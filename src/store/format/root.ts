@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { ledgerMarkOf } from '@/rules/recovery/salvage';
-import { bestOf } from '@/rules/streak/streak';
+import { wholeOf, type Whole } from '@/rules/recovery/salvage';
 import type { Child, Family, MonthRef } from '@/types/family';
 import { FORMAT, parseJson, parseStored, seal, unseal } from './envelope';
 import {
   childFields,
   count,
+  date,
   id,
   instant,
   labelOfRow,
@@ -25,8 +25,8 @@ const childSchema = v.object({
   coinsWaiting: v.nullable(count),
   /** Read only if a month is lost, so that the loss cannot lower it. */
   best: count,
-  /** Likewise, to tell an older copy of that month. Earlier formats had none. */
-  ledgerMark: v.optional(count),
+  /** Likewise, the rest of a `Whole`: ledger mark, run began. Earlier formats had none. */
+  traces: v.optional(v.tuple([count, v.nullable(date)])),
   /** The pages that must exist. Without this list a lost page would read as missed days. */
   places: v.record(v.string(), v.pipe(v.string(), v.regex(/^[a-z.]{12}$/))),
 });
@@ -72,14 +72,15 @@ export function decodeRoot(text: string) {
   return { root: parseStored(rootSchema, json), isOutdated: format < FORMAT };
 }
 
-export function packChild(child: Child, places: MonthPlace[]) {
+export function packChild(child: Child, places: MonthPlace[]): Root['children'][number] {
   const { history: _history, tasks, ...fields } = child;
+  const { best, ledgerMark, runBegan } = wholeOf(child);
 
   return {
     ...fields,
     tasks: packTasks(tasks),
-    best: bestOf(child),
-    ledgerMark: ledgerMarkOf(child),
+    best,
+    traces: [ledgerMark, runBegan],
     places: packPlaces(places),
   };
 }
@@ -89,7 +90,7 @@ export const unpackFamily = ({ household, children }: Root): Family | null =>
   household && {
     household,
     children: children.map(
-      ({ best: _best, ledgerMark: _mark, places: _places, tasks, ...fields }) => ({
+      ({ best: _best, traces: _traces, places: _places, tasks, ...fields }) => ({
         ...fields,
         tasks: unpackTasks(tasks),
         coinsWaiting: fields.coinsWaiting ?? 0,
@@ -97,6 +98,14 @@ export const unpackFamily = ({ household, children }: Root): Family | null =>
       }),
     ),
   };
+
+export const wholesOf = ({ children }: Root): Record<string, Whole> =>
+  Object.fromEntries(
+    children.map(({ id, best, traces }) => [
+      id,
+      { best, ledgerMark: traces?.[0], runBegan: traces?.[1] },
+    ]),
+  );
 
 export const liveLabelsOf = (children: Root['children']) =>
   children.flatMap(({ tasks }) => tasks.map(labelOfRow));

@@ -3,7 +3,6 @@ import type { Moment } from '@/types/family';
 import {
   failedReading,
   hasFailedRead,
-  mayYetOpen,
   readRootlessPages,
   readStorage,
   type Fault,
@@ -27,14 +26,23 @@ const isEmpty = ({ holdings }: Reading) => holdings.rootText === null;
 const withoutSpare = (main: Reading): Opening => ({ ...main, rescue: null, isSpareUnread: false });
 
 /** Returns a function that decides what a launch has found. It may be called again to retry. */
-export function createOpener({ storage, claim }: Services, readSpare: () => Promise<SpareReading>) {
+export function createOpener(
+  { storage, spareStorage, claim }: Services,
+  readSpare: () => Promise<SpareReading>,
+) {
   let hasFailed = false;
 
   async function rescueFrom({ fault, holdings }: Reading, spare: SpareReading, now: Moment) {
     if (!fault) return null;
-    if (fault.cause === 'lostPages') return rescuePages(fault, spare, now);
-    const { found, mayHoldMore } = await readRootlessPages(storage, holdings.keys);
-    return rescueRoot({ found, mayHoldMore: mayHoldMore || mayYetOpen(fault.cause) }, spare, now);
+    if (fault.cause !== 'lostPages') {
+      return rescueRoot(
+        { ...fault, ...(await readRootlessPages(storage, holdings.keys)) },
+        spare,
+        now,
+      );
+    }
+    const rootless = isBeyondRepair(spare.fault) ? spare.holdings.keys : [];
+    return rescuePages(fault, spare, (await readRootlessPages(spareStorage, rootless)).found, now);
   }
 
   return async (now: Moment, skipsSpare: boolean): Promise<Opening> => {

@@ -10,6 +10,7 @@ import {
   liveLabelsOf,
   pagesOf,
   unpackFamily,
+  wholesOf,
   type Root,
 } from '@/store/format/root';
 import { withTotals } from '@/store/format/upgrades';
@@ -100,14 +101,12 @@ async function readFrom(storage: Storage, rootText: string, keys: readonly strin
     isOutdated || isUncounted || outdatedIn(pages).length > 0 || root.formerTasks.length > 0;
   const holdings = { isSound: true, rootText, root, isRootStale, family, pages, keys };
   if (!family || lost.length === 0) return { family, fault: null, holdings };
-  const wholes = Object.fromEntries(
-    root.children.map(({ id, best, ledgerMark }) => [id, { best, ledgerMark }]),
-  );
-  const fault = { cause: 'lostPages', rest: family, lost, wholes } as const;
+
+  const fault = { cause: 'lostPages', rest: family, lost, wholes: wholesOf(root) } as const;
   return { family: null, fault, holdings };
 }
 
-/** The months that are whole in a storage whose root is lost, and whether any page did not answer. */
+/** The months that are whole in a storage whose root is lost, and the pages that are not. */
 export async function readRootlessPages(storage: Storage, keys: readonly string[]) {
   const read = await Promise.all(
     keys.flatMap((key) => pageOfKey(key) ?? []).map(pageReader(storage, EMPTY_ROOT)),
@@ -116,7 +115,7 @@ export async function readRootlessPages(storage: Storage, keys: readonly string[
     found: read.flatMap(({ page: { ref, month } }): FoundMonth[] =>
       month ? [{ ref, month }] : [],
     ),
-    mayHoldMore: read.some(({ harm }) => mayYetOpen(harm)),
+    lost: read.flatMap(({ page, harm }): LostPage[] => (harm ? [{ ...page.ref, harm }] : [])),
   };
 }
 

@@ -4,7 +4,7 @@ import { findChild } from '@/rules/family/children';
 import type { Services } from '@/services/types';
 import { COPIED_KEY, ownerOfKey } from '@/store/format/keys';
 import type { DateKey, Family, Household } from '@/types/family';
-import { failedReading, hasFailedRead, mayYetOpen, Reading, readStorage } from './reading';
+import { failedReading, hasFailedRead, mayYetOpen, type Reading, readStorage } from './reading';
 import type { SpareReading } from './rescue';
 import { Writer } from './Writer';
 

@@ -2,7 +2,7 @@ import type { ButtonProps } from '@/components/Button';
 import { TODAY_WAITS } from '@/components/labels';
 import { WHOLE_DAYS } from '@/rules/breaks/cover';
 import type { Day } from '@/rules/days/day';
-import { allows, Decision, type DecisionType } from '@/rules/days/dayEvents';
+import { allows, type Decision, type DecisionType } from '@/rules/days/dayEvents';
 import { isDone } from '@/rules/streak/verdict';
 
 interface DecisionWords {

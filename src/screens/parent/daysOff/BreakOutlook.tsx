@@ -2,7 +2,7 @@ import { DATE, namesByText, rangeText } from '@/components/labels';
 import { Txt } from '@/components/Txt';
 import { useToday } from '@/hooks/useAppStore';
 import { hasPartDays, type BreakPlan } from '@/rules/breaks/breaks';
-import { IdleReason, idleReasonOf } from '@/rules/breaks/idle';
+import { type IdleReason, idleReasonOf } from '@/rules/breaks/idle';
 import { earlierOf, laterOf } from '@/rules/calendar/dates';
 import type { Preview } from '@/rules/family/changes';
 import { isolate } from '@/rules/input/text';
