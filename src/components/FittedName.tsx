@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { Txt } from './Txt';
+import { textStyles, size, space } from '@/theme/tokens';
+import { Txt, useTextScale } from './Txt';
 
 export const SMALLEST_NAME = 18;
 
@@ -21,19 +22,45 @@ interface FittedNameProps {
   /** The width that it has. */
   room: number;
   largest: number;
-  color: string;
+  smallest?: number;
+  color?: string;
   centred?: boolean;
   role?: 'heading';
 }
 
 /** A name as large as it can be without breaking inside a word. */
-export function FittedName({ name, room, largest, ...text }: FittedNameProps) {
-  const { fontScale } = useWindowDimensions();
+export function FittedName({
+  name,
+  room,
+  largest,
+  smallest = SMALLEST_NAME,
+  ...text
+}: FittedNameProps) {
+  const fontScale = useTextScale();
   const fitting = Math.floor(room / widestWord(name) / fontScale);
-  const fontSize = Math.max(SMALLEST_NAME / Math.max(1, fontScale), Math.min(largest, fitting));
+  const fontSize = Math.max(smallest / Math.max(1, fontScale), Math.min(largest, fitting));
   return (
     <Txt kind="title" {...text} style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}>
       {name}
     </Txt>
+  );
+}
+
+interface RowNameProps extends Pick<FittedNameProps, 'name' | 'role'> {
+  /** The width that the rest of its row takes from the screen's column. */
+  beside: number;
+  kind: keyof typeof textStyles;
+}
+
+/** A `FittedName` for a header or a parent's card, where it may shrink further. */
+export function RowName({ beside, kind, ...name }: RowNameProps) {
+  const room = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg - beside;
+  return (
+    <FittedName
+      {...name}
+      room={room}
+      largest={textStyles[kind].fontSize}
+      smallest={textStyles.small.fontSize}
+    />
   );
 }

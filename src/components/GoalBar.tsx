@@ -1,23 +1,22 @@
 import { StyleSheet } from 'react-native';
-import { coinsToGo } from '@/rules/coins/goal';
+import type { Saving } from '@/rules/coins/goal';
 import { colour, space } from '@/theme/tokens';
-import type { Goal } from '@/types/family';
 import { Meter } from './Meter';
 import { Fill, Row } from './Row';
 import { TaskIcon } from './TaskIcon';
 import { Txt } from './Txt';
 
 interface GoalBarProps {
-  goal: Goal;
-  coins: number;
+  goal: Saving;
   color: string;
   hasTitle?: boolean;
 }
 
 /** A bar that fills towards the goal's picture. It needs no reading. */
-export function GoalBar({ goal, coins, color, hasTitle = true }: GoalBarProps) {
-  const toGo = coinsToGo(goal, coins);
-  const standing = toGo === 0 ? 'Enough!' : `${toGo} to go`;
+export function GoalBar({ goal, color, hasTitle = true }: GoalBarProps) {
+  const { toEarn, heldShare, waitingShare } = goal;
+  const standing = toEarn > 0 ? `${toEarn} to go` : waitingShare > 0 ? 'Soon!' : 'Enough!';
+  const meter = <Meter share={heldShare} faintShare={waitingShare} color={color} />;
   return (
     <Row
       gap="sm"
@@ -33,17 +32,13 @@ export function GoalBar({ goal, coins, color, hasTitle = true }: GoalBarProps) {
               {goal.title}
             </Txt>
           ) : (
-            <Meter share={1 - toGo / goal.price} color={color} />
+            meter
           )}
           <Txt kind="largeBold" color={color}>
             {standing}
           </Txt>
         </Row>
-        {hasTitle && (
-          <Row>
-            <Meter share={1 - toGo / goal.price} color={color} />
-          </Row>
-        )}
+        {hasTitle && <Row>{meter}</Row>}
       </Fill>
       <TaskIcon icon={goal.icon} side={hasTitle ? 44 : 32} ground={colour.cautionTint} />
     </Row>

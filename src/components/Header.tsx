@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colour } from '@/theme/tokens';
+import { colour, size, space } from '@/theme/tokens';
 import { RoundButton } from './Button';
+import { RowName } from './FittedName';
 import { ArrowLeft } from './icons';
 import { Row } from './Row';
 import { Txt } from './Txt';
+
+const BUTTON = size.control + space.md;
 
 interface HeaderProps {
   title: string;
@@ -27,9 +30,12 @@ export function Header({ title, overline, onBack, children, wraps }: HeaderProps
             {overline}
           </Txt>
         )}
-        <Txt kind={onBack ? 'heading' : 'title'} role="heading">
-          {title}
-        </Txt>
+        <RowName
+          name={title}
+          kind={onBack ? 'heading' : 'title'}
+          role="heading"
+          beside={(onBack ? BUTTON : 0) + (children && !wraps ? BUTTON : 0)}
+        />
       </View>
 
       {children}

@@ -3,20 +3,20 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { colour, radius, size, space } from '@/theme/tokens';
-import { Button } from './Button';
+import { Button, RoundButton } from './Button';
 import { ChevronDown, ChevronUp } from './icons';
 import { outOfView, type ScrollWatch } from './scrollWatch';
 
-/** Says how many of these items are out of view, and brings the next one when it is tapped. */
-export function MoreCue({
-  watch,
-  ids,
-  label,
-}: {
+interface MoreCueProps {
   watch: ScrollWatch;
   ids: string[];
   label?: string;
-}) {
+  /** An arrow alone, where words have no room. */
+  isBare?: boolean | undefined;
+}
+
+/** Says how many of these items are out of view, and brings the next one when it is tapped. */
+export function MoreCue({ watch, ids, label, isBare }: MoreCueProps) {
   const { nextId, ...cue } = useStore(
     watch.sight,
     useShallow((sight) => {
@@ -28,19 +28,19 @@ export function MoreCue({
       };
     }),
   );
-  return nextId ? <Cue {...cue} nextId={nextId} watch={watch} /> : null;
+  return nextId ? <Cue {...cue} nextId={nextId} watch={watch} isBare={isBare} /> : null;
 }
 
-interface CueProps {
-  watch: ScrollWatch;
+interface CueProps extends Pick<MoreCueProps, 'watch' | 'isBare'> {
   label: string;
   nextId: string;
   isBelow: boolean;
 }
 
-const Cue = memo(function Cue({ watch, label, nextId, isBelow }: CueProps) {
+const Cue = memo(function Cue({ watch, label, nextId, isBelow, isBare }: CueProps) {
+  const Control = isBare ? RoundButton : Button;
   return (
-    <Button
+    <Control
       label={label}
       icon={isBelow ? ChevronDown : ChevronUp}
       guards="control"

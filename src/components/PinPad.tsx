@@ -9,7 +9,7 @@ import { Motion } from './Motion';
 import type { Guard } from './tapGuard';
 import { Txt } from './Txt';
 
-const ROOM_FOR = { emblem: 720, heading: 640, hint: 560 };
+const ROOM_FOR = { emblem: 720, heading: 600 };
 
 interface PinPadProps {
   onEnter: (pin: string) => Promise<Outcome>;
@@ -62,18 +62,34 @@ export function PinPad(props: PinPadProps) {
     />
   ));
 
+  const hintLine = hint && (
+    <Txt kind="large" color={colour.softInk} centred>
+      {hint}
+    </Txt>
+  );
+  const messageLine = (
+    <Txt
+      kind="largeBold"
+      color={message ? colour.danger : colour.ink}
+      centred
+      role={failure ? 'alert' : undefined}
+      style={styles.message}
+    >
+      {message ?? (!hasHeading && prompt)}
+    </Txt>
+  );
   return (
     <View style={[styles.pad, !hasHeading && styles.tight]}>
       {height >= ROOM_FOR.emblem && emblem}
-      {hasHeading && (
-        <Txt kind="title" role="heading" centred>
-          {prompt}
-        </Txt>
-      )}
-      {hint && height >= ROOM_FOR.hint && (
-        <Txt kind="large" color={colour.softInk} centred>
-          {hint}
-        </Txt>
+      {hasHeading ? (
+        <>
+          <Txt kind="title" role="heading" centred>
+            {prompt}
+          </Txt>
+          {hintLine}
+        </>
+      ) : (
+        messageLine
       )}
       <View accessible role="img" aria-label={`${filled} of ${PIN_LENGTH} digits entered`}>
         {isWrong ? (
@@ -84,15 +100,7 @@ export function PinPad(props: PinPadProps) {
           <View style={styles.dots}>{dots}</View>
         )}
       </View>
-      <Txt
-        kind="largeBold"
-        color={message ? colour.danger : colour.ink}
-        centred
-        role={failure ? 'alert' : undefined}
-        style={styles.message}
-      >
-        {message ?? (!hasHeading && prompt)}
-      </Txt>
+      {hasHeading && messageLine}
       <Keypad
         isLocked={lockMessage !== undefined}
         isResting={isWrong}
@@ -101,6 +109,7 @@ export function PinPad(props: PinPadProps) {
         onDelete={removeDigit}
         corner={corner}
       />
+      {!hasHeading && hintLine}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { Problem } from './Notice';
 import { Pinned } from './Pinned';
 import { ScrollArea } from './ScrollArea';
 import type { ScrollWatch } from './scrollWatch';
+import { CappedText } from './Txt';
 
 interface ScreenProps {
   children: ReactNode;
@@ -42,14 +43,22 @@ export function Screen(props: ScreenProps) {
         )}
         {cue && (
           <View>
-            <View style={styles.cue}>{cue}</View>
+            <View style={styles.cue}>
+              <CappedText>{cue}</CappedText>
+            </View>
           </View>
         )}
         {(footer || problem) && (
           <View style={[column, styles.bar]}>
             {(problem || outlook) && (
               <Pinned share={problem ? 0.35 : 0.2}>
-                {problem ? <Problem message={problem} /> : outlook}
+                {problem ? (
+                  <CappedText>
+                    <Problem message={problem} />
+                  </CappedText>
+                ) : (
+                  outlook
+                )}
               </Pinned>
             )}
             {footer}
@@ -73,6 +82,6 @@ export const screenStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   canvas: { flex: 1, backgroundColor: colour.canvas },
   wide: { maxWidth: size.wideColumn },
-  cue: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+  cue: { position: 'absolute', right: space.xs, bottom: space.xs },
   bar: { gap: space.sm, paddingVertical: space.md },
 });

@@ -40,7 +40,7 @@ export function StreakTotal(props: TotalProps & { streak: Streak; isBare?: boole
       <View
         accessible
         role="img"
-        aria-label={flameText(streak)}
+        aria-label={isBare ? 'Streak' : flameText(streak)}
         style={[styles.icon, isLit && styles.glow]}
       >
         <Flame size={22} color={isLit ? colour.flame : color} fill={isLit ? colour.gold : 'none'} />

@@ -175,3 +175,18 @@ test('rows hold still when a task that was sent back is ticked, or its save fail
     expect(await app.checkbox('Pack school bag').boundingBox()).toEqual(place);
   }
 });
+
+test('a double tap that retries a failed save at the end of the list ticks only that task', async ({
+  app,
+  page,
+}) => {
+  await app.openAfter(addAva(TEN));
+  await page.setViewportSize({ width: 390, height: 844 });
+  await app.signInChild();
+  await app.failSaves(true);
+  await app.tick('J');
+  await app.see(/^Couldn't save/);
+  await app.failSaves(false);
+  await app.touch(Array(2).fill(await app.centreOf(app.checkbox('J'))), 200);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/J/]);
+});

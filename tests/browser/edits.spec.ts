@@ -54,6 +54,7 @@ test('ticks under two siblings are all saved', async ({ app }) => {
 test("Send back's error is in view with 12 tasks, and Verify all ends the Undo bar", async ({
   app,
 }) => {
+  await app.page.setViewportSize({ width: 320, height: 500 });
   await app.openAfter(
     [...addAva(Array.from('ABCDEFGHIJKL')), ...finishOn(1, 2, 3)],
     `${march(2)}T20:00`,
@@ -61,6 +62,7 @@ test("Send back's error is in view with 12 tasks, and Verify all ends the Undo b
   await app.signInParent();
   await app.tap(/^Review/, /^Send back Ava/, 'Send them back');
   await expect(app.text('Choose at least one task')).toBeInViewport();
+  await expect(app.checkbox(/^A,/)).toBeInViewport();
   await app.tap('Cancel', /^Verify Ava, Tue/, 'Verify all', 'Verify');
   await expect(app.button(/^(Undo|Verify all)$/)).toHaveCount(0);
   await expect(app.button(/^Verify Ava, Wed/)).toBeVisible();

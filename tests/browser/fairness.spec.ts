@@ -39,10 +39,12 @@ for (const [name, deviceOf] of Object.entries(DEVICES)) {
       await app.signInParent();
       await app.tap(/^Review/, /^Send back Ava/);
       await app.tick(/^Bed/);
+      await app.fill({ 'Note (optional)': 'Do it now' });
       await app.tap('Send them back', 'Back');
       await app.relaunch(at(5, '07:00'));
       await app.signInChild();
       await app.see('Streak 3', 'Yesterday was not finished after all.');
+      await expect(app.text(/Do it now/)).toHaveCount(0);
       await app.tap('Exit');
       await app.openChildDetail();
       await app.tap(/^Thu 4 Mar/);

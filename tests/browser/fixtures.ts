@@ -109,6 +109,13 @@ class TestApp extends AppPage {
     for (const text of texts) await expect(this.text(text).first()).toBeVisible();
   }
 
+  /** It would close by itself before it has been checked. */
+  holdCelebration = () =>
+    this.page.evaluate(() => {
+      const setTimer = window.setTimeout;
+      window.setTimeout = (run, ms, ...rest) => (ms === 4000 ? 0 : setTimer(run, ms, ...rest));
+    });
+
   async finishDay(...titles) {
     await this.tick(...titles);
     await this.tap(/Tap to go on/);

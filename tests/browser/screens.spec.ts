@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { ROOT_KEY } from '@/store/format/keys';
 import { generateFamily } from '@tools/fakes/generateFamily';
+import { doubleText } from './doubleText';
 import { expect, test } from './fixtures';
 
 // Visits every screen and dialog. Screenshots are left in test-results/screens/.
@@ -60,20 +61,6 @@ function findLargeTextFaults() {
     ...new Set(faults),
     ...(Math.max(...heights) < innerHeight / 4 ? ['No room to scroll'] : []),
   ];
-}
-
-/** As a phone's setting would: the text grows, pictures do not, and the app is told. */
-async function doubleText(page) {
-  await page.route('**/_expo/**/*.js', async (route) => {
-    const code = await (await route.fetch()).text();
-    expect(code).toContain('fontScale:1');
-    const style = '[dir=auto]:not([aria-hidden] > [style*=font-size]) { zoom: 2 }';
-    const addStyle = `document.head.insertAdjacentHTML('beforeend', '<style>${style}</style>');`;
-    await route.fulfill({
-      contentType: 'text/javascript; charset=utf-8',
-      body: addStyle + code.replaceAll('fontScale:1', 'fontScale:2'),
-    });
-  });
 }
 
 function inspector(page, folder) {
@@ -213,11 +200,7 @@ async function tour(app, folder, shape) {
     ...shape,
   });
   await app.open(`${TODAY}T07:30`, device);
-  await app.page.evaluate(() => {
-    // The celebration would close by itself before it has been checked.
-    const setTimer = window.setTimeout;
-    window.setTimeout = (run, ms, ...rest) => (ms === 4000 ? 0 : setTimer(run, ms, ...rest));
-  });
+  await app.holdCelebration();
   const inspect = inspector(app.page, folder);
   await tourChild(app, inspect, family.children[0].name);
   await tourParent(app, inspect, family.children[0].name);
@@ -277,7 +260,13 @@ test.describe('text at twice its size', () => {
 
   test('breaks no word, and leaves each main control in reach', async ({ app }) => {
     test.slow();
-    await tour(app, 'doubled', { children: 3, tasks: 8, days: 15, seed: 7 });
+    await tour(app, 'doubled', {
+      children: 3,
+      tasks: 8,
+      days: 15,
+      seed: 7,
+      names: ['Christopher', 'Ben', 'Maximilian'],
+    });
   });
 
   test('does the same in onboarding and on the error screen', ({ app }) =>

@@ -21,6 +21,10 @@ export const coinsHeld = (child: Child, date: DateKey): number =>
       .filter((entry) => entry.date === date && isForDay(entry)),
   );
 
+/** What a day is worth if it is finished at this rate. */
+export const rewardFor = ({ settled, reward }: DayRecord, coinsPerDay: number): number =>
+  settled ? reward : coinsPerDay;
+
 /** What verifying this record would pay. */
 export const coinsOwed = (child: Child, record: DayRecord | undefined): number =>
   record?.state === 'completed' && !record.paid

@@ -1,6 +1,6 @@
-import type { Child, DateKey } from '@/types/family';
-import { coinsOwed, isForDay } from './coins';
 import { findRecord, monthAt } from '@/rules/days/history';
+import type { Child, DateKey, DayRecord } from '@/types/family';
+import { coinsHeld, coinsOwed, isForDay, rewardFor } from './coins';
 
 /** What finishing a day brought. After a send-back that can be less than its reward. */
 export function coinsFromFinishing(child: Child, date: DateKey) {
@@ -11,3 +11,6 @@ export function coinsFromFinishing(child: Child, date: DateKey) {
     .findLast((entry) => entry.date === date && isForDay(entry));
   return { coins: last?.kind === 'day_complete' ? last.amount : 0, areWaiting: false };
 }
+
+export const coinsForFinishing = (child: Child, record: DayRecord): number =>
+  Math.max(0, rewardFor(record, child.coinsPerDay) - coinsHeld(child, record.date));

@@ -1,6 +1,6 @@
-import { DAY_COMPLETE_REASON } from '@/rules/coins/coins';
+import { DAY_COMPLETE_REASON, rewardFor } from '@/rules/coins/coins';
 import { CHOOSE_A_TASK, noteInput, parseInput } from '@/rules/input/inputs';
-import { Refusal } from '@/rules/input/refusal';
+import { fieldRefusal, Refusal } from '@/rules/input/refusal';
 import type { BreakShape, DateKey, DayRecord, ListedTask, Moment } from '@/types/family';
 import {
   awaitsCelebration,
@@ -84,9 +84,6 @@ export interface NextDay {
   isCleared?: boolean;
 }
 
-const rewardFor = ({ settled, reward }: DayRecord, terms: Terms) =>
-  settled ? reward : terms.coinsPerDay;
-
 /** What a day keeps when it is opened again. */
 const settlementOf = ({ settled, reward }: DayRecord) => ({
   settled,
@@ -107,7 +104,7 @@ function withList(record: DayRecord, tasks: ListedTask[], terms: Terms, isSeen: 
       state: 'completed',
       tasks,
       completedAt: terms.instant,
-      reward: rewardFor(record, terms),
+      reward: rewardFor(record, terms.coinsPerDay),
       paid,
       finishedAfter: terms.nextFinishedDate,
     },
@@ -122,7 +119,7 @@ function sendBack(day: Day, record: DayRecord, decision: Decision, terms: Terms)
   const { taskIds = [] } = decision;
   const stillDue = tasksStillDue(day);
   const kept = stillDue.filter(({ id }) => !taskIds.includes(id));
-  if (kept.length === stillDue.length) throw new Refusal(CHOOSE_A_TASK);
+  if (kept.length === stillDue.length) throw fieldRefusal('taskIds', CHOOSE_A_TASK);
   const reopened = {
     ...blankRecord(day.date),
     ...settlementOf(record),
@@ -202,7 +199,7 @@ export function nextDay(day: Day, event: DayEvent, terms: Terms): NextDay {
         record: {
           ...record,
           state: 'counted',
-          reward: rewardFor(record, terms),
+          reward: rewardFor(record, terms.coinsPerDay),
           paid: true,
           celebrated: true,
           wasUnseen: record.state === 'unseen',

@@ -5,12 +5,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { GoalBar } from '@/components/GoalBar';
 import { Tappable } from '@/components/Tappable';
 import { StreakTotal } from '@/components/Totals';
-import { Txt } from '@/components/Txt';
+import { CappedText, Txt } from '@/components/Txt';
 import { useActions, useChild, useStreak } from '@/hooks/useAppStore';
 import { useHasWaited } from '@/hooks/useHasWaited';
 import { useLayout } from '@/hooks/useLayout';
 import type { RouteProps } from '@/navigation/routes';
-import { bringsGoalInReach } from '@/rules/coins/goal';
+import { bringsGoalInReach, savingOf } from '@/rules/coins/goal';
 import { awaitsCelebration, dayOf } from '@/rules/days/day';
 import { isolate } from '@/rules/input/text';
 import { isMilestone, isNewBest, milestoneToCelebrate } from '@/rules/streak/streak';
@@ -28,6 +28,7 @@ export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
   const { markCelebrated } = useActions();
   const child = useChild(childId);
   const streak = useStreak(child);
+  const goal = savingOf(child);
   const { isShort } = useLayout();
   const canLeave = useHasWaited(IGNORE_TAPS_MS);
   const { solid, onSolid, deep } = palettes[child.colour];
@@ -50,54 +51,53 @@ export function Celebration({ navigation, route }: RouteProps<'Celebration'>) {
   return (
     <SafeAreaView style={[styles.stage, { backgroundColor: solid }]}>
       <StatusBar style={onSolid === colour.ink ? 'dark' : 'light'} />
-      <ScrollView contentContainerStyle={styles.grow}>
-        <Tappable
-          disabled={!canLeave}
-          onPress={navigation.goBack}
-          style={[styles.grow, styles.content]}
-        >
-          {!(isShort && child.goal) && (
-            <Txt kind="giantEmoji" aria-hidden>
-              {milestone ? '🏆' : '🎉'}
-            </Txt>
-          )}
-          <Txt kind="title" color={onSolid} centred>{`Well done, ${isolate(child.name)}!`}</Txt>
-          <View style={styles.card}>
-            {isForDay && <Reward child={child} date={date} color={deep} />}
-            <StreakTotal streak={streak} color={colour.ink} kind="title" />
-            {milestone !== null && (
-              <Txt
-                kind="heading"
-                color={deep}
-                centred
-              >{`${milestone < streak.current ? 'You passed ' : ''}${milestone} days in a row!`}</Txt>
-            )}
-            {isForDay && isNewBest(child, date) && (
-              <Txt kind="heading" color={deep} centred>
-                New best!
+      <CappedText>
+        <ScrollView contentContainerStyle={styles.grow}>
+          <Tappable
+            disabled={!canLeave}
+            onPress={navigation.goBack}
+            style={[styles.grow, styles.content, isShort && styles.tight]}
+          >
+            <View style={[styles.greeting, isShort && styles.across]}>
+              <Txt kind={isShort ? 'emoji' : 'giantEmoji'} aria-hidden style={styles.picture}>
+                {milestone ? '🏆' : '🎉'}
               </Txt>
-            )}
-            {child.goal && (
-              <GoalBar
-                goal={child.goal}
-                coins={child.coinBalance + child.coinsWaiting}
-                color={deep}
-                hasTitle={!isShort}
-              />
-            )}
-            {isForDay && child.goal && bringsGoalInReach(child, date) && (
               <Txt
-                kind="heading"
-                color={deep}
+                kind={isShort ? 'heading' : 'title'}
+                color={onSolid}
                 centred
-              >{`${child.goal.icon} You have earned enough!`}</Txt>
-            )}
-          </View>
-          <Txt kind="large" color={onSolid} centred>
-            Tap to go on
-          </Txt>
-        </Tappable>
-      </ScrollView>
+              >{`Well done, ${isolate(child.name)}!`}</Txt>
+            </View>
+            <View style={[styles.card, isShort && styles.tight]}>
+              {isForDay && <Reward child={child} date={date} color={deep} />}
+              <StreakTotal streak={streak} color={colour.ink} kind="title" />
+              {milestone !== null && (
+                <Txt
+                  kind="heading"
+                  color={deep}
+                  centred
+                >{`${milestone < streak.current ? 'You passed ' : ''}${milestone} days in a row!`}</Txt>
+              )}
+              {isForDay && isNewBest(child, date) && (
+                <Txt kind="heading" color={deep} centred>
+                  New best!
+                </Txt>
+              )}
+              {goal && <GoalBar goal={goal} color={deep} hasTitle={!isShort} />}
+              {isForDay && goal && bringsGoalInReach(child, date) && (
+                <Txt
+                  kind="heading"
+                  color={deep}
+                  centred
+                >{`${goal.icon} You have earned enough!`}</Txt>
+              )}
+            </View>
+            <Txt kind="large" color={onSolid} centred>
+              Tap to go on
+            </Txt>
+          </Tappable>
+        </ScrollView>
+      </CappedText>
       <Confetti />
     </SafeAreaView>
   );
@@ -121,4 +121,8 @@ const styles = StyleSheet.create({
     padding: space.xl,
     borderRadius: radius.lg,
   },
+  greeting: { alignItems: 'center', gap: space.md, maxWidth: '100%' },
+  across: { flexDirection: 'row' },
+  picture: { flexShrink: 0 },
+  tight: { gap: space.xs, padding: space.md },
 });

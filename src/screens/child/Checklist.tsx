@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 import { EmptyCard } from '@/components/EmptyCard';
 import { Screen } from '@/components/Screen';
 import { createScrollWatch } from '@/components/scrollWatch';
+import { CappedText } from '@/components/Txt';
 import { useAppStore, useFromChild, useToday } from '@/hooks/useAppStore';
 import { useFailure } from '@/hooks/useFailure';
 import { useLayout } from '@/hooks/useLayout';
@@ -74,16 +75,33 @@ function DayList({ childId, today, isNewDay, onCelebrate }: DayListProps) {
       scrollRef={scroller}
       watch={watch}
       header={
-        <>
+        <CappedText>
           <ChecklistHeader childId={childId} />
-          <NewsCard childId={childId} isNewDay={isNewDay} onOutcome={report} />
-        </>
+          <NewsCard
+            childId={childId}
+            isNewDay={isNewDay}
+            givesWay={hasTasksLeft}
+            onOutcome={report}
+          />
+        </CappedText>
       }
-      footer={hasTasks && <ChecklistFooter childId={childId} palette={palette} watch={watch} />}
+      footer={
+        hasTasks && (
+          <CappedText>
+            <ChecklistFooter childId={childId} palette={palette} watch={watch} />
+          </CappedText>
+        )
+      }
     >
       {!areTasksFirst && panel}
       {hasTasks ? (
-        <TaskSections childId={childId} palette={palette} watch={watch} onToggle={toggle} />
+        <TaskSections
+          childId={childId}
+          palette={palette}
+          watch={watch}
+          mayShift={failure !== null}
+          onToggle={toggle}
+        />
       ) : (
         <EmptyCard emoji="🎈" text="Nothing to do today — enjoy!" />
       )}

@@ -9,6 +9,7 @@ import { Row } from '@/components/Row';
 import { CoinTotal, StreakTotal } from '@/components/Totals';
 import { knownStreak, useActions, useFromChild } from '@/hooks/useAppStore';
 import { useLayout } from '@/hooks/useLayout';
+import { savingOf } from '@/rules/coins/goal';
 import { palettes } from '@/theme/palettes';
 import { radius, raised, space } from '@/theme/tokens';
 
@@ -27,7 +28,7 @@ export const ChecklistHeader = memo(function ChecklistHeader({ childId }: { chil
     name: child.name,
     colour: child.colour,
     coins: child.coinBalance,
-    goal: child.goal,
+    goal: savingOf(child),
     streak: knownStreak(child, today),
   }));
   const { solid, onSolid } = palettes[profile.colour];
@@ -47,10 +48,8 @@ export const ChecklistHeader = memo(function ChecklistHeader({ childId }: { chil
             color={onSolid}
             role="heading"
           />
-          <Row gap="xs" wraps>
-            <CoinTotal coins={coins} color={onSolid} />
-            {isShort && <StreakTotal streak={streak} color={onSolid} isBare />}
-          </Row>
+          <StreakTotal streak={streak} color={onSolid} isBare />
+          <CoinTotal coins={coins} color={onSolid} />
         </View>
         {hasAvatar ? (
           <Button label="Exit" look="plain" icon={LogOut} onPress={signOut} />
@@ -58,7 +57,7 @@ export const ChecklistHeader = memo(function ChecklistHeader({ childId }: { chil
           <RoundButton label="Exit" icon={LogOut} onPress={signOut} />
         )}
       </Row>
-      {goal && <GoalBar goal={goal} coins={coins} color={onSolid} hasTitle={!isShort} />}
+      {goal && <GoalBar goal={goal} color={onSolid} hasTitle={!isShort} />}
     </View>
   );
 });
@@ -73,5 +72,11 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.lg,
   },
-  identity: { flex: 1 },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
 });

@@ -32,28 +32,30 @@ function coinsLine({ coins = 0, tasks }: Words): string {
   return coins > 0 ? `You got ${coinsText(coins)}!` : `${coinsText(-coins)} went back.`;
 }
 
+interface MessageProps extends Words {
+  /** It leaves room for a task below it. */
+  givesWay?: boolean;
+  onDismiss: () => void;
+}
+
 /** One thing to tell the child, with the parent's own words. */
-export function Message({ onDismiss, ...first }: Words & { onDismiss: () => void }) {
+export function Message({ onDismiss, ...first }: MessageProps) {
   // It keeps its first words, since a change in its height would move the list under a finger.
   const [words] = useState(first);
-  const { emoji, text, coins, tasks = [], note } = words;
-  const { height } = useWindowDimensions();
+  const { emoji, text, coins, tasks = [], note, givesWay } = words;
+  const { height, fontScale } = useWindowDimensions();
+  const isTight = givesWay && height / fontScale < LOW_WINDOW;
   useAnnouncement(text);
-  // The pictures of tasks to do come before it, for a child who cannot read.
-  const quote = note && (
-    <Txt kind="large">
-      {height < LOW_WINDOW ? `“${isolate(note)}”` : `Your parent says: ${isolate(note)}`}
-    </Txt>
-  );
+
   return (
     <Row gap="sm" testID="message" style={styles.card}>
       <Fill>
-        <Pinned share={height < LOW_WINDOW ? 0.2 : 0.27}>
+        <Pinned share={isTight ? 0.2 : givesWay ? 0.27 : 0.42}>
           <Txt kind="largeBold">
             <Txt aria-hidden kind="heading">{`${emoji} `}</Txt>
             <Txt kind="largeBold">{text}</Txt>
           </Txt>
-          {tasks.length === 0 && quote}
+
           <Row gap="sm" wraps style={styles.details}>
             {tasks.map(({ id, icon, title }) => (
               <Row key={id} gap="xs" accessible role="img" aria-label={title}>
@@ -68,7 +70,11 @@ export function Message({ onDismiss, ...first }: Words & { onDismiss: () => void
               </Row>
             )}
           </Row>
-          {tasks.length > 0 && quote}
+          {note && (
+            <Txt kind="large">
+              {isTight ? `“${isolate(note)}”` : `Your parent says: ${isolate(note)}`}
+            </Txt>
+          )}
         </Pinned>
       </Fill>
       <RoundButton label="OK" icon={X} onPress={onDismiss} />

@@ -9,11 +9,13 @@ interface NewsCardProps {
   childId: string;
   /** Midnight passed while the list was open. */
   isNewDay: boolean;
+  /** Tasks are left to do. */
+  givesWay: boolean;
   onOutcome: (outcome: Outcome) => void;
 }
 
 /** One message at a time, each until the child dismisses it. */
-export function NewsCard({ childId, isNewDay, onOutcome }: NewsCardProps) {
+export function NewsCard({ childId, isNewDay, givesWay, onOutcome }: NewsCardProps) {
   const actions = useActions();
   const [greets, setGreets] = useState(isNewDay);
   const next = useFromChild(childId, (child, today) => {
@@ -29,6 +31,7 @@ export function NewsCard({ childId, isNewDay, onOutcome }: NewsCardProps) {
       <Message
         key={next.left}
         {...next.words}
+        givesWay={givesWay}
         onDismiss={() => actions.dismissNews(next.news).then(onOutcome)}
       />
     )

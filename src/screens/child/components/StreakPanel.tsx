@@ -3,7 +3,7 @@ import { Hourglass, Trophy } from '@/components/icons';
 import { waitingText } from '@/components/labels';
 import { Row } from '@/components/Row';
 import { StreakTotal } from '@/components/Totals';
-import { Txt } from '@/components/Txt';
+import { MOST_GROWTH, Txt } from '@/components/Txt';
 import { VerdictMark } from '@/components/VerdictMark';
 import { knownStreak, useFromChild } from '@/hooks/useAppStore';
 import { useLayout } from '@/hooks/useLayout';
@@ -54,7 +54,7 @@ function StripDay({ date, verdict, effort, isToday, color }: StripDayProps) {
       <Txt
         kind={isToday ? 'largeBold' : 'large'}
         color={color}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MOST_GROWTH}
         style={isToday && styles.today}
       >
         {name.charAt(0)}

@@ -15,6 +15,8 @@ export interface RowLook {
   width: number;
   palette: Palette;
   watch: ScrollWatch;
+  /** An error is showing, and a list that is scrolled to its end drops into the room that it leaves. */
+  mayShift: boolean;
   onToggle: (taskId: string) => void;
 }
 
@@ -36,7 +38,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
   return (
     <Tappable
       ref={watch.refFor(id)}
-      guards="control"
+      guards={props.mayShift ? 'spot' : 'control'}
       role="checkbox"
       aria-label={title}
       aria-checked={isTicked}

@@ -53,7 +53,7 @@ function HalfOff({ slot, palette }: { slot: Slot; palette: Palette }) {
   );
 }
 
-interface TaskSectionsProps extends Pick<RowLook, 'palette' | 'watch' | 'onToggle'> {
+interface TaskSectionsProps extends Pick<RowLook, 'palette' | 'watch' | 'mayShift' | 'onToggle'> {
   childId: string;
 }
 

@@ -1,5 +1,5 @@
 import { capitalised, coinsText, dayText } from '@/components/labels';
-import { coinsHeld } from '@/rules/coins/coins';
+import { coinsForFinishing } from '@/rules/coins/earnings';
 import { dayOf, tasksOf, untickedOf } from '@/rules/days/day';
 import { allows } from '@/rules/days/dayEvents';
 import { isolate } from '@/rules/input/text';
@@ -20,11 +20,12 @@ function describeDay(child: Child, { date, coins, note }: News, today: DateKey):
     return {
       ...say('🔁', 'Have another go!'),
       tasks,
-      coins: Math.max(0, child.coinsPerDay - coinsHeld(child, date)),
+      coins: coinsForFinishing(child, record),
     };
   }
   if (record?.sentBack || day.when === 'past') {
-    return say('💬', `${capitalised(name)} was not finished after all.`);
+    // The note asked for another go, which can no longer be had.
+    return { ...say('💬', `${capitalised(name)} was not finished after all.`), note: null };
   }
   return say('📅', `${capitalised(name)} was done too early, so it starts again.`);
 }

@@ -10,6 +10,7 @@ import { Txt } from '@/components/Txt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useFamily, useToday } from '@/hooks/useAppStore';
 import { useDraft, useForm, useProblem } from '@/hooks/useForm';
+import { useLayout } from '@/hooks/useLayout';
 import { usePreview } from '@/hooks/usePreview';
 import type { RouteProps } from '@/navigation/routes';
 import { cancelBreaks } from '@/rules/breaks/breaks';
@@ -29,6 +30,7 @@ export function DaysOff({ navigation, route }: RouteProps<'DaysOff'>) {
   const { apply } = useActions();
   const { children } = useFamily();
   const today = useToday();
+  const { fontScale } = useLayout();
   const firstId = route.params.childId ?? (children.length === 1 ? children[0]?.id : undefined);
   const form = useForm({
     childIds: firstId ? [firstId] : [],
@@ -97,8 +99,10 @@ export function DaysOff({ navigation, route }: RouteProps<'DaysOff'>) {
   return (
     <Screen
       header={
-        <Header title="Days off" onBack={navigation.goBack} wraps>
-          {range && <MoreCue watch={watch} ids={['choices']} label="Options" />}
+        <Header title="Days off" onBack={navigation.goBack}>
+          {range && (
+            <MoreCue watch={watch} ids={['choices']} label="Options" isBare={fontScale > 1} />
+          )}
         </Header>
       }
       problem={problem}

@@ -11,6 +11,7 @@ import { useFamily, useToday } from '@/hooks/useAppStore';
 import { partReader } from '@/rules/breaks/cover';
 import { afterToday, plannedBreaks, type PlannedBreak } from '@/rules/breaks/planned';
 import { dayNumber } from '@/rules/calendar/dates';
+import { CardName } from '@/screens/parent/components/CardName';
 import { Group, GroupRow } from '@/screens/parent/components/Group';
 import { colour, space } from '@/theme/tokens';
 import type { Child, DateRange } from '@/types/family';
@@ -59,7 +60,7 @@ function PlannedRow({
       <GroupRow>
         <Avatar child={child} diameter={40} />
         <Fill>
-          <Txt kind="bold">{child.name}</Txt>
+          <CardName name={child.name} />
           <Txt kind="small" color={colour.softInk}>
             {dates}
           </Txt>

@@ -5,7 +5,7 @@ import { ListChecks, Moon, Repeat, Sun, TreePalm } from '@/components/icons';
 import { DATE } from '@/components/labels';
 import { Row } from '@/components/Row';
 import { Tappable } from '@/components/Tappable';
-import { Txt } from '@/components/Txt';
+import { MOST_GROWTH, Txt } from '@/components/Txt';
 import { useToday } from '@/hooks/useAppStore';
 import { lastPlannableDate } from '@/rules/breaks/breaks';
 import { coverOn } from '@/rules/breaks/cover';
@@ -80,7 +80,7 @@ const DateCell = memo(function DateCell({
       onPress={() => onTap(date)}
       style={[dateCell, styles.cell, isToday && styles.today, isChosen && styles.chosen]}
     >
-      <Txt kind={isAllowed ? 'bold' : 'small'} color={color} maxFontSizeMultiplier={1.5}>
+      <Txt kind={isAllowed ? 'bold' : 'small'} color={color} maxFontSizeMultiplier={MOST_GROWTH}>
         {dayOfMonth(date)}
       </Txt>
       {marks.length > 0 && (

@@ -4,7 +4,7 @@ import { DATE } from '@/components/labels';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Tappable } from '@/components/Tappable';
-import { Txt } from '@/components/Txt';
+import { MOST_GROWTH, Txt } from '@/components/Txt';
 import { VerdictMark } from '@/components/VerdictMark';
 import { useChild, useToday } from '@/hooks/useAppStore';
 import type { RouteProps } from '@/navigation/routes';
@@ -42,7 +42,7 @@ export function History({ navigation, route }: RouteProps<'History'>) {
         onPress={() => navigation.navigate('Day', { childId, date })}
         style={dateCell}
       >
-        <Txt kind={date === today ? 'bold' : 'body'} maxFontSizeMultiplier={1.5}>
+        <Txt kind={date === today ? 'bold' : 'body'} maxFontSizeMultiplier={MOST_GROWTH}>
           {dayOfMonth(date)}
         </Txt>
         <Mark verdict={verdict} effort={effortOn(child, { date, verdict })} />

@@ -16,6 +16,7 @@ import { dayOf, progressBySlot, tasksOf } from '@/rules/days/day';
 import { allows } from '@/rules/days/dayEvents';
 import { stumblingTask } from '@/rules/days/effort';
 import { isolate } from '@/rules/input/text';
+import { CardName } from '@/screens/parent/components/CardName';
 import { Tag } from '@/screens/parent/components/Tag';
 import { tagOf } from '@/screens/parent/days/dayWords';
 import type { AskedDecision } from '@/screens/parent/days/DecisionDialog';
@@ -58,7 +59,7 @@ export const ChildCard = memo(function ChildCard({
           <Avatar child={child} diameter={48} />
           <Fill>
             <Row gap="sm" wraps>
-              <Txt kind="largeBold">{child.name}</Txt>
+              <CardName name={child.name} />
               <Tag {...status} />
             </Row>
             <Row gap="sm" wraps>

@@ -7,6 +7,7 @@ import { CoinTotal, StreakTotal } from '@/components/Totals';
 import { Txt } from '@/components/Txt';
 import { useChild, useStreak } from '@/hooks/useAppStore';
 import { formatDate } from '@/rules/calendar/dates';
+import { savingOf } from '@/rules/coins/goal';
 import { palettes } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
 
@@ -14,6 +15,7 @@ import { space } from '@/theme/tokens';
 export function ChildSummary({ childId }: { childId: string }) {
   const child = useChild(childId);
   const streak = useStreak(child);
+  const goal = savingOf(child);
   const { began, previousEnd } = streak;
   const { solid, onSolid: color } = palettes[child.colour];
   const lines = [
@@ -28,7 +30,7 @@ export function ChildSummary({ childId }: { childId: string }) {
         <CoinTotal coins={child.coinBalance} color={color} />
         <Txt color={color}>{`${coinsText(child.coinsPerDay)} a day${waiting}`}</Txt>
       </Row>
-      {child.goal && <GoalBar goal={child.goal} coins={child.coinBalance} color={color} />}
+      {goal && <GoalBar goal={goal} color={color} />}
       <Row wraps style={styles.spread}>
         <StreakTotal streak={streak} color={color} />
         <Txt color={color}>{`Best ${streak.best}`}</Txt>

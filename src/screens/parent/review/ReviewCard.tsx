@@ -14,6 +14,7 @@ import { coinsOwed } from '@/rules/coins/coins';
 import { dayOf, tasksOf } from '@/rules/days/day';
 import { allows } from '@/rules/days/dayEvents';
 import { suspicionOf } from '@/rules/days/review';
+import { CardName } from '@/screens/parent/components/CardName';
 import { DayTasks } from '@/screens/parent/days/DayTasks';
 import { dayCoinsText, SUSPICIONS } from '@/screens/parent/days/dayWords';
 import { DecisionButtons } from '@/screens/parent/days/DecisionButtons';
@@ -49,7 +50,7 @@ export const ReviewCard = memo(function ReviewCard(props: ReviewCardProps) {
         <Row>
           <Avatar child={child} diameter={44} />
           <Fill>
-            <Txt kind="largeBold">{child.name}</Txt>
+            <CardName name={child.name} />
             <Txt kind="small" color={colour.softInk}>
               {`${dateText} · ${dayCoinsText(child, day)}${pays ? '' : ' paid'}`}
             </Txt>
