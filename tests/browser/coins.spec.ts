@@ -1,5 +1,5 @@
 import { generateFamily } from '@tools/fakes/generateFamily';
-import { addAva, finishOn, march } from '../histories';
+import { addAva, finishOn, march, playerAfter } from '../histories';
 import { expect, MONDAY, test } from './fixtures';
 
 test('a goal is set, comes in reach, is bought, and the child reads what was spent', async ({
@@ -77,4 +77,16 @@ test('the task that is always left is named, and a tap opens it', async ({ app }
   await app.signInParent();
   await app.tap('Bed (morning) was the only task left on 3 of the last 7 days.');
   await expect(app.field('Title')).toHaveValue('Bed');
+});
+
+test('Spend says whether it buys the goal, or how far it sets it back', async ({ app }) => {
+  const player = await playerAfter([...addAva(), ...finishOn(1, 2)]);
+  await player.apply({ kind: 'setGoal', draft: { title: 'Kite', icon: '🪁', price: '8' } });
+  await app.open(`${march(3)}T07:00`, player.device);
+  await app.openChildDetail();
+  await app.tap('Adjust coins');
+  await app.choose('Spend');
+  await app.see('Save spends 8: coins 10 → 2, and buys the goal');
+  await app.fill({ Reason: 'Sweets' });
+  await app.see('Save spends 8: coins 10 → 2, with 6 to go for Kite');
 });

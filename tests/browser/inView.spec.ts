@@ -1,5 +1,6 @@
 import { generateFamily } from '@tools/fakes/generateFamily';
 import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
+import { doubleText } from './doubleText';
 import { expect, MONDAY, test } from './fixtures';
 
 const TWELVE = Array.from({ length: 12 }, (_, index) => `Task ${index + 1}`);
@@ -10,6 +11,7 @@ const SIZES = [
   [390, 844],
   [960, 600],
   [1180, 820],
+  [360, 740, ' doubled'],
 ];
 const ADD_TWELVE = [
   ...addAva([]),
@@ -21,11 +23,12 @@ const ADD_TWELVE = [
   })),
 ];
 
-for (const [width, height] of SIZES) {
-  test.describe(`${width}×${height}`, () => {
+for (const [width, height, text = ''] of SIZES) {
+  test.describe(`${width}×${height}${text}`, () => {
     test.use({ viewport: { width, height } });
+    if (text) test.beforeEach(({ page }) => doubleText(page));
     const shoot = (page, name) =>
-      page.screenshot({ path: `test-results/screens/in-view/${name}-${width}.png` });
+      page.screenshot({ path: `test-results/screens/in-view/${name}-${width}${text.trim()}.png` });
 
     test('a task sent back is in view under four messages, which come one at a time', async ({
       app,
@@ -47,18 +50,50 @@ for (const [width, height] of SIZES) {
       await app.open(`${march(3)}T19:30`, player.device);
       await app.signInChild();
       await expect(app.checkbox('Task 6')).toBeInViewport(WHOLE);
+      await expect(app.image('Streak')).toBeInViewport(WHOLE);
+      await expect(app.button('Read on')).toHaveCount(width < 600 ? 1 : 0);
       await shoot(page, 'sent-back');
-      for (const text of [
+      for (const words of [
         /another go.*Task 6.*Task 12.*5 coins/,
         /did not count Monday/,
         /counted yesterday/,
         /9 coins/,
       ]) {
-        await expect(page.getByTestId('message')).toHaveText(text);
+        await expect(page.getByTestId('message')).toHaveText(words);
         await app.tap('OK');
       }
       await expect(page.getByTestId('message')).toHaveCount(0);
       await expect(app.checkbox('Task 6')).toBeInViewport(WHOLE);
+    });
+
+    test("the fullest celebration is in view, and the goal's bar agrees afterwards", async ({
+      app,
+      page,
+    }) => {
+      const player = await playerAfter([
+        ...addAva(['Teeth']),
+        { do: 'set', requireVerification: true },
+        ...finishOn(1, 2, 4, 5),
+      ]);
+      await player.apply({ kind: 'setGoal', draft: { title: 'Kite', icon: '🪁', price: '25' } });
+      await page.emulateMedia({ reducedMotion: 'reduce' });
+      await app.open(`${march(6)}T19:30`, player.device);
+      await app.holdCelebration();
+      await app.signInChild();
+      await expect(app.image('Saving for Kite: 5 to go')).toBeVisible();
+      await app.tick('Teeth');
+      for (const words of [
+        '🏆',
+        '3 days in a row!',
+        'New best!',
+        /earned enough/,
+        'Tap to go on',
+      ]) {
+        await expect(app.text(words)).toBeInViewport(WHOLE);
+      }
+      await shoot(page, 'celebration');
+      await app.tap(/Tap to go on/);
+      await expect(app.image('Saving for Kite: Soon!')).toBeVisible();
     });
 
     test('the keypad fits, and the cue leads to the last task', async ({ app, page }) => {
@@ -112,3 +147,48 @@ for (const first of ['Ava', 'Oluwafunmilayomide']) {
     });
   }
 }
+
+test("at 320×500, a rejection's coins and note are whole in view", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 500 });
+  const player = await playerAfter([...addAva(), ...finishOn(1)]);
+  await player.decide(march(1), {
+    type: 'reject',
+    note: 'You ticked teeth but the brush was dry. I still love you!',
+  });
+  await app.open(MONDAY, player.device);
+  await app.signInChild();
+  for (const words of ['5 coins went back.', /I still love you/])
+    await expect(app.text(words)).toBeInViewport(WHOLE);
+});
+
+test("at 360×640, Child Detail opens on the tasks, and an adjustment's Undo is in view", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open(
+    MONDAY,
+    (await generateFamily({ children: 5, tasks: 10, days: 9, today: march(1) })).device,
+  );
+  await app.openChildDetail();
+  await expect(app.button(/^Edit Make bed/)).toBeInViewport(WHOLE);
+  await page.screenshot({ path: 'test-results/screens/in-view/child-detail.png' });
+  await app.tap('Adjust coins');
+  await app.choose('Spend');
+  await app.tap('Save');
+  await app.see(/^Spent \d+ coins: Pocket money$/);
+  await expect(app.button('Undo')).toBeInViewport(WHOLE);
+  await page.screenshot({ path: 'test-results/screens/in-view/spent.png' });
+});
+
+test('the arrow in a long message leads to its end', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 500 });
+  const player = await playerAfter([...ADD_TWELVE, ...finishOn(1)]);
+  const taskIds = player.child.tasks.map(({ id }) => id);
+  await player.decide(march(1), { type: 'sendBack', taskIds, note: 'All again' });
+  await app.open(MONDAY, player.device);
+  await app.signInChild();
+  await app.tap('Read on');
+  await expect(app.text(/All again/)).toBeInViewport(WHOLE);
+  await expect(app.button('Read on')).toHaveCount(0);
+});

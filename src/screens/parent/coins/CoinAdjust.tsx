@@ -10,6 +10,8 @@ import { useDraft, useForm, type Form } from '@/hooks/useForm';
 import { usePreview } from '@/hooks/usePreview';
 import type { RouteProps } from '@/navigation/routes';
 import { suggestedSpending } from '@/rules/coins/adjustments';
+import { savingOf } from '@/rules/coins/goal';
+import type { Preview } from '@/rules/family/changes';
 import { childOf } from '@/rules/family/children';
 import type { AdjustmentDraft } from '@/rules/input/inputs';
 import { isolate } from '@/rules/input/text';
@@ -26,14 +28,22 @@ const DIRECTIONS: { value: Direction; label: string }[] = [
   { value: 'spend', label: 'Spend' },
 ];
 
+function goalText({ before, after }: Preview): string {
+  if (!before.goal) return '';
+  const left = savingOf(after);
+  if (!left) return ', and buys the goal';
+  return left.toEarn > 0 ? `, with ${left.toEarn} to go for ${isolate(left.title)}` : '';
+}
+
+/** What Save will do, or while there is nothing to save, the way to undo the last one. */
 function Outlook({ childId, form }: { childId: string; form: Form<AdjustmentDraft> }) {
   // The sum is shown before a reason has been typed.
-  const draft = useDraft(form, (typed) => ({ ...typed, reason: '…' }));
+  const draft = useDraft(form, (typed) => ({ ...typed, reason: typed.reason.trim() || '…' }));
   const [preview] = usePreview([childId], { kind: 'adjustCoins', draft }).previews;
-  const [before = 0, after = 0] = [preview?.before.coinBalance, preview?.after.coinBalance];
-  const buys = preview?.before.goal && !preview.after.goal ? ', and buys the goal' : '';
-  const sum = preview ? `${Math.abs(after - before)}: coins ${before} → ${after}` : 'coins';
-  return <Txt kind="bold" centred>{`Save ${draft.direction}s ${sum}${buys}`}</Txt>;
+  if (!preview) return draft.amount === '' && <UndoAdjustment childId={childId} />;
+  const [before, after] = [preview.before.coinBalance, preview.after.coinBalance];
+  const sum = `${Math.abs(after - before)}: coins ${before} → ${after}`;
+  return <Txt kind="bold" centred>{`Save ${draft.direction}s ${sum}${goalText(preview)}`}</Txt>;
 }
 
 function Balance({ childId }: { childId: string }) {
@@ -105,7 +115,6 @@ export function CoinAdjust({ route }: RouteProps<'CoinAdjust'>) {
         hint={`${isolate(name)} will read this.`}
         field={form.field('reason')}
       />
-      <UndoAdjustment childId={childId} />
       <Ledger childId={childId} />
     </Editor>
   );

@@ -1,18 +1,20 @@
 import { useState } from 'react';
-import { coinsText } from '@/components/labels';
+import { coinsText, DATE, dayText } from '@/components/labels';
 import { Txt } from '@/components/Txt';
-import { useFromChild } from '@/hooks/useAppStore';
+import { useFromChild, useToday } from '@/hooks/useAppStore';
 import { isolate } from '@/rules/input/text';
 import { ChangeDialog } from '@/screens/parent/components/ChangeDialog';
 import { UndoBar } from '@/screens/parent/components/UndoBar';
 
 export function UndoAdjustment({ childId }: { childId: string }) {
   const last = useFromChild(childId, ({ lastAdjustment }) => lastAdjustment);
+  const today = useToday();
   const [isAsking, setIsAsking] = useState(false);
   if (!last) return null;
-  const { kind, coins, note } = last.news;
+  const { kind, date, coins, note } = last.news;
   const did = kind === 'spent' ? 'Spent' : coins > 0 ? 'Added' : 'Deducted';
-  const text = `${did} ${coinsText(Math.abs(coins))}: ${isolate(note ?? '')}`;
+  const when = date === today ? '' : `, ${dayText(date, today, DATE.short)}`;
+  const text = `${did} ${coinsText(Math.abs(coins))}${when}: ${isolate(note ?? '')}`;
   return (
     <>
       <UndoBar text={text} onUndo={() => setIsAsking(true)} />

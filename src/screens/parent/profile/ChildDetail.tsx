@@ -3,18 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import { Button, RoundButton } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { CalendarDays, Coins, Gift, Pencil, Trash, TreePalm } from '@/components/icons';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useFromFamily, useToday } from '@/hooks/useAppStore';
 import { useLayout } from '@/hooks/useLayout';
 import type { RouteProps, Routes } from '@/navigation/routes';
 import { findChild } from '@/rules/family/children';
-import { ActionRow, Group } from '@/screens/parent/components/Group';
+import { Group } from '@/screens/parent/components/Group';
 import { DayRow, RecentDays } from '@/screens/parent/days/RecentDays';
 import { TaskList } from '@/screens/parent/tasks/TaskList';
 import { space } from '@/theme/tokens';
 import type { DateKey } from '@/types/family';
 import { ChildSummary } from './ChildSummary';
 import { DeleteChildDialog } from './DeleteChildDialog';
+
+const LINKS = [
+  { screen: 'CoinAdjust', label: 'Adjust coins', icon: Coins },
+  { screen: 'History', label: 'History', icon: CalendarDays },
+  { screen: 'GoalEditor', label: 'Savings goal', icon: Gift },
+  { screen: 'DaysOff', label: 'Days off', icon: TreePalm },
+] as const;
 
 export function ChildDetail({ navigation, route }: RouteProps<'ChildDetail'>) {
   const { childId } = route.params;
@@ -40,7 +48,7 @@ export function ChildDetail({ navigation, route }: RouteProps<'ChildDetail'>) {
   // The screen outlives a deleted child while it slides away.
   if (!child) return null;
 
-  const open = (name: 'ChildEditor' | 'CoinAdjust' | 'GoalEditor' | 'History' | 'DaysOff') => () =>
+  const open = (name: 'ChildEditor' | (typeof LINKS)[number]['screen']) => () =>
     navigation.navigate(name, { childId });
   const tasks = <TaskList childId={childId} onEdit={editTask} onAddFrom={addTasks} />;
   // A new child's first need is tasks.
@@ -65,12 +73,18 @@ export function ChildDetail({ navigation, route }: RouteProps<'ChildDetail'>) {
             </Group>
           )}
           <ChildSummary childId={childId} />
-          <Group>
-            <ActionRow label="Adjust coins" icon={Coins} onPress={open('CoinAdjust')} />
-            <ActionRow label="Savings goal" icon={Gift} onPress={open('GoalEditor')} />
-            <ActionRow label="History" icon={CalendarDays} onPress={open('History')} />
-            <ActionRow label="Days off" icon={TreePalm} onPress={open('DaysOff')} />
-          </Group>
+          <Row gap="sm" wraps>
+            {LINKS.map(({ screen, ...link }) => (
+              <Button
+                key={screen}
+                {...link}
+                isCompact
+                look="secondary"
+                onPress={open(screen)}
+                style={styles.link}
+              />
+            ))}
+          </Row>
         </View>
         <View style={[styles.column, hasTwoColumns && styles.half]}>
           {!areTasksFirst && tasks}
@@ -98,4 +112,6 @@ const styles = StyleSheet.create({
   column: { gap: space.lg },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
   half: { flex: 1 },
+  // Two to a line, so that the tasks begin in view.
+  link: { minWidth: '40%' },
 });
