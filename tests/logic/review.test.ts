@@ -39,6 +39,23 @@ test('a cleared day marks nothing when its date comes, even a day verified meanw
   expect(marksOf(player)).toEqual([4, 2, 1].map((day) => [march(day), null]));
 });
 
+test.each([[['2027-05-03', STRAY]], [[STRAY, '2027-05-03']]])(
+  'clearing %j leaves no mark in any month',
+  async (dates) => {
+    const player = await playerAfter([
+      ...addAva(),
+      finishStray,
+      ...['03-01', '05-03', '04-01'].map((day) => ({ at: `2027-${day}T19:00`, do: 'finish' })),
+      ...dates.map((date) => ({ do: 'reject', date })),
+      { at: `${STRAY}T07:00`, do: 'look' },
+    ]);
+    expect(marksOf(player)).toEqual([
+      ['2027-04-01', null],
+      [march(1), null],
+    ]);
+  },
+);
+
 test('Verify all pays every day up to today, and leaves a stray waiting', async () => {
   const player = await playerAfter([
     ...addAva(),

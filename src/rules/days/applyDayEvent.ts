@@ -8,27 +8,26 @@ import { isDone } from '@/rules/streak/verdict';
 import type { Child, DateKey, DayRecord, Moment } from '@/types/family';
 import { dayOf } from './day';
 import { allows, nextDay, noteOf, type DayEvent } from './dayEvents';
-import {
-  datesWhere,
-  findRecord,
-  firstClosedAfter,
-  isClosed,
-  isWaiting,
-  withRecord,
-} from './history';
+import { firstClosedAfter, isClosed, isWaiting, withRecord } from './history';
 
 /** What a rule for one child needs to know of the world. */
 export interface Context extends Moment {
   requireVerification: boolean;
 }
 
-/** Once a stray day is cleared, no day was finished after it. */
-const forgetStray = (child: Child, stray: DateKey): Child =>
-  datesWhere(child, isClosed).reduce((next, date) => {
-    const record = findRecord(next, date);
-    if (record?.finishedAfter !== stray) return next;
-    return withRecord(next, date, { ...record, finishedAfter: null });
-  }, child);
+/** A day that was finished after a cleared stray takes over the stray's own mark, if it had one. */
+function forgetStray(child: Child, { date: stray, finishedAfter }: DayRecord): Child {
+  let next = child;
+  for (const key of Object.keys(child.history).sort().reverse()) {
+    const earlier = child.history[key]?.days().filter(({ date }) => date < stray) ?? [];
+    for (const day of earlier) {
+      if (day.finishedAfter === stray) next = withRecord(next, day.date, { ...day, finishedAfter });
+    }
+    // A day with no mark was there before the stray, so none before it has the stray as its next.
+    if (earlier.some((day) => day.completedAt && !day.finishedAfter)) break;
+  }
+  return next;
+}
 
 const isCompletion = (before?: DayRecord, after?: DayRecord) =>
   isWaiting(after?.state) && !isClosed(before?.state);
@@ -55,7 +54,9 @@ export function applyDayEvent(child: Child, date: DateKey, event: DayEvent, now:
   let next = withRecord(child, date, record);
   if (result.pay && record) next = payDay(next, record, result.pay, now);
   if (result.takeBack) next = takeBack(next, date, result.takeBack, now);
-  if (result.isCleared) next = forgetStray(afterClearing(child, next, now.today), date);
+  if (result.isCleared && day.record) {
+    next = forgetStray(afterClearing(child, next, now.today), day.record);
+  }
   if (event.type === 'count') next = noteMilestone(next, date, now.today);
   if (isCompletion(day.record, record)) next = forgetNewsOf(next, date);
   else if (isDone(day.record?.state) !== isDone(record?.state)) {
