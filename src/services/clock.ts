@@ -7,9 +7,6 @@ const LAUNCH_MS = 5000;
 const launchedMs = Date.now();
 const isLaunching = () => Math.abs(Date.now() - launchedMs) < LAUNCH_MS;
 
-// A few frames.
-const DRAWING_MS = 60;
-
 export const deviceClock: Clock = {
   nowMs: () => Date.now(),
   offsetReader: () =>
@@ -19,5 +16,6 @@ export const deviceClock: Clock = {
     getCalendars()[0].uses24hourClock ??
     !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
   later: (work, ms) => void setTimeout(work, ms),
-  letScreenDraw: () => new Promise((resolve) => setTimeout(resolve, DRAWING_MS)),
+  letScreenDraw: () =>
+    new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0))),
 };

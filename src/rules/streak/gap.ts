@@ -22,3 +22,7 @@ export function gapToMend(child: Child, { previousEnd, began }: Streak, today: D
   const opened = missed.filter((date) => findRecord(child, date));
   return opened.length > OFFERED_DAYS ? [] : missed;
 }
+
+/** The streak once a gap is mended, with this many of its days counted and the rest given off. */
+export const streakIfMended = ({ previousLength, current }: Streak, counted: number): number =>
+  previousLength + counted + current;

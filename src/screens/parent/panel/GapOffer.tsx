@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { capitalised, DATE, rangeText } from '@/components/labels';
 import { Txt } from '@/components/Txt';
 import { useStreak, useToday } from '@/hooks/useAppStore';
-import { gapToMend } from '@/rules/streak/gap';
+import { gapToMend, streakIfMended } from '@/rules/streak/gap';
 import { ChangeDialog } from '@/screens/parent/components/ChangeDialog';
 import { DecisionButtons } from '@/screens/parent/days/DecisionButtons';
 import type { AskedDecision } from '@/screens/parent/days/DecisionDialog';
@@ -47,7 +47,7 @@ export function GapOffer({ child, onAsk }: GapOfferProps) {
       <Txt
         kind="small"
         color={colour.softInk}
-      >{`Mended, the streak is ${streak.previousLength + streak.current}, or ${streak.previousLength + streak.current + dates.length} if counted.`}</Txt>
+      >{`Mended, the streak is ${streakIfMended(streak, 0)}, or ${streakIfMended(streak, dates.length)} if counted.`}</Txt>
       <DecisionButtons<Mend>
         types={['count', 'dayOff']}
         subject={`for ${child.name}: ${when}`}
