@@ -58,6 +58,7 @@ function rebuildChild(
   whole: Whole | undefined,
   now: Moment,
 ) {
+  if (lost.length === 0 && Object.keys(found).length === 0) return child;
   const lacking = lost.filter((month) => !found[month]);
   // The totals already hold what a month lost from the spare had paid.
   const advanced = advance(
