@@ -2,6 +2,7 @@ import type { EraseAllDraft } from '@/rules/input/inputs';
 import type { Outcome } from '@/rules/input/refusal';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
+import { EarlierFamilyNotice } from './EarlierFamilyNotice';
 import { BLANK_GUARD, EraseGuardFields } from './EraseGuardFields';
 import { Download } from './icons';
 import { Txt } from './Txt';
@@ -35,6 +36,7 @@ export function EraseDialog({
             All data will be lost: every child, task, coin and streak, and their spare copy. This
             cannot be undone.
           </Txt>
+          <EarlierFamilyNotice />
           {onSaveBackup && (
             <Button
               label="Save a backup first"

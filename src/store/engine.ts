@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Session } from '@/rules/access/session';
 import { onTheWall } from '@/rules/calendar/dates';
+import { claimSpare } from '@/rules/family/household';
 import { failureOf, Refusal, type Outcome } from '@/rules/input/refusal';
 import type { Clock, Services } from '@/services/types';
 import type { Family, Moment } from '@/types/family';
@@ -59,7 +60,7 @@ export function createEngine(services: Services) {
   }
 
   const writer = new Writer(services.storage);
-  const spareCopy = createSpareCopy(services, publish);
+  const spareCopy = createSpareCopy(services, publish, () => void change('anyone', claimSpare));
   const queue = pLimit(1);
   let erasing = Promise.resolve();
 

@@ -181,3 +181,32 @@ test('a backup is prompted after two weeks, put off for a month, and saved in on
   await app.tap('Settings', 'Erase all data', 'Save a backup first');
   await app.see('Check your downloads');
 });
+
+test('a family found in the spare outlives the one that was set up past it', async ({
+  app,
+  page,
+}) => {
+  await app.openAfter([...addAva(), ...finishOn(1)]);
+  await expect.poll(app.spare).toContain('"coinBalance":5');
+  await page.addInitScript(() => {
+    if (localStorage.length > 0) return;
+    indexedDB.open = () => {
+      throw new Error('Refused');
+    };
+  });
+  await page.evaluate(() => localStorage.clear());
+  await app.relaunch();
+  await app.tap('Retry', 'Go on without the spare copy', 'Go on');
+  await app.onboard();
+  await app.relaunch();
+  await app.signInParent();
+  await app.tap('Settings', 'Delete that family');
+  await app.fill({ "That family's parent PIN": '9999' });
+  await app.tap('Delete');
+  await app.see('Try again');
+  await app.tap('Cancel', 'Erase all data');
+  await app.see(/^The earlier family in the spare copy stays/);
+  await app.fill({ 'Parent PIN': '1234', 'Type ERASE to confirm': 'ERASE' });
+  await app.tap('Erase', 'Use the spare copy');
+  await app.see('5 coins', 'Streak 1');
+});

@@ -130,6 +130,7 @@ describe('a family that is set up past a spare that would not open', () => {
     await player.store.settle();
     expect(textIn(device.spare)).not.toContain('Zed');
     await actions.dropEarlierFamily(ERASE);
+    expect(current().isSpareFailing).toBe(false);
     await player.store.settle();
     expect(await familyInSpare(device, clock)).toEqual(unpacked(player.family));
   });
@@ -153,9 +154,13 @@ test('an unread spare that turns out empty is used, and erased with the family',
   await player.store.settle();
   expect(textIn(device.spare)).toContain('Zed');
   await actions.signInParent('9999');
+  failWhen(device.spare, () => true);
   await actions.eraseAll(ERASE_ZED);
   await player.store.settle();
-  expect(textIn(device.spare)).toBe('');
+  failWhen(device.spare, () => false);
+  await relaunch();
+  await player.store.settle();
+  expect([current().rescue, textIn(device.spare)]).toEqual([null, '']);
 });
 
 test('a page of the spare that fails once is read again, and a missing one is named', async () => {
@@ -291,6 +296,17 @@ test('pages with no root outlive a set-up past an unread spare, and go back with
   await actions.eraseAll(ERASE_ZED);
   await actions.takeSpareCopy();
   await relaunch();
+  expect(player.look()).toMatchObject({ streak: 4, coins: 20 });
+});
+
+test('so do those that a backup, restored meanwhile, had too', async () => {
+  for (const step of [finishAt('2027-04-02'), { do: 'saveBackup' }]) await player.play(step);
+  device.values.delete(ROOT_KEY);
+  const actions = await goPastSpare();
+  await actions.openBackup();
+  await actions.restoreBackup(restoreDraftFor([{ id: CHILD_ID }]));
+  await (await player.asParent()).eraseAll(ERASE);
+  await actions.takeSpareCopy();
   expect(player.look()).toMatchObject({ streak: 4, coins: 20 });
 });
 

@@ -24,6 +24,10 @@ export const patchHousehold = (family: Family, patch: Partial<Household>): Famil
   household: { ...family.household, ...patch },
 });
 
+/** From now on the spare copy is this family's, to write over and to erase. */
+export const claimSpare = (family: Family): Family =>
+  patchHousehold(family, { isSpareUnread: false });
+
 export function changeParentPin(family: Family, parentPinHash: string): Family {
   if (parentPinHash === family.household.parentPinHash) {
     throw fieldRefusal('pin', 'That is the same as the current PIN');

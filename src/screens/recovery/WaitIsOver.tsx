@@ -1,4 +1,5 @@
 import { Button } from '@/components/Button';
+import { EarlierFamilyNotice } from '@/components/EarlierFamilyNotice';
 import { EraseGuardFields } from '@/components/EraseGuardFields';
 import { Header } from '@/components/Header';
 import { Download } from '@/components/icons';
@@ -41,6 +42,7 @@ export function WaitIsOver({ onBack }: { onBack: () => void }) {
         Save a backup first. After erasing, restore it from the welcome page with new PINs, and the
         coins, streaks and history come back.
       </Txt>
+      <EarlierFamilyNotice />
       {isSaved && save}
       <Notice text="Without a backup, all data will be lost. This cannot be undone." />
       {isSaved && <EraseGuardFields pin={null} word={form.field('word')} />}

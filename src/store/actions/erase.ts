@@ -1,5 +1,5 @@
 import { assertWaitIsOver, requestErase } from '@/rules/access/eraseWait';
-import { patchHousehold } from '@/rules/family/household';
+import { claimSpare } from '@/rules/family/household';
 import {
   type CurrentPinDraft,
   eraseInput,
@@ -43,7 +43,7 @@ export function eraseActions(engine: Engine, load: () => Promise<Outcome>) {
         const earlier = state.getState().earlierFamily?.holdings.family;
         if (!earlier) throw new Refusal('The spare copy holds no other family');
         await checkParentPin(engine, earlier, draft);
-        return patchHousehold(family, { isSpareUnread: false });
+        return claimSpare(family);
       }),
 
     eraseBrokenData: (draft: EraseAllDraft) =>

@@ -131,10 +131,12 @@ export class Writer {
   /** Removes the family but not what is set aside, and leaves no root to say that it was erased. */
   async withdraw(): Promise<void> {
     await this.settleDoubt();
-    const { pages } = this.held;
+    const { pages, root } = this.held;
     await this.storage.remove(ROOT_KEY);
     this.held = emptyHoldings({ isSound: true, rootText: null });
-    this.litter = Array.from(pages.values(), ({ key }) => key);
+    this.litter = Array.from(pages.values(), ({ key }) => key).filter(
+      (key) => !root.setAside.includes(key),
+    );
   }
 
   /** Stores each outdated page in the present format where it is, and then the root. */

@@ -30,6 +30,8 @@ export const mayHoldAnother = (spare: Reading, household: Household): boolean =>
 export function createSpareCopy(
   { spareStorage: storage, clock }: Services,
   report: (health: Partial<SpareHealth>) => void,
+  /** A spare that was unread at set-up has opened, and holds no other family. */
+  onFoundFree: () => void,
 ) {
   const queue = pLimit(1);
   const writer = new Writer(storage);
@@ -76,8 +78,8 @@ export function createSpareCopy(
         if (id) childIds.add(id);
       }
     }
-    report({ earlierFamily: holdsAnother(reading, family.household) ? reading : null });
     if (mayHoldAnother(reading, family.household)) return false;
+    if (family.household.isSpareUnread) onFoundFree();
 
     if (await write(family, today, reading).catch(() => false)) return true;
     if (Array.from(childIds).every((id) => findChild(family, id))) return false;
@@ -94,8 +96,11 @@ export function createSpareCopy(
       startedMs = clock.nowMs();
       const work = wanted.family ? copy(wanted.family, wanted.today) : clear().then(() => true);
       const isDone = await work.catch(() => false);
+      const household = wanted?.family?.household;
+      const earlierFamily =
+        reading && household && holdsAnother(reading, household) ? reading : null;
       if (!isDone) reading = null;
-      report({ isSpareFailing: !isDone });
+      report({ earlierFamily, isSpareFailing: !isDone && !earlierFamily });
       return isDone;
     });
   }
