@@ -46,6 +46,7 @@ export const size = {
   /** A device whose shorter side is at least this is a tablet. */
   tablet: 600,
   short: 700,
+  low: 560,
 } as const;
 
 export const raised = {

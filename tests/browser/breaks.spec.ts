@@ -139,7 +139,9 @@ test('stopping a repeat names the dates of the stay that it cuts short', async (
     'Give these days off',
   );
   await app.see('Every second week. Next: today to Fri 12 Mar');
-  await app.tap('Back', /^Ava, /);
+  await app.tap(/^Stop for Ava/);
+  await app.see(/^This cuts the present one short/);
+  await app.tap('Keep it', 'Back', /^Ava, /);
   await expect(app.text('Off today')).toHaveCount(EVENING.length);
   await app.relaunch(`${march(7)}T08:00`);
   await app.signInParent();

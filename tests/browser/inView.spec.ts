@@ -1,5 +1,7 @@
+import { SetClock } from '@tools/fakes/clock';
 import { generateFamily } from '@tools/fakes/generateFamily';
-import { addAva, DAILY, finishOn, march, playerAfter } from '../histories';
+import { launch, PARENT_PIN } from '@tools/fakes/launch';
+import { addAva, DAILY, finishOn, march, playerAfter, ZONE } from '../histories';
 import { doubleText } from './doubleText';
 import { expect, MONDAY, test } from './fixtures';
 
@@ -191,4 +193,31 @@ test('the arrow in a long message leads to its end', async ({ app, page }) => {
   await app.tap('Read on');
   await expect(app.text(/All again/)).toBeInViewport(WHOLE);
   await expect(app.button('Read on')).toHaveCount(0);
+});
+
+test('at 320×500, the tallest task fits under the fullest header and a message', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 500 });
+  const [name, title] = ['Maximiliana Wolfgang', 'Put homework and swimming bag downstairs'];
+  const { device, family } = await generateFamily({
+    children: 1,
+    names: [name],
+    tasks: 1,
+    titleOf: () => title,
+    days: 209,
+    today: march(1),
+  });
+  const { actions } = await launch(device, new SetClock(ZONE));
+  await actions.signInParent(PARENT_PIN);
+  for (const change of [
+    { kind: 'setGoal', draft: { title: 'Kite', icon: '🪁', price: '40' } },
+    { kind: 'adjustCoins', draft: { direction: 'add', amount: '1', reason: title } },
+  ])
+    await actions.apply([family.children[0].id], change);
+  await app.open(MONDAY, device);
+  await app.signInChild(name);
+  await app.see('Enough!', 'You got 1 coin!');
+  await expect(app.checkbox(title)).toBeInViewport(WHOLE);
 });

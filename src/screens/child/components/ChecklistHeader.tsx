@@ -23,7 +23,7 @@ const TAKEN = 2 * space.lg + 2 * space.md;
 /** Stays in view above the list. */
 export const ChecklistHeader = memo(function ChecklistHeader({ childId }: { childId: string }) {
   const { signOut } = useActions();
-  const { width, fontScale, isTablet, isShort } = useLayout();
+  const { width, fontScale, isTablet, isShort, isLow } = useLayout();
   const { coins, goal, streak, ...profile } = useFromChild(childId, (child, today) => ({
     name: child.name,
     colour: child.colour,
@@ -44,7 +44,7 @@ export const ChecklistHeader = memo(function ChecklistHeader({ childId }: { chil
           <FittedName
             name={profile.name}
             room={room}
-            largest={isTablet ? 32 : 24}
+            largest={isLow ? SMALLEST_NAME : isTablet ? 32 : 24}
             color={onSolid}
             role="heading"
           />
@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.sm,
+    columnGap: space.xs,
   },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RoundButton } from '@/components/Button';
 import { Coin } from '@/components/Coin';
 import { X } from '@/components/icons';
@@ -9,6 +9,7 @@ import { Fill, Row } from '@/components/Row';
 import { TaskIcon } from '@/components/TaskIcon';
 import { Txt } from '@/components/Txt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayout } from '@/hooks/useLayout';
 import { isolate } from '@/rules/input/text';
 import { colour, radius, space } from '@/theme/tokens';
 import type { TaskLabel } from '@/types/family';
@@ -22,8 +23,6 @@ export interface Words {
   note?: string | null;
 }
 
-// Below this, a long message must leave room for the tallest task.
-const LOW_WINDOW = 560;
 // Beyond this, the tasks are shown by their pictures alone.
 const MOST_TITLE_LETTERS = 40;
 
@@ -43,8 +42,7 @@ export function Message({ onDismiss, ...first }: MessageProps) {
   // It keeps its first words, since a change in its height would move the list under a finger.
   const [words] = useState(first);
   const { emoji, text, coins, tasks = [], note, givesWay } = words;
-  const { height, fontScale } = useWindowDimensions();
-  const isTight = givesWay && height / fontScale < LOW_WINDOW;
+  const isTight = useLayout().isLow && givesWay;
   useAnnouncement(text);
 
   return (

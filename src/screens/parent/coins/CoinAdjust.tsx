@@ -35,12 +35,12 @@ function goalText({ before, after }: Preview): string {
   return left.toEarn > 0 ? `, with ${left.toEarn} to go for ${isolate(left.title)}` : '';
 }
 
-/** What Save will do, or while there is nothing to save, the way to undo the last one. */
+/** What Save will do, or while there is nothing to save, the way to undo today's. */
 function Outlook({ childId, form }: { childId: string; form: Form<AdjustmentDraft> }) {
   // The sum is shown before a reason has been typed.
   const draft = useDraft(form, (typed) => ({ ...typed, reason: typed.reason.trim() || '…' }));
   const [preview] = usePreview([childId], { kind: 'adjustCoins', draft }).previews;
-  if (!preview) return draft.amount === '' && <UndoAdjustment childId={childId} />;
+  if (!preview) return draft.amount === '' && <UndoAdjustment childId={childId} isOfToday />;
   const [before, after] = [preview.before.coinBalance, preview.after.coinBalance];
   const sum = `${Math.abs(after - before)}: coins ${before} → ${after}`;
   return <Txt kind="bold" centred>{`Save ${draft.direction}s ${sum}${goalText(preview)}`}</Txt>;
@@ -115,6 +115,7 @@ export function CoinAdjust({ route }: RouteProps<'CoinAdjust'>) {
         hint={`${isolate(name)} will read this.`}
         field={form.field('reason')}
       />
+      <UndoAdjustment childId={childId} isOfToday={false} />
       <Ledger childId={childId} />
     </Editor>
   );

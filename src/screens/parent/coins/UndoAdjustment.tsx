@@ -6,14 +6,15 @@ import { isolate } from '@/rules/input/text';
 import { ChangeDialog } from '@/screens/parent/components/ChangeDialog';
 import { UndoBar } from '@/screens/parent/components/UndoBar';
 
-export function UndoAdjustment({ childId }: { childId: string }) {
+/** `isOfToday` picks whether this place offers today's adjustment, or an older one. */
+export function UndoAdjustment({ childId, isOfToday }: { childId: string; isOfToday: boolean }) {
   const last = useFromChild(childId, ({ lastAdjustment }) => lastAdjustment);
   const today = useToday();
   const [isAsking, setIsAsking] = useState(false);
-  if (!last) return null;
+  if (!last || (last.news.date === today) !== isOfToday) return null;
   const { kind, date, coins, note } = last.news;
   const did = kind === 'spent' ? 'Spent' : coins > 0 ? 'Added' : 'Deducted';
-  const when = date === today ? '' : `, ${dayText(date, today, DATE.short)}`;
+  const when = isOfToday ? '' : `, ${dayText(date, today, DATE.short)}`;
   const text = `${did} ${coinsText(Math.abs(coins))}${when}: ${isolate(note ?? '')}`;
   return (
     <>

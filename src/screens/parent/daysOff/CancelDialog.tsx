@@ -14,8 +14,8 @@ export interface Cancellation {
   range: DateRange;
   /** The one break that loses these dates. Without it, all do. */
   only?: BreakShape;
-  /** The turn of a repeat that is running. */
-  running?: DateRange | undefined;
+  /** A repeat's present or next turn. */
+  firstTurn?: DateRange;
 }
 
 interface CancelDialogProps extends Cancellation {
@@ -23,12 +23,13 @@ interface CancelDialogProps extends Cancellation {
   onClose: () => void;
 }
 
-export function CancelDialog({ range, only, running, ...dialog }: CancelDialogProps) {
+export function CancelDialog({ range, only, firstTurn, ...dialog }: CancelDialogProps) {
   const today = useToday();
   const dates = capitalised(rangeText(range, today, DATE.short));
   const change = { kind: 'cancelBreaks', range, only } as const;
   const { previews } = usePreview(dialog.childIds, isWithin(today, range) ? change : null);
-  const [cutShort] = clipRanges(running ? [running] : [], range);
+  const isStoppedUnderWay = range.to === FOREVER && firstTurn && isWithin(today, firstTurn);
+  const [cutShort] = isStoppedUnderWay ? clipRanges([firstTurn], range) : [];
   const { text, ...words } =
     range.to === FOREVER
       ? {

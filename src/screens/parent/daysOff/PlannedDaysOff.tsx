@@ -45,7 +45,7 @@ function PlannedRow({
   const dates = everyWeeks ? `${BREAK_WORDS[everyWeeks]}.${now} Next: ${next}` : capitalised(next);
   const details = detailsOf(planned, child);
   const cancel = (cancelled: DateRange) => () =>
-    onCancel({ childIds: [child.id], range: cancelled, only: shape, running });
+    onCancel({ childIds: [child.id], range: cancelled, only: shape, firstTurn: running ?? range });
   const button = (label: string, cancelled: DateRange) => (
     <Button
       isCompact
