@@ -12,5 +12,5 @@ export function coinsFromFinishing(child: Child, date: DateKey) {
   return { coins: last?.kind === 'day_complete' ? last.amount : 0, areWaiting: false };
 }
 
-export const coinsForFinishing = (child: Child, record: DayRecord): number =>
+export const coinsStillToEarn = (child: Child, record: DayRecord): number =>
   Math.max(0, rewardFor(record, child.coinsPerDay) - coinsHeld(child, record.date));

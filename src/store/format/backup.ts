@@ -72,8 +72,9 @@ function parseText(text: string): unknown {
   if (text.trim() === '') throw new Refusal(BACKUP_PROBLEMS.empty);
   // Before parsing, which takes seconds for another program's large export.
   const start = text.slice(0, 200).replace(/\s/g, '');
-  if (!text.includes(`"${APP}"`) && !`{"app":"${APP}"`.startsWith(start))
+  if (!text.includes(`"${APP}"`) && !`{"app":"${APP}"`.startsWith(start)) {
     throw new Refusal(BACKUP_PROBLEMS.foreign);
+  }
   try {
     return JSON.parse(text);
   } catch {

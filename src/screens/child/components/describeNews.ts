@@ -1,5 +1,5 @@
 import { capitalised, coinsText, dayText } from '@/components/labels';
-import { coinsForFinishing } from '@/rules/coins/earnings';
+import { coinsStillToEarn } from '@/rules/coins/earnings';
 import { dayOf, tasksOf, untickedOf } from '@/rules/days/day';
 import { allows } from '@/rules/days/dayEvents';
 import { isolate } from '@/rules/input/text';
@@ -20,7 +20,7 @@ function describeDay(child: Child, { date, coins, note }: News, today: DateKey):
     return {
       ...say('🔁', 'Have another go!'),
       tasks,
-      coins: coinsForFinishing(child, record),
+      coins: coinsStillToEarn(child, record),
     };
   }
   if (record?.sentBack || day.when === 'past') {
